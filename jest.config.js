@@ -1,0 +1,46 @@
+const expoBabel = require('jest-expo/jest-preset').transform['\\.[jt]sx?$'];
+
+const app = (platform, testMatch) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  roots: ['<rootDir>/src'],
+  testMatch,
+  setupFilesAfterEnv: ['<rootDir>/test/appSetup.js'],
+  transform: { '\\.mjs$': expoBabel },
+  transformIgnorePatterns: [
+    '/node_modules/(?!(@?react-native|@?expo|@react-navigation|standard-navigation|@shopify/flash-list|lucide-|d3-|internmap))',
+    '/node_modules/@react-native/babel-preset/',
+  ],
+});
+
+const node = (displayName, roots) => ({
+  displayName,
+  testEnvironment: 'node',
+  roots: roots.map((folder) => `<rootDir>/${folder}`),
+  testMatch: ['**/*.test.ts'],
+  transform: {
+    '\\.m?[jt]s$': [
+      'babel-jest',
+      {
+        presets: ['@babel/preset-typescript'],
+        plugins: [
+          '@babel/plugin-transform-export-namespace-from',
+          '@babel/plugin-transform-modules-commonjs',
+        ],
+      },
+    ],
+  },
+  transformIgnorePatterns: [
+    '/node_modules/(?!(content-disposition|cookie|fastify-type-provider-zod|expo-server-sdk)/)',
+  ],
+});
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    node('server', ['api', 'engine', 'domain', 'db', 'dev', 'bridge']),
+    node('system', ['e2e/system']),
+    app('ios', ['**/*.test.ts?(x)']),
+    app('android', ['**/screens/**/*.test.tsx']),
+  ],
+};
