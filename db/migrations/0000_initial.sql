@@ -1,0 +1,96 @@
+CREATE TABLE "account_states" (
+	"account_id" uuid PRIMARY KEY NOT NULL,
+	"memory" jsonb NOT NULL,
+	"live" jsonb NOT NULL,
+	"saved_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "accounts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"label" text NOT NULL,
+	"server" text NOT NULL,
+	"login" text NOT NULL,
+	"kind" text NOT NULL,
+	"start_balance" numeric,
+	"currency" text,
+	"status" text NOT NULL,
+	"failure_reason" text,
+	"history_import" jsonb,
+	"engine_id" text,
+	"epoch" integer DEFAULT 0 NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "credentials" (
+	"account_id" uuid PRIMARY KEY NOT NULL,
+	"ref" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"key_id" text NOT NULL,
+	"sealed_password" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "broker_servers" (
+	"name" text PRIMARY KEY NOT NULL,
+	"clock" jsonb
+);
+--> statement-breakpoint
+CREATE TABLE "engines" (
+	"id" text PRIMARY KEY NOT NULL,
+	"url" text NOT NULL,
+	"capacity" integer NOT NULL,
+	"reserved_for_user_id" uuid,
+	"heartbeat_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "events" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "events_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"account_id" uuid NOT NULL,
+	"key" text,
+	"code" text NOT NULL,
+	"params" jsonb NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	"latency_micros" integer,
+	CONSTRAINT "events_key" UNIQUE("account_id","key")
+);
+--> statement-breakpoint
+CREATE TABLE "exit_plans" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"account_id" uuid NOT NULL,
+	"status" text NOT NULL,
+	"plan" jsonb NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "rule_sets" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"account_id" uuid NOT NULL,
+	"version" integer NOT NULL,
+	"rule_set" jsonb NOT NULL,
+	CONSTRAINT "rule_sets_version" UNIQUE("account_id","version")
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"email" text NOT NULL,
+	"password_hash" text,
+	"email_confirmed" boolean DEFAULT false NOT NULL,
+	"biometric_lock" boolean DEFAULT false NOT NULL,
+	"language" text DEFAULT 'en' NOT NULL,
+	"push_alerts" boolean DEFAULT true NOT NULL,
+	"email_alerts" boolean DEFAULT true NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "users_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+ALTER TABLE "account_states" ADD CONSTRAINT "account_states_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "accounts" ADD CONSTRAINT "accounts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "accounts" ADD CONSTRAINT "accounts_engine_id_engines_id_fk" FOREIGN KEY ("engine_id") REFERENCES "public"."engines"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "credentials" ADD CONSTRAINT "credentials_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "events" ADD CONSTRAINT "events_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "exit_plans" ADD CONSTRAINT "exit_plans_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "rule_sets" ADD CONSTRAINT "rule_sets_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "accounts_user_id_index" ON "accounts" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "accounts_engine_id_index" ON "accounts" USING btree ("engine_id");--> statement-breakpoint
+CREATE INDEX "events_account_id_at_sequence_index" ON "events" USING btree ("account_id","at","sequence");--> statement-breakpoint
+CREATE INDEX "exit_plans_account_id_created_at_index" ON "exit_plans" USING btree ("account_id","created_at");

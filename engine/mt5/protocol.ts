@@ -1,0 +1,96 @@
+import type { Readable, Writable } from 'node:stream';
+
+/**
+ * The bridge's protocol: JSON-RPC 2.0, one UTF-8 message a line. Records keep MT5's field names, numbers and
+ * broker time. Fields that hold 64 bits (ticket, identifier, order, deal, position, position_id, position_by,
+ * position_by_id, magic, login) are strings both ways. Numpy rows become objects.
+ */
+
+/**
+ * Request `call`: runs one allow-listed function of the MetaTrader5 package, `initialize` included.
+ * `None` or `False` answers as a JSON-RPC error with the code and text of `last_error()`.
+ */
+export interface CallParams {
+  name: string;
+  args?: unknown[];
+  kwargs?: Record<string, unknown>;
+}
+
+/**
+ * Request `watch`: starts the pushes below with a snapshot, or replaces the list of symbols. The symbols of
+ * open positions are always watched, so that no tick is lost between a fill and our hearing of it. A newly
+ * named symbol starts with its latest tick.
+ */
+export interface WatchParams {
+  symbols: string[];
+  pollMs?: number;
+}
+
+export type WireTick = [symbol: string, timeMsc: number, bid: number, ask: number];
+
+/** `order_calc_profit` for a buy of `lots` that closes at `price`, having opened `move` below and above it. */
+export interface WireWorth {
+  lots: number;
+  price: number;
+  move: number;
+  gain: number;
+  loss: number;
+}
+
+type Mt5Record = Record<string, unknown>;
+
+export interface Notifications {
+  /** Every new tick, merged in time order. In one poll, a snapshot goes before the ticks. */
+  ticks: { ticks: WireTick[] };
+  /**
+   * At once when the balance, a permission, a position, an order, the deals or the connection changes, and at
+   * most once a second when only prices moved. `deals` are those new or changed since the last snapshot.
+   * `symbols` covers a held symbol when it is first held, and again when its worth or trading terms change.
+   */
+  snapshot: {
+    terminal: Mt5Record;
+    account: Mt5Record;
+    positions: Mt5Record[];
+    orders: Mt5Record[];
+    deals: Mt5Record[];
+    symbols: { info: Mt5Record; worth: WireWorth | null }[];
+  };
+  /** A read gave `None`, so the state is unknown until the next snapshot, which comes as soon as reads work. */
+  unreadable: { name: string; code: number; message: string };
+  /** Every second, from the loop that polls. */
+  heartbeat: Record<string, never>;
+}
+
+/** One bridge process. It does one thing at a time. */
+export interface BridgePipe {
+  readonly input: Writable;
+  /** Ends or fails when the process is gone. */
+  readonly output: Readable;
+  kill(): void;
+}
+
+export interface BrokerLogin {
+  server: string;
+  login: string;
+  password: string;
+}
+
+/** One account's running terminal. */
+export interface Terminal {
+  /** What `initialize` takes as `path`; bridges with the same path share one login. */
+  readonly path: string;
+  startBridge(): BridgePipe;
+  /** The server that the journal's last failed login names, if any. */
+  serverOfFailedLogin(): Promise<string | null>;
+  /** Called after the login, when the start-up file that holds the password can go. */
+  loggedIn(): Promise<void>;
+  stop(): Promise<void>;
+}
+
+/** Where terminals come from. The entry point hands one in. */
+export interface TerminalHost {
+  start(accountId: string, login: BrokerLogin): Promise<Terminal>;
+  /** The accounts that have a folder on this host. */
+  accountIds(): Promise<string[]>;
+  remove(accountId: string): Promise<void>;
+}
