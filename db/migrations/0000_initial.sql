@@ -29,6 +29,17 @@ CREATE TABLE "credentials" (
 	"sealed_password" text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "drawings" (
+	"user_id" uuid NOT NULL,
+	"symbol" text NOT NULL,
+	"id" uuid NOT NULL,
+	"tool" text NOT NULL,
+	"points" jsonb NOT NULL,
+	"version" integer NOT NULL,
+	"deleted_at" timestamp (3) with time zone,
+	CONSTRAINT "drawings_user_id_symbol_id_pk" PRIMARY KEY("user_id","symbol","id")
+);
+--> statement-breakpoint
 CREATE TABLE "broker_servers" (
 	"name" text PRIMARY KEY NOT NULL,
 	"clock" jsonb
@@ -87,6 +98,7 @@ ALTER TABLE "account_states" ADD CONSTRAINT "account_states_account_id_accounts_
 ALTER TABLE "accounts" ADD CONSTRAINT "accounts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "accounts" ADD CONSTRAINT "accounts_engine_id_engines_id_fk" FOREIGN KEY ("engine_id") REFERENCES "public"."engines"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "credentials" ADD CONSTRAINT "credentials_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "drawings" ADD CONSTRAINT "drawings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "events" ADD CONSTRAINT "events_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "exit_plans" ADD CONSTRAINT "exit_plans_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "rule_sets" ADD CONSTRAINT "rule_sets_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
