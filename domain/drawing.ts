@@ -1,0 +1,66 @@
+import { z } from 'zod';
+import { choiceInput, decimalInput, decimalText, id, isoTime, textInput } from './fields';
+import { problem } from './problems';
+
+export const DRAWING_TOOLS = ['trend', 'hline', 'fib'] as const;
+export type DrawingTool = (typeof DRAWING_TOOLS)[number];
+
+export const POINTS_OF_TOOL: Record<DrawingTool, number> = { trend: 2, hline: 1, fib: 2 };
+
+export const MAX_DRAWINGS_A_SYMBOL = 200;
+export const MAX_DRAWINGS_A_USER = 5_000;
+
+const pointSchema = z.object({ time: isoTime, price: decimalText });
+export type DrawingPoint = z.infer<typeof pointSchema>;
+
+export const drawingSchema = z.object({
+  id,
+  userId: id,
+  symbol: z.string().describe('In capitals'),
+  tool: z.enum(DRAWING_TOOLS),
+  points: z.array(pointSchema),
+  version: z.number().describe('Rises by one with each change, a deletion included'),
+});
+export type Drawing = z.infer<typeof drawingSchema>;
+
+/** Drawings are kept under this spelling, so that letter case never hides one. */
+export const drawingSymbolOf = (symbol: string): string => symbol.toUpperCase();
+
+export const drawingSymbolInput = textInput(40).transform(drawingSymbolOf);
+
+const pointInput = z.object({
+  time: z.iso
+    .datetime({ offset: true, error: problem('invalid_date') })
+    .transform((time) => new Date(time).toISOString()),
+  // A line may be dragged below zero, and oil has traded there.
+  price: decimalInput('price', () => null),
+});
+
+const changeSchema = z
+  .object({
+    id: id.toLowerCase(),
+    tool: choiceInput(DRAWING_TOOLS),
+    points: z.array(pointInput).max(2, problem('invalid')),
+    version: z.int32().min(0).default(0).describe('The version that was changed; 0 for a new drawing'),
+    deleted: z.boolean().default(false),
+  })
+  .refine(({ tool, points }) => points.length === POINTS_OF_TOOL[tool], {
+    path: ['points'],
+    message: problem('invalid'),
+  });
+export type DrawingChange = z.infer<typeof changeSchema>;
+
+export const drawingsSaveSchema = z.object({
+  symbol: drawingSymbolInput,
+  drawings: z
+    .array(changeSchema)
+    .max(2 * MAX_DRAWINGS_A_SYMBOL, problem('too_long'))
+    .describe('Only what changed. A drawing that is left out stays as it is'),
+});
+export type DrawingsSave = z.infer<typeof drawingsSaveSchema>;
+
+export const drawingsSavedSchema = z.object({
+  items: z.array(drawingSchema).describe("All of the symbol's drawings"),
+  outdated: z.array(id).describe('Drawings left alone, because they have changed since the version given'),
+});
+export type DrawingsSaved = z.infer<typeof drawingsSavedSchema>;
