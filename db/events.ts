@@ -1,0 +1,49 @@
+import { EVENT_TYPE_OF, type CodedEvent, type RiskEvent } from '../domain/events/catalogue';
+import { wordEvent } from '../domain/events/wording';
+import { queueAlert } from './alerts';
+import type { Transaction } from './client';
+import { events } from './schema/guarding';
+
+export type NewEvent = CodedEvent & { at: number; key?: string; latencyMicros?: number | null };
+
+export function toRiskEvent(row: typeof events.$inferSelect): RiskEvent {
+  const coded = { code: row.code, params: row.params } as CodedEvent;
+  const { title, body } = wordEvent(coded, { language: 'en', timezone: 'UTC' });
+  return {
+    ...coded,
+    id: row.id,
+    accountId: row.accountId,
+    type: EVENT_TYPE_OF[row.code],
+    detail: `${title}. ${body}`,
+    at: row.at.toISOString(),
+    latencyMs: row.latencyMicros === null ? null : Math.ceil(row.latencyMicros / 1_000),
+    latencyMicros: row.latencyMicros,
+  };
+}
+
+/** Stores the events whose keys are new, queues their alerts in the same transaction, and returns them. */
+export async function recordEvents(
+  tx: Transaction,
+  accountId: string,
+  raised: NewEvent[],
+): Promise<RiskEvent[]> {
+  if (raised.length === 0) return [];
+  const rows = await tx
+    .insert(events)
+    .values(
+      raised.map(({ code, params, at, key, latencyMicros }) => ({
+        accountId,
+        code,
+        params,
+        key,
+        at: new Date(at),
+        latencyMicros: latencyMicros == null ? null : Math.ceil(latencyMicros),
+      })),
+    )
+    .onConflictDoNothing({ target: [events.accountId, events.key] })
+    .returning();
+
+  const recorded = rows.map(toRiskEvent);
+  for (const event of recorded) await queueAlert(tx, event);
+  return recorded;
+}
