@@ -110,6 +110,97 @@ CREATE TABLE "rule_sets" (
 	CONSTRAINT "rule_sets_version" UNIQUE("account_id","version")
 );
 --> statement-breakpoint
+CREATE TABLE "deals" (
+	"account_id" uuid NOT NULL,
+	"ticket" text NOT NULL,
+	"order" text NOT NULL,
+	"position_id" text NOT NULL,
+	"time" bigint NOT NULL,
+	"broker_time" bigint NOT NULL,
+	"type" integer NOT NULL,
+	"entry" integer NOT NULL,
+	"reason" integer NOT NULL,
+	"magic" text NOT NULL,
+	"symbol" text NOT NULL,
+	"volume" numeric NOT NULL,
+	"price" numeric NOT NULL,
+	"profit" numeric NOT NULL,
+	"commission" numeric NOT NULL,
+	"swap" numeric NOT NULL,
+	"fee" numeric NOT NULL,
+	"comment" text NOT NULL,
+	CONSTRAINT "deals_ticket_account_id_pk" PRIMARY KEY("ticket","account_id")
+);
+--> statement-breakpoint
+CREATE TABLE "position_notes" (
+	"account_id" uuid NOT NULL,
+	"position_id" text NOT NULL,
+	"seen_fills" jsonb NOT NULL,
+	"found_fills" jsonb NOT NULL,
+	"seen_extremes" jsonb NOT NULL,
+	"found_extremes" jsonb NOT NULL,
+	CONSTRAINT "position_notes_account_id_position_id_pk" PRIMARY KEY("account_id","position_id")
+);
+--> statement-breakpoint
+CREATE TABLE "trade_sums" (
+	"account_id" uuid NOT NULL,
+	"hours" integer NOT NULL,
+	"start" timestamp (3) with time zone NOT NULL,
+	"symbol" text NOT NULL,
+	"origin" text NOT NULL,
+	"trades" integer NOT NULL,
+	"wins" integer NOT NULL,
+	"losses" integer NOT NULL,
+	"won" numeric NOT NULL,
+	"lost" numeric NOT NULL,
+	"commission" numeric NOT NULL,
+	"swap" numeric NOT NULL,
+	"slippage_trades" integer NOT NULL,
+	"slippage_cost" numeric NOT NULL,
+	"mfe_trades" integer NOT NULL,
+	"mfe_amount" numeric NOT NULL,
+	"captured_amount" numeric NOT NULL,
+	CONSTRAINT "trade_sums_account_id_hours_start_symbol_origin_pk" PRIMARY KEY("account_id","hours","start","symbol","origin")
+);
+--> statement-breakpoint
+CREATE TABLE "trades" (
+	"account_id" uuid NOT NULL,
+	"id" text NOT NULL,
+	"position_id" text NOT NULL,
+	"symbol" text NOT NULL,
+	"side" text NOT NULL,
+	"origin" text NOT NULL,
+	"volume" numeric NOT NULL,
+	"digits" integer NOT NULL,
+	"pip_size" numeric NOT NULL,
+	"open_time" timestamp (3) with time zone,
+	"close_time" timestamp (3) with time zone NOT NULL,
+	"requested_open" numeric,
+	"filled_open" numeric,
+	"requested_close" numeric,
+	"filled_close" numeric NOT NULL,
+	"pips" numeric,
+	"pnl" numeric NOT NULL,
+	"commission" numeric NOT NULL,
+	"swap" numeric NOT NULL,
+	"entry_slippage_pips" numeric,
+	"exit_slippage_pips" numeric,
+	"slippage_cost" numeric,
+	"latency_ms" integer,
+	"mfe_pips" numeric,
+	"mae_pips" numeric,
+	"mfe_amount" numeric,
+	"mae_amount" numeric,
+	"left_behind_pips" numeric,
+	"left_behind_amount" numeric,
+	"captured_pct" numeric,
+	"close_reason" text NOT NULL,
+	"legs" jsonb NOT NULL,
+	"estimated" text[] NOT NULL,
+	"lookups_left" integer NOT NULL,
+	CONSTRAINT "trades_id_account_id_pk" PRIMARY KEY("id","account_id")
+);
+--> statement-breakpoint
 CREATE TABLE "users" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"email" text NOT NULL,
@@ -133,9 +224,19 @@ ALTER TABLE "drawings" ADD CONSTRAINT "drawings_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "events" ADD CONSTRAINT "events_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "exit_plans" ADD CONSTRAINT "exit_plans_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "rule_sets" ADD CONSTRAINT "rule_sets_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "deals" ADD CONSTRAINT "deals_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "position_notes" ADD CONSTRAINT "position_notes_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "trade_sums" ADD CONSTRAINT "trade_sums_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "trades" ADD CONSTRAINT "trades_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "push_devices_session_id_index" ON "push_devices" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "accounts_user_id_index" ON "accounts" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "accounts_engine_id_index" ON "accounts" USING btree ("engine_id");--> statement-breakpoint
 CREATE INDEX "events_account_id_at_sequence_index" ON "events" USING btree ("account_id","at","sequence");--> statement-breakpoint
-CREATE INDEX "exit_plans_account_id_created_at_index" ON "exit_plans" USING btree ("account_id","created_at");
+CREATE INDEX "exit_plans_account_id_created_at_index" ON "exit_plans" USING btree ("account_id","created_at");--> statement-breakpoint
+CREATE INDEX "deals_position_id_account_id_index" ON "deals" USING btree ("position_id","account_id");--> statement-breakpoint
+CREATE INDEX "deals_account_id_time_index" ON "deals" USING btree ("account_id","time");--> statement-breakpoint
+CREATE INDEX "trades_position_id_account_id_index" ON "trades" USING btree ("position_id","account_id");--> statement-breakpoint
+CREATE INDEX "trades_by_time" ON "trades" USING btree ("account_id","origin","close_time","id");--> statement-breakpoint
+CREATE INDEX "trades_by_symbol" ON "trades" USING btree ("account_id","symbol","origin","close_time","id");--> statement-breakpoint
+CREATE INDEX "trades_to_look_up" ON "trades" USING btree ("account_id","lookups_left","close_time") WHERE lookups_left > 0;
