@@ -1,0 +1,47 @@
+import { and, desc, eq, gt, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import type { Queryable } from './client';
+import { accounts } from './schema/accounts';
+import { engines } from './schema/fleet';
+
+/** An engine that has not renewed its heartbeat for this long counts as dead. */
+export const LEASE_MS = 10_000;
+
+/** A condition on a row of `engines`. It goes by the database's clock, so the hosts' clocks need not agree. */
+export const engineIsAlive: SQL = gt(engines.heartbeatAt, sql.raw(`now() - interval '${LEASE_MS} ms'`));
+
+/** A condition on a row of `engines`: a user with a reserved engine runs there alone, and nowhere else. */
+export const engineMayServe = (userId: SQLWrapper | string): SQL =>
+  sql`${engines.reservedForUserId} is not distinct from
+    (select reserved_for_user_id from engines reserved where reserved.reserved_for_user_id = ${userId} limit 1)`;
+
+export interface EngineAddress {
+  id: string;
+  url: string;
+}
+
+const address = { id: engines.id, url: engines.url };
+
+export async function liveOwnerOf(db: Queryable, accountId: string): Promise<EngineAddress | null> {
+  const [owner] = await db
+    .select(address)
+    .from(accounts)
+    .innerJoin(engines, eq(engines.id, accounts.engineId))
+    .where(and(eq(accounts.id, accountId), engineIsAlive));
+  return owner ?? null;
+}
+
+/** The emptiest engine that may take the user's next account, preferring one that knows `server`. */
+export async function engineWithRoom(
+  db: Queryable,
+  userId: string,
+  server = '',
+): Promise<EngineAddress | null> {
+  const room = sql`${engines.capacity} - ${db.$count(accounts, eq(accounts.engineId, engines.id))}`;
+  const [engine] = await db
+    .select(address)
+    .from(engines)
+    .where(and(engineIsAlive, engineMayServe(userId), gt(room, 0)))
+    .orderBy(desc(sql`${server} = any(${engines.servers})`), desc(room))
+    .limit(1);
+  return engine ?? null;
+}
