@@ -31,6 +31,7 @@ CREATE TABLE "account_states" (
 	"account_id" uuid PRIMARY KEY NOT NULL,
 	"memory" jsonb NOT NULL,
 	"live" jsonb NOT NULL,
+	"batch_id" uuid DEFAULT gen_random_uuid() NOT NULL,
 	"saved_at" timestamp (3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
@@ -45,6 +46,7 @@ CREATE TABLE "accounts" (
 	"currency" text,
 	"status" text NOT NULL,
 	"failure_reason" text,
+	"can_trade" boolean DEFAULT false NOT NULL,
 	"history_import" jsonb,
 	"engine_id" text,
 	"epoch" integer DEFAULT 0 NOT NULL,
@@ -76,8 +78,10 @@ CREATE TABLE "broker_servers" (
 --> statement-breakpoint
 CREATE TABLE "engines" (
 	"id" text PRIMARY KEY NOT NULL,
+	"run_id" uuid DEFAULT gen_random_uuid() NOT NULL,
 	"url" text NOT NULL,
 	"capacity" integer NOT NULL,
+	"servers" text[] DEFAULT '{}' NOT NULL,
 	"reserved_for_user_id" uuid,
 	"heartbeat_at" timestamp (3) with time zone DEFAULT now() NOT NULL
 );
@@ -232,6 +236,7 @@ CREATE INDEX "push_devices_session_id_index" ON "push_devices" USING btree ("ses
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "accounts_user_id_index" ON "accounts" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "accounts_engine_id_index" ON "accounts" USING btree ("engine_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "accounts_one_trader" ON "accounts" USING btree ("server","login") WHERE can_trade;--> statement-breakpoint
 CREATE INDEX "events_account_id_at_sequence_index" ON "events" USING btree ("account_id","at","sequence");--> statement-breakpoint
 CREATE INDEX "exit_plans_account_id_created_at_index" ON "exit_plans" USING btree ("account_id","created_at");--> statement-breakpoint
 CREATE INDEX "deals_position_id_account_id_index" ON "deals" USING btree ("position_id","account_id");--> statement-breakpoint
