@@ -1,0 +1,15 @@
+export {
+  useAccount,
+  useAccountIds,
+  useAccountsLoaded,
+  useAccountSummaries,
+  useIsAccountLive,
+  usePlans,
+  useRules,
+  type AccountSummary,
+} from './useAccounts';
+export { useRefresh, useStaleness } from './useConnection';
+export { useDisabledReason, useEdit } from './useEdit';
+export { usePagedQuery } from './usePagedQuery';
+export { useServices, useSignedIn, useUser } from './useSession';
+export { useQuotes, useSocketMessage } from './useSocket';

@@ -1,0 +1,4 @@
+export { ApiError } from './apiError';
+export { createServices } from './createServices';
+export type { Http } from './http';
+export type { Services } from './types';

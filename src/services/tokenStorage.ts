@@ -1,0 +1,1 @@
+export { tokenStorage } from './tokenStorage.native';
