@@ -1,0 +1,52 @@
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { radius, space, useBreakpoint, useTheme, type Tone } from '../../theme';
+import { Touchable } from './Touchable';
+
+export interface CardProps extends ViewProps {
+  variant?: 'plain' | 'raised' | 'glass';
+  /** Colours the border. */
+  tone?: Tone;
+  padding?: 'none' | 'row' | 'full';
+  onPress?: () => void;
+}
+
+export function Card({ variant = 'plain', tone, padding = 'full', onPress, style, ...rest }: CardProps) {
+  const { colors, tones, shadows } = useTheme();
+  const { narrow } = useBreakpoint();
+  const surface = [
+    styles.card,
+    padding === 'row' && styles.row,
+    padding === 'full' && { padding: narrow ? space.lg : space.xl },
+    {
+      backgroundColor: variant === 'plain' ? colors.card : colors[variant],
+      borderColor: tone ? tones[tone].edge : colors.line,
+      boxShadow: variant === 'raised' ? shadows.hero : shadows.card,
+    },
+    style,
+  ];
+  return onPress ? (
+    <Touchable {...rest} onPress={onPress} style={surface} />
+  ) : (
+    <View {...rest} style={surface} />
+  );
+}
+
+export function HeroCard({ tone = 'accent', ...rest }: Omit<CardProps, 'variant'>) {
+  return <Card variant="raised" tone={tone} {...rest} />;
+}
+
+export function Well({ style, ...rest }: ViewProps) {
+  const { colors } = useTheme();
+  return (
+    <View
+      {...rest}
+      style={[styles.well, { backgroundColor: colors.well, borderColor: colors.lineFaint }, style]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { borderRadius: radius.card, borderWidth: 1 },
+  row: { paddingVertical: 10, paddingHorizontal: 14 },
+  well: { borderRadius: radius.well, borderWidth: 1, padding: space.md },
+});

@@ -1,0 +1,105 @@
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import { useId, useState, type ReactNode, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { layout, radius, space, useTheme } from '../../theme';
+import { FIELD_TEXT, FieldFrame, useFieldBox, type FieldLabels } from './FieldFrame';
+import type { Icon } from './icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export interface FieldProps extends FieldLabels, TextInputProps {
+  icon?: Icon;
+  suffix?: ReactNode;
+  /** A password: hidden, with a button that reveals it. */
+  secret?: boolean;
+  disabled?: boolean;
+  ref?: Ref<TextInput>;
+}
+
+export function Field({
+  label,
+  hideLabel,
+  hint,
+  error,
+  containerStyle,
+  icon: Glyph,
+  suffix,
+  secret,
+  disabled,
+  onFocus,
+  onBlur,
+  style,
+  ...input
+}: FieldProps) {
+  const { t } = useTranslation();
+  const { colors, tones } = useTheme();
+  const [focused, setFocused] = useState(false);
+  const [revealed, setRevealed] = useState(false);
+  const box = useFieldBox({ error, focused });
+  const noteId = useId();
+  const RevealGlyph = revealed ? EyeOff : Eye;
+
+  return (
+    <FieldFrame {...{ label, hideLabel, hint, error, containerStyle, noteId }}>
+      <View style={box}>
+        {Glyph && <Glyph size={18} color={colors.textMuted} />}
+        <TextInput
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          aria-describedby={error || hint ? noteId : undefined}
+          aria-disabled={disabled}
+          accessibilityHint={error ?? hint}
+          editable={!disabled}
+          placeholderTextColor={colors.textFaint}
+          cursorColor={tones.accent.solid}
+          maxFontSizeMultiplier={2}
+          {...(secret && { secureTextEntry: !revealed, autoCapitalize: 'none', autoCorrect: false })}
+          {...input}
+          onFocus={(event) => {
+            setFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setFocused(false);
+            onBlur?.(event);
+          }}
+          style={[styles.input, { color: disabled ? colors.textMuted : colors.text }, style]}
+        />
+        {typeof suffix === 'string' ? <Text variant="subtitle">{suffix}</Text> : suffix}
+        {secret && (
+          <Touchable
+            aria-label={t(revealed ? 'hideTyped' : 'showTyped')}
+            onPress={() => setRevealed(!revealed)}
+            style={styles.reveal}
+          >
+            <RevealGlyph size={18} color={colors.textMuted} />
+          </Touchable>
+        )}
+      </View>
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    ...FIELD_TEXT,
+    flex: 1,
+    minWidth: 0,
+    alignSelf: 'stretch',
+    paddingVertical: space.md,
+    paddingHorizontal: 0,
+    // The box around it shows the focus.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  reveal: {
+    width: layout.touch,
+    height: layout.touch,
+    marginRight: -space.md,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.tile,
+  },
+});

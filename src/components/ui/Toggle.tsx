@@ -1,0 +1,62 @@
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { layout, palette, radius, useTheme } from '../../theme';
+import { ListRow, type ListRowProps } from './ListRow';
+import { Touchable, type TouchableProps } from './Touchable';
+
+interface SwitchState {
+  value: boolean;
+  onChange: (value: boolean) => void;
+  disabled?: boolean;
+}
+
+const KNOB = 22;
+const TRAVEL = 18;
+
+function Track({ on }: { on: boolean }) {
+  const { colors, tones } = useTheme();
+  const slide = useAnimatedStyle(() => ({
+    transform: [{ translateX: withTiming(on ? TRAVEL : 0, { duration: 180 }) }],
+  }));
+  return (
+    <View style={[styles.track, { backgroundColor: on ? tones.accent.solid : colors.textFaint }]}>
+      <Animated.View style={[styles.knob, slide]} />
+    </View>
+  );
+}
+
+function Switchable({ value, onChange, ...rest }: SwitchState & TouchableProps) {
+  return (
+    <Touchable
+      role="switch"
+      aria-checked={value}
+      onPress={() => onChange(!value)}
+      style={styles.target}
+      {...rest}
+    />
+  );
+}
+
+export function Toggle({ label, ...state }: SwitchState & { label: string }) {
+  return (
+    <Switchable aria-label={label} {...state}>
+      <Track on={state.value} />
+    </Switchable>
+  );
+}
+
+type ToggleRowProps = SwitchState & Pick<ListRowProps, 'title' | 'detail' | 'icon' | 'tone'>;
+
+export function ToggleRow({ value, onChange, disabled, ...row }: ToggleRowProps) {
+  return (
+    <Switchable aria-label={row.title} accessibilityHint={row.detail} {...{ value, onChange, disabled }}>
+      <ListRow {...row} trailing={<Track on={value} />} />
+    </Switchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: layout.touch, justifyContent: 'center', borderRadius: radius.tile },
+  track: { width: KNOB + TRAVEL + 6, padding: 3, borderRadius: radius.pill },
+  knob: { width: KNOB, height: KNOB, borderRadius: radius.pill, backgroundColor: palette.white },
+});

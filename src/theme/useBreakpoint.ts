@@ -1,0 +1,7 @@
+import { useWindowDimensions } from 'react-native';
+import { layout } from './scales';
+
+export function useBreakpoint() {
+  const { width } = useWindowDimensions();
+  return { narrow: width < layout.narrowBelow, wide: width >= layout.wideFrom };
+}

@@ -1,0 +1,8 @@
+import { usePreferences } from '../services/preferences';
+import { dark } from './dark';
+import { light } from './light';
+import type { Scheme, Theme } from './types';
+
+export const themes: Record<Scheme, Theme> = { dark, light };
+
+export const useTheme = (): Theme => usePreferences(({ scheme }) => themes[scheme]);
