@@ -1,0 +1,94 @@
+import { z } from 'zod';
+import { pageOf } from '../../domain/envelopes';
+import { id } from '../../domain/fields';
+import { tradedSymbolSchema, tradeSchema, tradeSummarySchema } from '../../domain/trade';
+import { tradedSymbolsQuerySchema, tradeFilterSchema, tradePageQuerySchema } from '../../domain/tradeFilter';
+import { ownedAccount } from '../accounts/store';
+import type { Routes } from '../context';
+import { ApiError } from '../http/errors';
+import { streamTradesAsCsv } from './csv';
+import { selectionOf } from './selection';
+import { readTrade, readTradedSymbols, readTradePage, tradeId } from './store';
+import { summariseTrades } from './summary';
+
+const tags = ['Trades'];
+
+export const tradeRoutes: Routes = async (app, { db }) => {
+  app.get(
+    '/trades',
+    {
+      schema: {
+        summary: 'List closed trades, newest first',
+        tags,
+        querystring: tradePageQuerySchema,
+        response: { 200: pageOf(tradeSchema) },
+      },
+    },
+    async ({ user, query }) =>
+      readTradePage(db, await selectionOf(db, user.id, query), query.cursor, query.limit),
+  );
+
+  app.get(
+    '/trades/summary',
+    {
+      schema: {
+        summary: 'Total the trades that match a filter, for each currency',
+        tags,
+        querystring: tradeFilterSchema,
+        response: { 200: tradeSummarySchema },
+      },
+    },
+    async ({ user, query }) => summariseTrades(db, await selectionOf(db, user.id, query)),
+  );
+
+  app.get(
+    '/trades/symbols',
+    {
+      schema: {
+        summary: 'List every symbol that has been traded',
+        tags,
+        querystring: tradedSymbolsQuerySchema,
+        response: { 200: pageOf(tradedSymbolSchema) },
+      },
+    },
+    async ({ user, query }) => ({
+      items: await readTradedSymbols(db, await selectionOf(db, user.id, tradeFilterSchema.parse(query))),
+      nextCursor: null,
+    }),
+  );
+
+  app.get(
+    '/trades/export',
+    {
+      schema: {
+        summary: 'Download the trades that match a filter as CSV',
+        tags,
+        querystring: tradeFilterSchema,
+      },
+    },
+    async ({ user, query }, reply) => {
+      const selection = await selectionOf(db, user.id, query);
+      return reply
+        .type('text/csv; charset=utf-8')
+        .header('content-disposition', 'attachment; filename="holdline-trades.csv"')
+        .send(streamTradesAsCsv(db, selection));
+    },
+  );
+
+  app.get(
+    '/accounts/:id/trades/:tradeId',
+    {
+      schema: {
+        summary: 'Read one trade',
+        tags,
+        params: z.object({ id, tradeId }),
+        response: { 200: tradeSchema },
+      },
+    },
+    async ({ user, params }) => {
+      const trade = await readTrade(db, await ownedAccount(db, user.id, params.id), params.tradeId);
+      if (!trade) throw new ApiError('not_found');
+      return trade;
+    },
+  );
+};

@@ -1,0 +1,114 @@
+import { sql, type SQL } from 'drizzle-orm';
+import type { Database } from '../../db/client';
+import { accounts } from '../../db/schema/accounts';
+import { trades, tradeSums } from '../../db/schema/ledger';
+import { eachSum, PERIOD_HOURS, type SumColumn } from '../../db/tradeSums';
+import { sumOf, ZERO, type Decimal } from '../../domain/decimal';
+import type { TradeSummary, TradeTotals } from '../../domain/trade';
+import type { Period } from '../../domain/tradeFilter';
+import { matchingSums, runsOf, within, type Selection } from './selection';
+
+const HOUR_MS = 3_600_000;
+const FEWEST_CURVE_STEPS = 30;
+const MOST_CURVE_STEPS = 120;
+
+/** Whole summed periods of `hours`, or with null a remainder that is read trade by trade. */
+type Piece = Period & { hours: number | null };
+type Step = Record<SumColumn | 'currency', string> & { time: number };
+
+/** Tiles a period with the longest sums that fit, which leaves under an hour of single trades at each end. */
+function piecesOf({ start, end }: Period, [hours, ...shorter]: number[]): Piece[] {
+  if (start >= end) return [];
+  if (!hours) return [{ start, end, hours: null }];
+  const length = hours * HOUR_MS;
+  const whole = { start: Math.ceil(start / length) * length, end: Math.floor(end / length) * length };
+  if (whole.start >= whole.end) return piecesOf({ start, end }, shorter);
+  return [
+    ...piecesOf({ start, end: whole.start }, shorter),
+    { ...whole, hours },
+    ...piecesOf({ start: whole.end, end }, shorter),
+  ];
+}
+
+/** From the selection's first close to its last. */
+async function tradedPeriod(db: Database, selection: Selection): Promise<Period | null> {
+  const { runs, inRun } = runsOf(db, selection);
+  const closeTime = (extreme: 'min' | 'max') => sql<Date | null>`${sql.raw(extreme)}((
+    select ${sql.raw(extreme)}(close_time) from ${trades}
+    where ${inRun} and ${within(trades.closeTime, selection.period)}))`;
+  const [found] = await db
+    .select({
+      first: closeTime('min').mapWith(trades.closeTime),
+      last: closeTime('max').mapWith(trades.closeTime),
+    })
+    .from(runs);
+  return found?.first && found.last ? { start: found.first.getTime(), end: found.last.getTime() + 1 } : null;
+}
+
+function selectPiece(db: Database, selection: Selection, piece: Piece): SQL {
+  if (piece.hours) {
+    return sql`
+      select account_id, start + hours * interval '1 hour' - interval '1 ms' as time, ${eachSum((column) => column)}
+      from ${tradeSums}
+      where ${matchingSums(selection)} and hours = ${piece.hours} and ${within(tradeSums.start, piece)}`;
+  }
+  const { runs, inRun } = runsOf(db, selection);
+  return sql`
+    select ${trades.accountId}, close_time as time, ${eachSum((column, share) => `${share} as ${column}`)}
+    from ${runs} join ${trades} on ${inRun} and ${within(trades.closeTime, piece)}`;
+}
+
+const shareOf = (part: Decimal, whole: Decimal, decimals: number): string | null =>
+  whole.isZero() ? null : part.div(whole).decimalPlaces(decimals).toString();
+
+function totalsOf(currency: string, steps: Step[]): TradeTotals {
+  const total = (column: SumColumn) => sumOf(steps, (step) => step[column]);
+  const [count, wins, won, lost] = [total('trades'), total('wins'), total('won'), total('lost')];
+  const [commission, swap] = [total('commission'), total('swap')];
+  const slippageTrades = total('slippage_trades').toNumber();
+  let running = ZERO;
+  return {
+    currency,
+    trades: count.toNumber(),
+    wins: wins.toNumber(),
+    losses: total('losses').toNumber(),
+    netPnl: won.minus(lost).toString(),
+    winRatePct: wins.times(100).div(count).decimalPlaces(1).toString(),
+    profitFactor: shareOf(won, lost, 2),
+    commission: commission.toString(),
+    swap: swap.toString(),
+    costs: commission.plus(swap).toString(),
+    slippageCost: slippageTrades > 0 ? total('slippage_cost').toString() : null,
+    slippageTrades,
+    capturedPct: shareOf(total('captured_amount').times(100), total('mfe_amount'), 1),
+    mfeTrades: total('mfe_trades').toNumber(),
+    curve: steps.map((step) => {
+      running = running.plus(step.won).minus(step.lost);
+      return { time: new Date(step.time).toISOString(), pnl: running.toString() };
+    }),
+  };
+}
+
+/** Totals and the cumulative curve, for each currency apart. */
+export async function summariseTrades(db: Database, selection: Selection): Promise<TradeSummary> {
+  const traded = await tradedPeriod(db, selection);
+  if (!traded) return { totals: [] };
+  const lengthMs = traded.end - traded.start;
+  const fineEnough = PERIOD_HOURS.filter((hours) => hours * HOUR_MS * FEWEST_CURVE_STEPS <= lengthMs);
+  const pieces = piecesOf(traded, fineEnough).map((piece) => selectPiece(db, selection, piece));
+
+  const { rows: steps } = await db.execute<Step>(sql`
+    select currency, (extract(epoch from max(time)) * 1000)::float8 as time,
+      ${eachSum((column) => `sum(${column}) as ${column}`)}
+    from (${sql.join(pieces, sql` union all `)}) as pieces join ${accounts} on ${accounts.id} = account_id
+    where trades > 0
+    group by currency, date_bin(${`${Math.ceil(lengthMs / MOST_CURVE_STEPS)} ms`}, time, 'epoch')
+    order by 2`);
+  const totals = [...new Set(steps.map((step) => step.currency))].map((currency) =>
+    totalsOf(
+      currency,
+      steps.filter((step) => step.currency === currency),
+    ),
+  );
+  return { totals: totals.sort((a, b) => b.trades - a.trades) };
+}
