@@ -59,6 +59,11 @@ export interface Notifications {
   unreadable: { name: string; code: number; message: string };
   /** Every second, from the loop that polls. */
   heartbeat: Record<string, never>;
+  /**
+   * Any process: the next rows of the list that the running `call` will answer; its result holds the last
+   * ones. A long list comes 250 rows a line, so that reading it holds up no other account.
+   */
+  rows: { rows: Mt5Record[] };
 }
 
 /** One bridge process. It does one thing at a time. */
@@ -77,8 +82,9 @@ export interface BrokerLogin {
 
 /** One account's running terminal. */
 export interface Terminal {
-  /** What `initialize` takes as `path`; bridges with the same path share one login. */
+  /** What `initialize` takes as `path`; bridges with the same path share one login. Its folder is `data_path`. */
   readonly path: string;
+  isRunning(): boolean;
   startBridge(): BridgePipe;
   /** The server that the journal's last failed login names, if any. */
   serverOfFailedLogin(): Promise<string | null>;

@@ -1,0 +1,140 @@
+import { z } from 'zod';
+import { sumOf, ZERO } from '../../../domain/decimal';
+import type { Deal, PastOrder } from '../../broker';
+import {
+  balanceChangeOf,
+  DealEntry,
+  inDealOrder,
+  isServerDeal,
+  isTradeDeal,
+  sideOfDeal,
+} from '../../ledger/deals';
+import { DAY, type BrokerClock } from '../clock';
+import type { CallParams } from '../protocol';
+import { accountRecord, dealRecord, orderRecord } from '../records';
+import { toDeal, toPastOrder } from '../translate';
+import type { HistoryReader } from './reader';
+
+const STEADY_MS = 2_500;
+/** An account with money has at least its deposit, so an empty history gets longer to appear. */
+const STEADY_WHEN_EMPTY_MS = 10_000;
+const SETTLE_POLL_MS = 250;
+const SETTLE_MS = 300_000;
+/** Up to this many deals, adding them all up is quicker than waiting to see whether more arrive. */
+const MAX_DEALS_TO_ADD_UP = 5_000;
+const HALF_A_CENT = '0.005';
+
+const count = z.int();
+type Selection = Pick<CallParams, 'args' | 'kwargs'>;
+
+/** The positions of which `deals` cannot be the whole story: they lack the entry, or do not add up to flat. */
+function unfinishedPositions(deals: Deal[]): string[] {
+  const byPosition = new Map<string, Deal[]>();
+  for (const deal of deals.filter(isTradeDeal)) {
+    byPosition.set(deal.positionId, [...(byPosition.get(deal.positionId) ?? []), deal]);
+  }
+  const isWhole = (legs: Deal[]) =>
+    legs[0]?.entry === DealEntry.In &&
+    !isServerDeal(legs[0]) &&
+    sumOf(legs, (deal) => (sideOfDeal(deal) === 'buy' ? deal.volume : `-${deal.volume}`)).isZero();
+  return [...byPosition].filter(([id, legs]) => id !== '0' && !isWhole(legs)).map(([id]) => id);
+}
+
+/** Deals and past orders. After a login the terminal downloads them, and meanwhile answers short without an error. */
+export class DealHistory {
+  private readonly reader: HistoryReader;
+  private readonly clock: BrokerClock;
+  private settling: Promise<void> | null = null;
+
+  constructor(reader: HistoryReader, clock: BrokerClock) {
+    this.reader = reader;
+    this.clock = clock;
+  }
+
+  /** The terminal has been away, and may have more to download. */
+  unsettle(): void {
+    this.settling = null;
+  }
+
+  settled(): Promise<void> {
+    return (this.settling ??= this.waitForDownload().catch((error) => {
+      this.unsettle();
+      throw error;
+    }));
+  }
+
+  async recentDeals(since: number, openPositionIds: string[]): Promise<Deal[]> {
+    await this.settled();
+    // Open-ended, so that a wrong guess at the broker's offset hides none of the latest deals.
+    const recent = await this.deals(since, Date.now() + DAY);
+    const byTicket = new Map(recent.map((deal) => [deal.ticket, deal]));
+    for (const position of new Set([...openPositionIds, ...unfinishedPositions(recent)])) {
+      for (const deal of await this.readDeals({ kwargs: { position } })) {
+        if (deal.positionId === position) byTicket.set(deal.ticket, deal);
+      }
+    }
+    return [...byTicket.values()].sort(inDealOrder);
+  }
+
+  async countDeals(from: number, to: number): Promise<number> {
+    return count.parse(
+      await this.reader.value('history_deals_total', ...this.clock.secondsCovering(from, to)),
+    );
+  }
+
+  async deals(from: number, to: number): Promise<Deal[]> {
+    const deals = await this.readDeals({ args: this.clock.secondsCovering(from, to) });
+    return deals.filter(({ time }) => time >= from && time < to).sort(inDealOrder);
+  }
+
+  /** Brokers select by the setup or the done time, so an order counts if either lies in the range. */
+  async orders(from: number, to: number): Promise<PastOrder[]> {
+    const orders = await this.reader.list(
+      { name: 'history_orders_get', args: this.clock.secondsCovering(from, to) },
+      (row) => toPastOrder(orderRecord.parse(row), this.clock),
+    );
+    return orders.filter(({ setupTime, doneTime }) =>
+      [setupTime, doneTime].some((at) => at >= from && at < to),
+    );
+  }
+
+  async ordersOfPosition(position: string): Promise<PastOrder[]> {
+    const records = await this.reader.list({ name: 'history_orders_get', kwargs: { position } }, (row) =>
+      orderRecord.parse(row),
+    );
+    return records
+      .filter((order) => order.position_id === position)
+      .map((order) => toPastOrder(order, this.clock));
+  }
+
+  private readDeals(selection: Selection): Promise<Deal[]> {
+    return this.reader.list({ name: 'history_deals_get', ...selection }, (row) =>
+      toDeal(dealRecord.parse(row), this.clock),
+    );
+  }
+
+  private async waitForDownload(): Promise<void> {
+    const startedAt = performance.now();
+    let last = { total: -1, since: startedAt };
+    while (performance.now() - startedAt < SETTLE_MS) {
+      const total = await this.countDeals(0, Date.now() + DAY);
+      if (total !== last.total) {
+        last = { total, since: performance.now() };
+        if (total <= MAX_DEALS_TO_ADD_UP && (await this.explainsBalance())) return;
+      } else if (performance.now() - last.since >= (total === 0 ? STEADY_WHEN_EMPTY_MS : STEADY_MS)) return;
+      await new Promise((resolve) => setTimeout(resolve, SETTLE_POLL_MS));
+    }
+    throw new Error('The history is still downloading');
+  }
+
+  /** Deals that add up to the balance are evidently all there. */
+  private async explainsBalance(): Promise<boolean> {
+    let total = ZERO;
+    const args = this.clock.secondsCovering(0, Date.now() + DAY);
+    await this.reader.list({ name: 'history_deals_get', args }, (row) => {
+      total = total.plus(balanceChangeOf(toDeal(dealRecord.parse(row), this.clock)));
+    });
+    const { balance } = accountRecord.parse(await this.reader.value('account_info'));
+    return total.minus(balance).abs().lt(HALF_A_CENT);
+  }
+}
