@@ -72,7 +72,7 @@ export const tradeSchema = z.object({
 });
 export type Trade = z.infer<typeof tradeSchema>;
 
-const tradeTotalsSchema = z.object({
+export const tradeTotalsSchema = z.object({
   currency: z.string(),
   trades: z.number(),
   wins: z.number(),
@@ -90,11 +90,6 @@ const tradeTotalsSchema = z.object({
   curve: z.array(z.object({ time: isoTime, pnl: decimalText })).describe('Cumulative net P&L, oldest first'),
 });
 export type TradeTotals = z.infer<typeof tradeTotalsSchema>;
-
-export const tradeSummarySchema = z.object({
-  totals: z.array(tradeTotalsSchema).describe('One for each currency, most trades first'),
-});
-export type TradeSummary = z.infer<typeof tradeSummarySchema>;
 
 export const tradedSymbolSchema = z.object({ name: z.string(), trades: z.number() });
 export type TradedSymbol = z.infer<typeof tradedSymbolSchema>;

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { pageOf } from '../../domain/envelopes';
 import { id } from '../../domain/fields';
-import { tradedSymbolSchema, tradeSchema, tradeSummarySchema } from '../../domain/trade';
+import { tradedSymbolSchema, tradeSchema, tradeTotalsSchema } from '../../domain/trade';
 import { tradedSymbolsQuerySchema, tradeFilterSchema, tradePageQuerySchema } from '../../domain/tradeFilter';
 import { ownedAccount } from '../accounts/store';
 import type { Routes } from '../context';
@@ -35,10 +35,13 @@ export const tradeRoutes: Routes = async (app, { db }) => {
         summary: 'Total the trades that match a filter, for each currency',
         tags,
         querystring: tradeFilterSchema,
-        response: { 200: tradeSummarySchema },
+        response: { 200: pageOf(tradeTotalsSchema) },
       },
     },
-    async ({ user, query }) => summariseTrades(db, await selectionOf(db, user.id, query)),
+    async ({ user, query }) => ({
+      items: await summariseTrades(db, await selectionOf(db, user.id, query)),
+      nextCursor: null,
+    }),
   );
 
   app.get(

@@ -4,7 +4,7 @@ import { accounts } from '../../db/schema/accounts';
 import { trades, tradeSums } from '../../db/schema/ledger';
 import { eachSum, PERIOD_HOURS, type SumColumn } from '../../db/tradeSums';
 import { sumOf, ZERO, type Decimal } from '../../domain/decimal';
-import type { TradeSummary, TradeTotals } from '../../domain/trade';
+import type { TradeTotals } from '../../domain/trade';
 import type { Period } from '../../domain/tradeFilter';
 import { matchingSums, runsOf, within, type Selection } from './selection';
 
@@ -89,10 +89,10 @@ function totalsOf(currency: string, steps: Step[]): TradeTotals {
   };
 }
 
-/** Totals and the cumulative curve, for each currency apart. */
-export async function summariseTrades(db: Database, selection: Selection): Promise<TradeSummary> {
+/** Totals and the cumulative curve, for each currency apart, most trades first. */
+export async function summariseTrades(db: Database, selection: Selection): Promise<TradeTotals[]> {
   const traded = await tradedPeriod(db, selection);
-  if (!traded) return { totals: [] };
+  if (!traded) return [];
   const lengthMs = traded.end - traded.start;
   const fineEnough = PERIOD_HOURS.filter((hours) => hours * HOUR_MS * FEWEST_CURVE_STEPS <= lengthMs);
   const pieces = piecesOf(traded, fineEnough).map((piece) => selectPiece(db, selection, piece));
@@ -110,5 +110,5 @@ export async function summariseTrades(db: Database, selection: Selection): Promi
       steps.filter((step) => step.currency === currency),
     ),
   );
-  return { totals: totals.sort((a, b) => b.trades - a.trades) };
+  return totals.sort((a, b) => b.trades - a.trades);
 }

@@ -7,7 +7,7 @@ export type AccountTab = (typeof ACCOUNT_TABS)[number];
 
 /** Params can come from a typed URL, so a screen checks any that must be one of a set. */
 export type TabParams = {
-  History: { accountId?: string; symbol?: string; from?: string; to?: string } | undefined;
+  History: { accountId?: string; symbol?: string; origin?: string; from?: string; to?: string } | undefined;
   Chart: { symbol?: string; tf?: string; accountId?: string } | undefined;
   Dashboard: undefined;
   Feed: { accountId?: string } | undefined;
