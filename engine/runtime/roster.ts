@@ -1,0 +1,177 @@
+import { ClaimLost, type Claim } from '../fleet/claims';
+import { admit, findAccount, markFailed } from './connectionStore';
+import type { EngineContext } from './context';
+import { loadGuardState } from './guardStore';
+import { AccountRunner, type RunnerEnd, type RunnerOptions } from './runner';
+import { BrokerSession } from './session';
+import { waitWhile, within } from './waiting';
+
+const LAST_SAVE_MS = 5_000;
+const LAST_ORDERS_MS = 5_000;
+/** An account that fails this soon after starting will fail again, and each restart is a login at the broker. */
+const SHAKY_MS = 60_000;
+const REST_MS = 5_000;
+
+/** The accounts that this engine runs: starting them, stopping them, and what follows when one stops itself. */
+export class Roster {
+  private readonly runners = new Map<string, AccountRunner>();
+  private readonly changes = new Map<string, Promise<unknown>>();
+  private readonly resting = new Set<string>();
+  /** Let in with a password that could only watch. */
+  private readonly watchers = new Set<AccountRunner>();
+
+  constructor(private readonly context: EngineContext) {}
+
+  runner(accountId: string): AccountRunner | undefined {
+    return this.runners.get(accountId);
+  }
+
+  all(): AccountRunner[] {
+    return [...this.runners.values()];
+  }
+
+  /** Running, or in the middle of starting or stopping. */
+  has(accountId: string): boolean {
+    return this.runners.has(accountId) || this.changes.has(accountId);
+  }
+
+  get room(): number {
+    const changing = this.changingIds.filter((id) => !this.runners.has(id));
+    return this.context.settings.capacity - this.runners.size - changing.length;
+  }
+
+  get changingIds(): string[] {
+    return [...this.changes.keys()];
+  }
+
+  get restingIds(): string[] {
+    return [...this.resting];
+  }
+
+  /** Starts and stops of one account take turns, so that no two of them share its terminal. */
+  change<Value>(accountId: string, work: () => Promise<Value>): Promise<Value> {
+    const result = (this.changes.get(accountId) ?? Promise.resolve()).then(work);
+    const finish = () => this.changes.get(accountId) === finished && this.changes.delete(accountId);
+    const finished: Promise<unknown> = result.then(finish, finish);
+    this.changes.set(accountId, finished);
+    return result;
+  }
+
+  run(options: RunnerOptions, admittedToTrade: boolean): AccountRunner {
+    const runner: AccountRunner = new AccountRunner(this.context, options, (reason) =>
+      this.onEnd(runner, reason),
+    );
+    this.runners.set(options.claim.accountId, runner);
+    if (!admittedToTrade) this.watchers.add(runner);
+    runner.start();
+    return runner;
+  }
+
+  /** Starts a claimed account with its stored password. It is blind until its terminal has logged in. */
+  resume(claim: Claim): void {
+    const { db, lanes, keyring, log, metrics } = this.context;
+    const { accountId } = claim;
+    this.changeUnattended(accountId, async () => {
+      let session: BrokerSession | undefined;
+      try {
+        const account = await lanes.accounts(() => findAccount(db, accountId));
+        if (account?.epoch !== claim.epoch || !account.credential) return;
+        const stored = await lanes.accounts(() => loadGuardState(db, accountId));
+        session = new BrokerSession(this.context, account, keyring.open(accountId, account.credential));
+        const runner = this.run({ claim, userId: account.userId, stored, session }, account.canTrade);
+        void session.firstLogin.then((failure) => {
+          if (failure === 'invalid_credentials')
+            runner.inbox.receive({ type: 'lost', reason: 'password_changed' });
+          else if (failure) runner.inbox.receive({ type: 'lost', reason: 'feed_lost' });
+        });
+        log.info(claim, 'Resumed an account');
+      } catch (error) {
+        metrics.faults.inc();
+        this.rest(accountId);
+        await session?.close();
+        throw error;
+      }
+    });
+  }
+
+  /** Stops at once, stores what is left, and closes the terminal. Call it inside `change`, or hand it to it. */
+  async stop(runner: AccountRunner): Promise<void> {
+    const { accountId } = runner.claim;
+    runner.halt();
+    this.watchers.delete(runner);
+    if (this.runners.get(accountId) === runner) this.runners.delete(accountId);
+    runner.recorder.add({});
+    const closed = runner.session.close().catch((error) => {
+      this.context.log.error({ err: error, accountId }, 'Could not close a terminal');
+    });
+    await within(LAST_SAVE_MS, runner.recorder.stored());
+    runner.recorder.abandon();
+    runner.publisher.close();
+    await closed;
+  }
+
+  /** Lets a flatten that is under way finish, since the next engine needs a login before it can go on. */
+  handOver(runner: AccountRunner): void {
+    this.changeUnattended(runner.claim.accountId, async () => {
+      await waitWhile(() => runner.ordersInFlight > 0, LAST_ORDERS_MS);
+      await this.stop(runner);
+    });
+  }
+
+  async handOverAll(): Promise<void> {
+    while (this.runners.size > 0 || this.changes.size > 0) {
+      for (const runner of this.all()) this.handOver(runner);
+      await Promise.all(this.changes.values());
+    }
+  }
+
+  /** A disabled account looks like an investor login, so one may turn out able to trade after all. */
+  admitNewTraders(): void {
+    const { db, lanes, keyring } = this.context;
+    for (const runner of this.watchers) {
+      const { claim, session } = runner;
+      if (!session.canTrade || this.changes.has(claim.accountId)) continue;
+      this.changeUnattended(claim.accountId, async () => {
+        const credential = keyring.seal(claim.accountId, session.password);
+        if (await lanes.accounts(() => admit(db, claim, credential, true)))
+          return void this.watchers.delete(runner);
+        await this.stop(runner);
+        await lanes.accounts(() => markFailed(db, claim, 'already_connected'));
+      });
+    }
+  }
+
+  /** Unless it is marked failed, the fleet finds the account ours but not running, and starts it afresh. */
+  private onEnd(runner: AccountRunner, reason: RunnerEnd): void {
+    const { db, lanes, log, metrics } = this.context;
+    const { claim, recorder, publisher } = runner;
+    log.warn({ ...claim, reason }, 'An account has stopped');
+    if (reason === 'claim_lost') recorder.abandon();
+    if (reason === 'fault') {
+      metrics.faults.inc();
+      publisher.close();
+      recorder.add({
+        events: [{ code: 'protection_lost', params: { reason: 'no_engine' }, at: Date.now() }],
+      });
+      if (Date.now() - runner.startedAt < SHAKY_MS) this.rest(claim.accountId);
+    }
+    const stopped = this.stop(runner);
+    this.changeUnattended(claim.accountId, async () => {
+      await stopped;
+      if (reason === 'password_changed')
+        await lanes.accounts(() => markFailed(db, claim, 'invalid_credentials'));
+    });
+  }
+
+  private rest(accountId: string): void {
+    this.resting.add(accountId);
+    setTimeout(() => this.resting.delete(accountId), REST_MS).unref();
+  }
+
+  private changeUnattended(accountId: string, work: () => Promise<void>): void {
+    this.change(accountId, work).catch((error) => {
+      if (error instanceof ClaimLost) return;
+      this.context.log.error({ err: error, accountId }, 'Could not start or stop an account');
+    });
+  }
+}

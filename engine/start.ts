@@ -1,0 +1,48 @@
+import { migrateDatabase } from '../db/migrate';
+import type { Listener } from '../server/listen';
+import { serveMetrics } from '../server/metrics';
+import { Fleet } from './fleet/fleet';
+import type { TerminalHost } from './mt5/protocol';
+import { serveEngine } from './rpc/server';
+import { Connections } from './runtime/connections';
+import { createContext } from './runtime/context';
+import { addGauges } from './runtime/metrics';
+import { Roster } from './runtime/roster';
+import { createEngineService } from './runtime/service';
+import type { EngineSettings } from './settings';
+
+/** Resolves once the engine is in the fleet and has taken back the accounts that were its own. */
+export async function startEngine(settings: EngineSettings, terminals: TerminalHost) {
+  await migrateDatabase(settings.databaseUrl);
+  const context = createContext(settings, terminals);
+  const { log } = context;
+  const roster = new Roster(context);
+  const connections = new Connections(context, roster);
+  const fleet = new Fleet(context, roster, connections);
+
+  const router = await serveEngine(
+    settings,
+    createEngineService(roster, connections),
+    () => fleet.isReady,
+    log,
+  );
+  let metrics: Listener | undefined;
+  if (settings.metricsPort !== undefined) {
+    addGauges(context, roster);
+    metrics = await serveMetrics(context.metrics.registry, settings.host, settings.metricsPort);
+  }
+  const url = settings.url ?? router.url;
+  await fleet.join(url);
+  log.info({ url, metricsUrl: metrics?.url }, 'The engine is running');
+
+  return {
+    url,
+    metricsUrl: metrics?.url,
+    async stop(): Promise<void> {
+      await fleet.leave();
+      await Promise.all([router.close(), metrics?.close()]);
+      await Promise.all([context.db.$client.end(), context.historyDb.$client.end()]);
+      log.info('The engine has stopped');
+    },
+  };
+}
