@@ -1,0 +1,1 @@
+"""A pipe between the engine and the MetaTrader5 package. engine/mt5/protocol.ts describes its messages."""

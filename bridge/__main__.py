@@ -1,0 +1,5 @@
+from importlib import import_module
+
+from .server import serve
+
+serve(import_module("MetaTrader5"))

@@ -1,0 +1,87 @@
+"""The process: one request at a time, and polling in between once it is asked to watch."""
+
+import ctypes
+import json
+import os
+import signal
+import sys
+import threading
+from queue import SimpleQueue
+from types import ModuleType
+from typing import Any, NoReturn
+
+from .calls import CallFailed, call
+from .watcher import Watcher
+from .wire import Record, notify, plain, send
+
+ROWS_PER_LINE = 250
+METHOD_NOT_FOUND = -32601
+INTERNAL_ERROR = -32603
+PR_SET_PDEATHSIG = 1
+
+
+class Server:
+    def __init__(self, mt5: ModuleType) -> None:
+        self._mt5 = mt5
+        self._watcher: Watcher | None = None
+
+    def run(self, requests: "SimpleQueue[bytes]") -> NoReturn:
+        while True:
+            if self._watcher is None or not requests.empty():
+                self._answer(requests.get())
+            else:
+                self._watcher.poll()
+                self._watcher.pause()
+
+    def _answer(self, line: bytes) -> None:
+        request_id = None
+        try:
+            request = json.loads(line)
+            request_id = request["id"]
+            send(id=request_id, result=self._dispatch(request["method"], request["params"]))
+        except CallFailed as failure:
+            send(id=request_id, error={"code": failure.code, "message": str(failure)})
+        except Exception as error:
+            # Only its kind: the text could quote a password.
+            send(id=request_id, error={"code": INTERNAL_ERROR, "message": type(error).__name__})
+
+    def _dispatch(self, method: str, params: Record) -> Any:
+        if method == "call":
+            return _in_short_lines(call(self._mt5, params))
+        if method != "watch":
+            raise CallFailed(method, METHOD_NOT_FOUND, "No such method")
+        watcher = self._watcher or Watcher(self._mt5)
+        watcher.configure(params)
+        self._watcher = watcher
+        return None
+
+
+def _in_short_lines(result: Any) -> Any:
+    rows = plain(result)
+    if not isinstance(rows, list):
+        return rows
+    last_start = max(len(rows) - 1, 0) // ROWS_PER_LINE * ROWS_PER_LINE
+    for start in range(0, last_start, ROWS_PER_LINE):
+        notify("rows", rows=rows[start:start + ROWS_PER_LINE])
+    return rows[last_start:]
+
+
+def _read_until_parent_leaves(requests: "SimpleQueue[bytes]") -> None:
+    try:
+        for line in sys.stdin.buffer:
+            requests.put(line)
+    finally:
+        os._exit(0)
+
+
+def serve(mt5: ModuleType) -> NoReturn:
+    # A stuck call holds the interpreter's lock, so no thread of ours could see the parent go, and the system
+    # has to. On Windows, Node does that by putting its children in a job that ends with it.
+    if sys.platform == "linux":
+        ctypes.CDLL(None).prctl(PR_SET_PDEATHSIG, signal.SIGKILL)
+    # Ctrl-C reaches the whole console, but the engine still needs us while it hands its accounts over.
+    signal.signal(signal.SIGINT, signal.SIG_IGN)
+
+    requests: SimpleQueue[bytes] = SimpleQueue()
+    threading.Thread(target=_read_until_parent_leaves, args=[requests], daemon=True).start()
+    Server(mt5).run(requests)

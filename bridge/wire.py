@@ -1,0 +1,51 @@
+"""Between the package's values and JSON lines."""
+
+import json
+import sys
+from typing import Any
+
+Record = dict[str, Any]
+
+# JavaScript's numbers cannot hold these.
+WIDE_FIELDS = frozenset(
+    "ticket identifier order deal position position_id position_by position_by_id magic login".split()
+)
+
+# A symbol's record has about a hundred fields, and a broker can have thousands of symbols.
+SYMBOL_TERMS = """
+    name description path digits point trade_mode trade_calc_mode trade_exemode filling_mode
+    trade_stops_level trade_freeze_level trade_tick_size trade_contract_size
+    volume_min volume_max volume_step currency_base currency_profit
+""".split()
+SYMBOL_FIELDS = SYMBOL_TERMS + ["bid", "ask", "trade_tick_value"]
+
+_encode = json.JSONEncoder(separators=(",", ":")).encode
+
+
+def plain(value: Any) -> Any:
+    """Named tuples and numpy rows become objects."""
+    if hasattr(value, "_asdict"):
+        fields = value._asdict()
+        names = SYMBOL_FIELDS if "trade_contract_size" in fields else fields
+        return {name: _plain_field(name, fields[name]) for name in names}
+    if hasattr(value, "dtype"):
+        return [dict(zip(value.dtype.names, row)) for row in value.tolist()]
+    if isinstance(value, (tuple, list)):
+        return [plain(item) for item in value]
+    return value
+
+
+def _plain_field(name: str, value: Any) -> Any:
+    if name in WIDE_FIELDS:
+        return str(value)
+    return value if isinstance(value, (int, float, str)) else plain(value)
+
+
+def send(**message: Any) -> None:
+    # As bytes, which Windows neither recodes nor gives a carriage return.
+    sys.stdout.buffer.write(_encode({"jsonrpc": "2.0", **message}).encode() + b"\n")
+    sys.stdout.buffer.flush()
+
+
+def notify(method: str, **params: Any) -> None:
+    send(method=method, params=params)

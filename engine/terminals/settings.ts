@@ -1,0 +1,31 @@
+import path from 'node:path';
+import { z } from 'zod';
+import { readSettings, type Environment } from '../../server/settings';
+
+const folder = z.string().transform((name) => path.resolve(name));
+const isWithin = (inner: string, outer: string) => `${inner}${path.sep}`.startsWith(`${outer}${path.sep}`);
+
+const variables = z
+  .object({
+    MT5_TEMPLATE_DIR: folder,
+    MT5_TERMINALS_DIR: folder.refine(
+      (name) => !/\s/.test(name),
+      'must have no spaces, or a terminal will not find its start-up file',
+    ),
+    MT5_PYTHON: z.string().default('python'),
+  })
+  .refine((env) => !isWithin(env.MT5_TERMINALS_DIR, env.MT5_TEMPLATE_DIR), {
+    path: ['MT5_TERMINALS_DIR'],
+    error: 'must lie outside MT5_TEMPLATE_DIR',
+  });
+
+export interface TerminalSettings {
+  templateDir: string;
+  terminalsDir: string;
+  python: string;
+}
+
+export function readTerminalSettings(environment: Environment): TerminalSettings {
+  const env = readSettings(variables, environment);
+  return { templateDir: env.MT5_TEMPLATE_DIR, terminalsDir: env.MT5_TERMINALS_DIR, python: env.MT5_PYTHON };
+}
