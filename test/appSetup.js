@@ -21,6 +21,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
 jest.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'en' }] }));
+jest.mock('expo-screen-capture', () => require('./phone').screenCapture);
 jest.mock('expo-network', () => require('./phone').network);
 jest.mock('expo-notifications', () => require('./phone').notifications);
 jest.mock('expo-local-authentication', () => require('./phone').localAuthentication);

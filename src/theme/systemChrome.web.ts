@@ -1,8 +1,9 @@
 import type { Theme } from './types';
 
-export function paintSystemChrome({ scheme, colors }: Theme) {
-  const { style } = document.documentElement;
-  style.colorScheme = scheme;
-  style.backgroundColor = colors.page;
+export function matchSystemChrome({ scheme, colors }: Theme, language: string) {
+  const page = document.documentElement;
+  page.lang = language;
+  page.style.colorScheme = scheme;
+  page.style.backgroundColor = colors.page;
   document.querySelector('meta[name="theme-color"]')?.setAttribute('content', colors.page);
 }

@@ -18,12 +18,16 @@ export interface PageTitleProps {
   actions?: ReactNode;
 }
 
+export function useDocumentTitle(title: string) {
+  const navigation = useNavigation();
+  useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
+}
+
 export function PageTitle({ title, subtitle, back, actions }: PageTitleProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { refresh } = use(PageLayoutContext);
-
-  useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
+  useDocumentTitle(title);
 
   const goBack = () =>
     navigation.canGoBack() ? navigation.goBack() : navigation.reset({ routes: [{ name: 'Tabs' }] });

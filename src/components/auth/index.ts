@@ -1,0 +1,2 @@
+export { FIELD_KINDS } from './fieldKinds';
+export { ResendCode } from './ResendCode';

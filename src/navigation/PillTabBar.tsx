@@ -1,0 +1,108 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import Activity from 'lucide-react-native/icons/activity';
+import ChartCandlestick from 'lucide-react-native/icons/chart-candlestick';
+import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
+import List from 'lucide-react-native/icons/list';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Text, Touchable, type Icon } from '../components/ui';
+import { layout, radius, space, useTheme } from '../theme';
+import type { TabParams } from './routes';
+
+const ICONS: Record<keyof TabParams, Icon> = {
+  History: List,
+  Chart: ChartCandlestick,
+  Dashboard: LayoutDashboard,
+  Feed: Activity,
+  Settings: SlidersHorizontal,
+};
+
+const HEIGHT = 60;
+const LIFT = 10;
+
+/** How much of a page the bar covers, above the safe area. */
+export const TAB_BAR_ROOM = HEIGHT + LIFT;
+
+export function PillTabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const { t } = useTranslation();
+  const { colors, tones, shadows } = useTheme();
+  const { strongTint, edge, text } = tones.accent;
+
+  return (
+    <View
+      role="navigation"
+      aria-label={t('tabs.label')}
+      style={[styles.dock, { bottom: insets.bottom + LIFT }]}
+    >
+      <View
+        role="tablist"
+        style={[
+          styles.pill,
+          { backgroundColor: colors.card, borderColor: colors.lineFirm, boxShadow: shadows.floating },
+        ]}
+      >
+        {state.routes.map((route, index) => {
+          const name = route.name as keyof TabParams;
+          const Glyph = ICONS[name];
+          const current = index === state.index;
+          const open = () => {
+            const press = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+            if (!current && !press.defaultPrevented) navigation.navigate(name, route.params);
+          };
+          return (
+            <Touchable
+              key={route.key}
+              role="tab"
+              aria-selected={current}
+              onPress={open}
+              style={[styles.tab, current && { backgroundColor: strongTint, borderColor: edge }]}
+            >
+              <Glyph size={18} color={current ? text : colors.textMuted} strokeWidth={2.2} />
+              <Text
+                variant="detail"
+                weight={current ? 'bold' : 'medium'}
+                tone={current ? 'accent' : 'muted'}
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.2}
+                style={styles.label}
+              >
+                {t(`tabs.${name}`)}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  dock: {
+    position: 'absolute',
+    left: space.sm,
+    right: space.sm,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  pill: {
+    flexDirection: 'row',
+    width: '100%',
+    maxWidth: layout.overlay,
+    height: HEIGHT,
+    padding: 5,
+    borderRadius: radius.pill,
+    borderWidth: 1,
+  },
+  tab: {
+    flexGrow: 1,
+    minWidth: layout.touch,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xxs,
+    borderRadius: radius.pill,
+    borderWidth: 1,
+    borderColor: 'transparent',
+  },
+  label: { fontSize: 10, lineHeight: 14 },
+});

@@ -1,0 +1,1 @@
+export * from './bugsnag.native';

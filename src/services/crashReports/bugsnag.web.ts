@@ -1,0 +1,2 @@
+// Merely importing Bugsnag's Expo package stops the app in a browser.
+export { default as Bugsnag } from '@bugsnag/browser';

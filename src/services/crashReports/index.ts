@@ -1,0 +1,33 @@
+import type { Event } from '@bugsnag/expo';
+import { Bugsnag } from './bugsnag';
+
+export interface CrashReports {
+  identify(userId: string | undefined): void;
+  report(error: Error): void;
+}
+
+/** Addresses name accounts, and an error's message can quote any figure, so only its class and stack go. */
+function keepOnlyTheFault(event: Event) {
+  event.context = undefined;
+  event.request = {};
+  for (const error of event.errors) {
+    // Bugsnag files the properties of a thrown object under its class.
+    event.clearMetadata(error.errorClass);
+    error.errorMessage = '';
+  }
+}
+
+export function startCrashReports(apiKey: string): CrashReports {
+  const client = Bugsnag.start({
+    apiKey,
+    autoTrackSessions: false,
+    enabledBreadcrumbTypes: [],
+    maxBreadcrumbs: 0,
+    logger: null,
+    onError: keepOnlyTheFault,
+  });
+  return {
+    identify: (userId) => client.setUser(userId),
+    report: (error) => client.notify(error),
+  };
+}
