@@ -1,4 +1,5 @@
 import { errorEnvelopeSchema } from '../../domain/envelopes';
+import type { ReadFailure } from '../stores';
 
 /** `offline` means that the app held the request back. */
 type NoAnswer = 'offline' | 'network' | 'request_timeout';
@@ -29,3 +30,8 @@ export class ApiError extends Error {
 /** The API could not answer, as opposed to having said no. */
 export const isOutage = (error: unknown): boolean =>
   error instanceof ApiError && (error.status === 0 || error.status >= 500);
+
+export function readFailureOf(error: unknown): ReadFailure {
+  if (!(error instanceof ApiError) || error.status !== 0) return 'server';
+  return error.code === 'request_timeout' ? 'timeout' : 'unreachable';
+}

@@ -5,6 +5,7 @@ export {
   useAccountSummaries,
   useIsAccountLive,
   usePlans,
+  useProtectedCount,
   useRules,
   type AccountSummary,
 } from './useAccounts';

@@ -7,6 +7,7 @@ import type { ExitPlan } from '../../../domain/plans/schema';
 import type { RuleSet } from '../../../domain/rules';
 import { useDataLayer } from '../../contexts/ServicesContext';
 import { staleReasonOf } from '../../stores';
+import { protectionOf } from '../../utils/accountStanding';
 
 const NONE: never[] = [];
 
@@ -53,11 +54,23 @@ export function useAccountSummaries(): AccountSummary[] {
   });
 }
 
+const useIsCurrent = () =>
+  useStore(useDataLayer().stores.connection, (connection) => staleReasonOf(connection) === null);
+
 /** Whether the account's figures are arriving right now. Otherwise its protection is unknown. */
 export function useIsAccountLive(id: string): boolean {
-  const { stores } = useDataLayer();
-  const current = useStore(stores.connection, (connection) => staleReasonOf(connection) === null);
-  return useStore(stores.accounts, ({ streamedAt }) => id in streamedAt) && current;
+  const streaming = useStore(useDataLayer().stores.accounts, ({ streamedAt }) => id in streamedAt);
+  return useIsCurrent() && streaming;
+}
+
+/** How many accounts are protected, or null unless all of them are live. */
+export function useProtectedCount(): number | null {
+  const count = useStore(useDataLayer().stores.accounts, ({ byId, streamedAt }) => {
+    const accounts = Object.values(byId);
+    if (!accounts.every(({ id }) => id in streamedAt)) return null;
+    return accounts.filter((account) => protectionOf(account) === 'protected').length;
+  });
+  return useIsCurrent() ? count : null;
 }
 
 /** Null if the account has no rules; undefined while that is not known. */

@@ -25,6 +25,7 @@ export function usePagedQuery<Item>({ queryKey, readPage, keepOffline }: PagedQu
     items: useMemo(() => data?.pages.flatMap((page) => page.items), [data]),
     /** The last read's failure. The items from before it stay. */
     error,
+    readAt: query.dataUpdatedAt,
     hasMore: hasNextPage,
     loadingMore: isFetchingNextPage,
     loadMore() {

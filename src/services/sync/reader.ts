@@ -1,13 +1,8 @@
 import type { QueryClient } from '@tanstack/react-query';
-import type { ReadFailure, Stores } from '../../stores';
-import { ApiError } from '../apiError';
+import type { Stores } from '../../stores';
+import { readFailureOf } from '../apiError';
 import type { Resources } from '../resources';
 import { createBackoff } from './backoff';
-
-function failureOf(error: unknown): ReadFailure {
-  if (!(error instanceof ApiError) || error.status !== 0) return 'server';
-  return error.code === 'request_timeout' ? 'timeout' : 'unreachable';
-}
 
 /** Reads the state over HTTP. The account list doubles as the test of whether the API is answering. */
 export function createReader(stores: Stores, { accounts, user }: Resources, queryClient: QueryClient) {
@@ -28,7 +23,7 @@ export function createReader(stores: Stores, { accounts, user }: Resources, quer
       if (recovered) void readTheRest();
     } catch (error) {
       if (thisRead !== latestRead) return;
-      stores.connection.setState({ readFailure: failureOf(error) });
+      stores.connection.setState({ readFailure: readFailureOf(error) });
       backoff.schedule();
     }
   }

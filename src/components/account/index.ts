@@ -1,0 +1,11 @@
+export { AccountControls } from './AccountControls';
+export { AccountFigures } from './AccountFigures';
+export { AccountsPending } from './AccountsPending';
+export { DayDetails } from './DayDetails';
+export { LiveAmount } from './LiveAmount';
+export { LockCard } from './LockCard';
+export { PositionCard } from './PositionCard';
+export { ReconnectSheet } from './ReconnectSheet';
+export { ConnectionDot, StatusBadges, useStandingTone } from './StatusBadges';
+export { TroubleNotice } from './TroubleNotice';
+export { useAccountCaption } from './useAccountCaption';

@@ -1,0 +1,98 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useAccount } from '../../hooks/data';
+import { radius, space, useTheme } from '../../theme';
+import { lastLockEnd } from '../../utils/accountStanding';
+import { useFormat } from '../../utils/format';
+import {
+  AccountFigures,
+  ConnectionDot,
+  LiveAmount,
+  StatusBadges,
+  TroubleNotice,
+  useAccountCaption,
+  useStandingTone,
+} from '../account';
+import { HeroCard, Row, Stack, Text, Touchable } from '../ui';
+
+function OpenPositions({ accountId }: { accountId: string }) {
+  const { t } = useTranslation('account');
+  const { colors } = useTheme();
+  const open = useAccount(accountId, ({ equity, positions }) => {
+    if (equity === null) return undefined;
+    return {
+      count: positions.length,
+      symbols: [...new Set(positions.map(({ symbol }) => symbol))].join(' · '),
+    };
+  });
+  if (!open) return null;
+
+  return (
+    <Row>
+      <Stack gap="none" grow>
+        <Text variant="strong">{t('positions.count', { count: open.count })}</Text>
+        {open.count > 0 && (
+          <Text variant="caption" numberOfLines={1}>
+            {open.symbols}
+          </Text>
+        )}
+      </Stack>
+      {open.count > 0 && (
+        <LiveAmount accountId={accountId} select={({ day }) => day?.floatingPnl} signed variant="strong" />
+      )}
+      <ChevronRight size={18} color={colors.textMuted} />
+    </Row>
+  );
+}
+
+/** Nothing here reads a figure that moves with the price: its parts follow those by themselves. */
+export const AccountCard = memo(function AccountCard({ accountId }: { accountId: string }) {
+  const { t } = useTranslation('dashboard');
+  const format = useFormat();
+  const navigation = useNavigation();
+  const tone = useStandingTone(accountId);
+  const caption = useAccountCaption(accountId);
+  const label = useAccount(accountId, (account) => account.label);
+  const lockedUntil = useAccount(accountId, ({ locks }) =>
+    locks.every(({ until }) => until !== null) ? lastLockEnd(locks) : null,
+  );
+
+  return (
+    <HeroCard tone={tone} role="group" aria-label={label} style={styles.card}>
+      <Touchable
+        onPress={() => navigation.navigate('Account', { accountId, tab: 'live' })}
+        style={styles.summary}
+      >
+        <Stack>
+          <Stack gap="none">
+            <Row justify="space-between" gap="md">
+              <Text variant="heading" numberOfLines={2} style={styles.label}>
+                {label}
+              </Text>
+              <ConnectionDot accountId={accountId} />
+            </Row>
+            <Text variant="caption">{caption}</Text>
+          </Stack>
+          <StatusBadges accountId={accountId} />
+          {lockedUntil ? (
+            <Text variant="caption" weight="semibold" tone="warning">
+              {t('lockedUntil', { until: format.dateTime(lockedUntil) })}
+            </Text>
+          ) : null}
+        </Stack>
+        <AccountFigures accountId={accountId} />
+        <OpenPositions accountId={accountId} />
+      </Touchable>
+      <TroubleNotice accountId={accountId} />
+    </HeroCard>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { gap: space.lg },
+  summary: { gap: space.lg, borderRadius: radius.well, outlineOffset: space.sm },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,87 @@
+import { FlashList } from '@shopify/flash-list';
+import Bell from 'lucide-react-native/icons/bell';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { StaleNotice } from '../../components/connection/StaleBanner';
+import { EventCard } from '../../components/feed';
+import { Button, EmptyState, LoadingView, PageScroll, Text, usePageScrollProps } from '../../components/ui';
+import { usePagedQuery, useServices, useStaleness } from '../../hooks/data';
+import { useErrorText } from '../../i18n';
+import { readFailureOf } from '../../services/apiError';
+import { eventsKey } from '../../services/eventService';
+import { space } from '../../theme';
+import { feedRowsOf } from '../../utils/feedRows';
+import { useFormat } from '../../utils/format';
+
+export function FeedList({ accountId }: { accountId: string | undefined }) {
+  const { t } = useTranslation(['feed', 'common']);
+  const format = useFormat();
+  const errorText = useErrorText();
+  const scrollProps = usePageScrollProps();
+  const bannerShown = useStaleness() !== null;
+  const { events } = useServices();
+  const feed = usePagedQuery({
+    queryKey: eventsKey(accountId),
+    readPage: (cursor, signal) => events.list({ accountId, cursor }, signal),
+    keepOffline: true,
+  });
+  const rows = useMemo(() => feed.items && feedRowsOf(feed.items, format.dayOf), [feed.items, format]);
+
+  if (!rows) {
+    return (
+      <PageScroll>
+        {feed.error ? (
+          <EmptyState
+            icon={CloudOff}
+            tone="warning"
+            title={t('unavailable')}
+            message={errorText(feed.error)}
+            action={{ label: t('common:retry'), onPress: feed.refetch }}
+          />
+        ) : (
+          <LoadingView />
+        )}
+      </PageScroll>
+    );
+  }
+
+  return (
+    <FlashList
+      {...scrollProps}
+      data={rows}
+      keyExtractor={(row) => row.key}
+      getItemType={(row) => row.kind}
+      renderItem={({ item }) =>
+        item.kind === 'event' ? (
+          <EventCard entry={item} />
+        ) : (
+          <Text variant="label" headingLevel={2} style={styles.day}>
+            {format.dayHeading(item.key)}
+          </Text>
+        )
+      }
+      onEndReached={feed.error ? undefined : feed.loadMore}
+      ListHeaderComponent={
+        feed.error && !bannerShown ? (
+          <StaleNotice reason={readFailureOf(feed.error)} asOf={feed.readAt} />
+        ) : null
+      }
+      ListEmptyComponent={<EmptyState icon={Bell} title={t('empty.title')} message={t('empty.message')} />}
+      ListFooterComponent={
+        feed.hasMore ? (
+          <Button
+            variant="ghost"
+            size="sm"
+            label={t('older')}
+            onPress={feed.loadMore}
+            busy={feed.loadingMore}
+          />
+        ) : null
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({ day: { paddingVertical: space.sm, paddingHorizontal: space.xs } });
