@@ -1,7 +1,7 @@
 import { EVENT_TYPE_OF, type CodedEvent, type RiskEvent } from '../domain/events/catalogue';
 import { wordEvent } from '../domain/events/wording';
-import { queueAlert } from './alerts';
-import type { Transaction } from './client';
+import { newestEvent, queueAlert, type StoredEvent } from './alerts';
+import type { Queryable, Transaction } from './client';
 import { events } from './schema/guarding';
 
 export type NewEvent = CodedEvent & { at: number; key?: string; latencyMicros?: number | null };
@@ -43,7 +43,12 @@ export async function recordEvents(
     .onConflictDoNothing({ target: [events.accountId, events.key] })
     .returning();
 
-  const recorded = rows.map(toRiskEvent);
-  for (const event of recorded) await queueAlert(tx, event);
-  return recorded;
+  for (const row of rows) await queueAlert(tx, row as StoredEvent);
+  return rows.map(toRiskEvent);
+}
+
+/** When the account was reported to have no engine, if nothing has been said of its protection since. */
+export async function blindSinceOf(db: Queryable, accountId: string): Promise<number | null> {
+  const last = await newestEvent(db, accountId, ['protection_lost', 'protection_restored']);
+  return last?.code === 'protection_lost' && last.params.reason === 'no_engine' ? last.at.getTime() : null;
 }

@@ -4,7 +4,7 @@ import type { Queryable } from './client';
 
 /** The background jobs, which the API runs. A payload holds ids, never a code or a token. */
 export interface JobPayloads {
-  send_code: { email: string; language: Language };
+  send_code: { email: string; language?: Language };
   mail_alert: { eventId: string };
   /** Queues one `push_alert` for each of the owner's phones, so that a retry reaches none of them twice. */
   push_alerts: { eventId: string };

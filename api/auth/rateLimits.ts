@@ -1,0 +1,56 @@
+import { getTableName } from 'drizzle-orm';
+import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+import type { Database } from '../../db/client';
+import { rateLimits } from '../../db/schema/access';
+import { ApiError } from '../http/errors';
+import type { ApiSettings } from '../settings';
+import { fastHash } from './secrets';
+
+const MINUTE = 60;
+const HOUR = 60 * MINUTE;
+
+/** Counted in PostgreSQL, so that they hold across copies of the API. */
+export function createRateLimits(db: Database, settings: ApiSettings) {
+  /** `attempts` of 0 means no limit. */
+  function limit(name: string, attempts: number, seconds: number) {
+    const limiter = new RateLimiterPostgres({
+      storeClient: db.$client,
+      storeType: 'pool',
+      tableName: getTableName(rateLimits),
+      tableCreated: true,
+      clearExpiredByTimeout: false,
+      keyPrefix: name,
+      points: attempts,
+      duration: seconds,
+    });
+    // Keys are hashed, so that the table is no list of addresses.
+    return {
+      async count(key: string): Promise<void> {
+        if (attempts === 0) return;
+        await limiter.consume(fastHash(key)).catch((refusal: unknown) => {
+          if (!(refusal instanceof RateLimiterRes)) throw refusal;
+          throw new ApiError('rate_limited', {
+            until: new Date(Date.now() + refusal.msBeforeNext).toISOString(),
+          });
+        });
+      },
+      async clear(key: string): Promise<void> {
+        await limiter.delete(fastHash(key));
+      },
+    };
+  }
+
+  return {
+    entriesByIp: limit('ip', settings.ipAttemptsPerMinute, MINUTE),
+    signUpsByEmail: limit('sign-up', 10, 15 * MINUTE),
+    connectsByUser: limit('connect', settings.connectsPerHour, HOUR),
+    // A success clears each of these, so they count failures in a row.
+    passwordsByEmail: limit('password', 10, 15 * MINUTE),
+    passwordsBySession: limit('current-password', 10, 15 * MINUTE),
+    codesByEmail: limit('code', 5, HOUR),
+    guessesByEmail: limit('guess', 25, HOUR),
+    connectsByLogin: limit('login', 10, 15 * MINUTE),
+  };
+}
+
+export type RateLimits = ReturnType<typeof createRateLimits>;

@@ -1,0 +1,69 @@
+import type { Logger } from 'pino';
+import type { Outcome } from '../../domain/refusal';
+import type { AccountRef } from '../../engine/rpc/service';
+import type { OwnedAccount } from '../accounts/store';
+import { ApiError, valueOrThrow } from '../http/errors';
+import { connectToEngine, type EngineClient, type EngineConnection } from './connection';
+
+type Target = Pick<OwnedAccount, 'id' | 'userId' | 'status' | 'engineUrl'>;
+type Use<Result> = (engine: EngineClient, ref: AccountRef) => Result;
+export type EngineCall<Value> = Use<Promise<Outcome<Value>>>;
+
+const CALL_DEADLINE_MS = 15_000;
+
+/** The way to each account's engine, over one shared connection an engine. */
+export class Engines {
+  private readonly connections = new Map<string, EngineConnection>();
+
+  constructor(
+    private readonly secret: string,
+    private readonly log: Logger,
+  ) {}
+
+  /** Gives the call's value, or throws its refusal as an `ApiError`. */
+  async call<Value>(account: Target, ask: EngineCall<Value>, deadlineMs = CALL_DEADLINE_MS): Promise<Value> {
+    const answer = this.reach(account, ask);
+    let timer: NodeJS.Timeout | undefined;
+    const deadline = new Promise<never>((_, reject) => {
+      timer = setTimeout(() => reject(new Error(`No answer in ${deadlineMs} ms`)), deadlineMs);
+    });
+    const outcome = await Promise.race([answer, deadline])
+      .catch((error: unknown) => {
+        this.log.warn({ err: error, accountId: account.id }, 'A call to an engine failed');
+        throw new ApiError('engine_unavailable');
+      })
+      .finally(() => clearTimeout(timer));
+    return valueOrThrow(outcome);
+  }
+
+  /** A subscription's values. It simply ends when there is no engine, or no more connection to it. */
+  async *stream<Value>(account: Target, subscribe: Use<AsyncIterable<Value>>): AsyncGenerator<Value> {
+    try {
+      yield* this.reach(account, subscribe);
+    } catch (error) {
+      this.log.debug({ err: error, accountId: account.id }, 'A stream from an engine ended');
+    }
+  }
+
+  close(): void {
+    for (const connection of this.connections.values()) connection.close();
+  }
+
+  private reach<Result>({ id, userId, status, engineUrl }: Target, work: Use<Result>): Result {
+    if (engineUrl === null)
+      throw new ApiError(status === 'connected' ? 'engine_unavailable' : 'not_connected');
+    return work(this.connectionTo(engineUrl).engine, { userId, accountId: id });
+  }
+
+  private connectionTo(url: string): EngineConnection {
+    let connection = this.connections.get(url);
+    if (!connection) {
+      connection = connectToEngine(url, this.secret, (error) => {
+        this.connections.delete(url);
+        if (error) this.log.warn({ err: error, url }, 'Cannot reach an engine');
+      });
+      this.connections.set(url, connection);
+    }
+    return connection;
+  }
+}

@@ -1,0 +1,39 @@
+import { Logger, run, type Task } from 'graphile-worker';
+import type { JobName, JobPayloads } from '../db/jobs';
+import type { ApiContext } from './context';
+import type { Chore } from './repeat';
+
+/** A job that throws is tried again, at growing intervals, for about three days. */
+export type Jobs = { [Name in JobName]?: (payload: JobPayloads[Name]) => Promise<void> };
+
+const JOBS_AT_ONCE = 5;
+
+/** A chore, because the runner gives up if a database outage stops it from finishing a job. */
+export function runningJobs(name: string, jobs: Jobs, { db, log, metrics }: ApiContext): Chore {
+  const tasks = Object.entries(jobs).map(([job, work]): [string, Task] => [
+    job,
+    (payload) =>
+      work(payload as never).catch((error: unknown) => {
+        metrics.failedJobs.inc({ job });
+        log.warn({ err: error, job }, 'A job failed');
+        // The queue stores this message, and the error's own may quote a query's parameters.
+        throw new Error("See the API's log");
+      }),
+  ]);
+
+  async function runUntil(signal: AbortSignal) {
+    const runner = await run({
+      pgPool: db.$client,
+      taskList: Object.fromEntries(tasks),
+      concurrency: JOBS_AT_ONCE,
+      parsedCronItems: [],
+      noHandleSignals: true,
+      logger: new Logger(() => (_level, message) => log.debug(message)),
+    });
+    const stop = () => void runner.stop().catch(() => undefined);
+    if (signal.aborted) stop();
+    signal.addEventListener('abort', stop);
+    await runner.promise.finally(() => signal.removeEventListener('abort', stop));
+  }
+  return { name: `run ${name} jobs`, restMs: 1_000, run: runUntil };
+}

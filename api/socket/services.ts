@@ -1,0 +1,3 @@
+import type { ApiContext } from '../context';
+
+export type SocketServices = Omit<ApiContext, 'sockets' | 'limits'>;
