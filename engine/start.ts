@@ -6,6 +6,7 @@ import type { TerminalHost } from './mt5/protocol';
 import { serveEngine } from './rpc/server';
 import { Connections } from './runtime/connections';
 import { createContext } from './runtime/context';
+import { resealCredentials } from './runtime/keyring';
 import { addGauges } from './runtime/metrics';
 import { Roster } from './runtime/roster';
 import { createEngineService } from './runtime/service';
@@ -33,6 +34,7 @@ export async function startEngine(settings: EngineSettings, terminals: TerminalH
   }
   const url = settings.url ?? router.url;
   await fleet.join(url);
+  await resealCredentials(context.db, context.keyring, log);
   log.info({ url, metricsUrl: metrics?.url }, 'The engine is running');
 
   return {

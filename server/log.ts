@@ -7,6 +7,7 @@ export function describeError(error: unknown): object {
     return { ...describeError(error.cause), query: error.query.slice(0, 200) };
   if (typeof error !== 'object' || error === null) return { message: String(error) };
   const { name, message, stack, code, cause } = error as NodeJS.ErrnoException;
+  if (cause instanceof DrizzleQueryError && message === cause.message) return describeError(cause);
   return { type: name, message, code, stack, cause: cause === undefined ? undefined : describeError(cause) };
 }
 

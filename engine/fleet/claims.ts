@@ -131,3 +131,12 @@ export async function endAbandonedConnects(db: Database, claimant: Claimant): Pr
       ),
     );
 }
+
+/** Those of `ids` that some engine runs, or should. */
+export async function stillGuarded(db: Database, ids: string[]): Promise<Set<string>> {
+  const found = await db
+    .select({ id: accounts.id })
+    .from(accounts)
+    .where(and(inArray(accounts.id, ids), inArray(accounts.status, ['connecting', 'connected'])));
+  return new Set(found.map(({ id }) => id));
+}

@@ -3,15 +3,8 @@ import type { Database } from '../../db/client';
 import type { Connections } from '../runtime/connections';
 import { openEngineDatabase, type EngineContext } from '../runtime/context';
 import type { Roster } from '../runtime/roster';
-import {
-  claimAccounts,
-  ClaimLost,
-  endAbandonedConnects,
-  epochsOf,
-  misplacedClaims,
-  releaseClaims,
-  type Claim,
-} from './claims';
+import { doChores } from './chores';
+import { claimAccounts, ClaimLost, epochsOf, releaseClaims, type Claim } from './claims';
 import { Membership } from './membership';
 
 const BEAT_MS = 1_000;
@@ -44,9 +37,9 @@ export class Fleet {
     await this.beat();
     this.loops = [
       this.repeat(BEAT_MS, () => this.beat().catch((error) => this.onOutage(error))),
-      this.repeat(CHORES_MS, () =>
-        this.doChores().catch((error) => this.context.log.warn({ err: error }, 'Chores failed')),
-      ),
+      this.repeat(CHORES_MS, async () => {
+        if (this.isReady) await doChores(this.context, this.roster, this.connections);
+      }),
     ];
   }
 
@@ -108,32 +101,6 @@ export class Fleet {
     // A connect may have taken a place meanwhile. What we do not start is a stray at the next beat.
     for (const claim of claims.slice(0, this.state === 'serving' ? Math.max(0, this.roster.room) : 0)) {
       this.roster.resume(claim);
-    }
-  }
-
-  private async doChores(): Promise<void> {
-    const { db, lanes, lease, settings } = this.context;
-    if (!this.isReady) return;
-    this.roster.admitNewTraders();
-    await lanes.accounts(() => endAbandonedConnects(db, lease.claimant));
-    for (const { accountId } of await lanes.accounts(() => misplacedClaims(db, settings.id))) {
-      const runner = this.roster.runner(accountId);
-      if (runner) this.roster.handOver(runner);
-    }
-    await this.sweepTerminals();
-  }
-
-  /** A folder can hold a login, so it goes as soon as its account is deleted, disconnected or run elsewhere. */
-  private async sweepTerminals(): Promise<void> {
-    const { terminals, log } = this.context;
-    const folders = await terminals.accountIds();
-    const sessions = [...this.connections.sessions, ...this.roster.all().map(({ session }) => session)];
-    const inUse = new Set(sessions.map(({ terminalId }) => terminalId));
-    for (const id of folders) {
-      if (inUse.has(id) || this.roster.has(id) || !this.isReady) continue;
-      await this.roster
-        .change(id, () => terminals.remove(id))
-        .catch((error) => log.warn({ err: error, accountId: id }, "Could not remove a terminal's folder"));
     }
   }
 

@@ -78,12 +78,12 @@ export class Connections {
 
   close(): void {
     this.isClosed = true;
-    for (const session of this.sessions) void session.close();
+    for (const session of this.sessions) void session.link.close();
   }
 
   private cancelLogin({ accountId, userId }: AccountRef): void {
     const login = this.logins.get(accountId);
-    if (login?.userId === userId) void login.session.close();
+    if (login?.userId === userId) void login.session.link.close();
   }
 
   /** Whatever a failure leaves half done is ours in the database but not running, which the fleet puts right. */
@@ -107,7 +107,7 @@ export class Connections {
 
   private async start(account: StoredAccount, typedPassword?: string): Promise<Outcome<AccountRunner>> {
     const { db, lanes, lease, keyring, settings, terminals } = this.context;
-    const running = this.roster.runner(account.id);
+    const running = await this.currentRunner(account);
     const password = typedPassword ?? (account.credential && keyring.open(account.id, account.credential));
     if (!password) return refuse('password_needed');
     if (running?.session.password === password) return succeed(running);
@@ -126,7 +126,7 @@ export class Connections {
     this.logins.set(account.id, { userId: account.userId, session });
     let runner: AccountRunner | undefined;
     try {
-      const failure = await session.firstLogin;
+      const failure = await session.link.firstLogin;
       if (failure) return await turnAway(failure);
       const { canTrade } = session;
       const admitted = await lanes.accounts(() =>
@@ -140,12 +140,19 @@ export class Connections {
       return succeed(runner);
     } finally {
       if (!runner)
-        await session
+        await session.link
           .close()
           .then(() => terminals.remove(session.terminalId))
           .catch(() => undefined);
       this.logins.delete(account.id);
     }
+  }
+
+  /** The account may have changed hands since the last heartbeat. */
+  private async currentRunner({ id, epoch }: StoredAccount): Promise<AccountRunner | undefined> {
+    const runner = this.roster.runner(id);
+    if (runner && runner.claim.epoch !== epoch) await this.roster.stop(runner);
+    return this.roster.runner(id);
   }
 
   /** The new epoch voids whatever the old runner may still have under way. */

@@ -79,7 +79,7 @@ export class Roster {
         const stored = await lanes.accounts(() => loadGuardState(db, accountId));
         session = new BrokerSession(this.context, account, keyring.open(accountId, account.credential));
         const runner = this.run({ claim, userId: account.userId, stored, session }, account.canTrade);
-        void session.firstLogin.then((failure) => {
+        void session.link.firstLogin.then((failure) => {
           if (failure === 'invalid_credentials')
             runner.inbox.receive({ type: 'lost', reason: 'password_changed' });
           else if (failure) runner.inbox.receive({ type: 'lost', reason: 'feed_lost' });
@@ -101,7 +101,7 @@ export class Roster {
     this.watchers.delete(runner);
     if (this.runners.get(accountId) === runner) this.runners.delete(accountId);
     runner.recorder.add({});
-    const closed = runner.session.close().catch((error) => {
+    const closed = runner.session.link.close().catch((error) => {
       this.context.log.error({ err: error, accountId }, 'Could not close a terminal');
     });
     await within(LAST_SAVE_MS, runner.recorder.stored());

@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { brokerServers } from '../../db/schema/fleet';
-import type { FeedEvent, LoginFailure } from '../broker';
-import { openBrokerLink } from '../mt5/link';
+import type { FeedEvent } from '../broker';
+import { openBrokerLink, type OpenedBrokerLink } from '../mt5/link';
 import type { StoredAccount } from './connectionStore';
 import type { EngineContext } from './context';
 
@@ -10,15 +10,11 @@ import type { EngineContext } from './context';
  * duplicate refused, before any guard hears of a position.
  */
 export class BrokerSession {
-  readonly link: ReturnType<typeof openBrokerLink>;
-  /** Closing the session ends the wait, as a timeout. */
-  readonly firstLogin: Promise<LoginFailure | null>;
+  readonly link: OpenedBrokerLink;
   /** Whether the password could trade, even if something else blocks trading for now. */
   canTrade = false;
   private held: FeedEvent[] = [];
   private listener = (event: FeedEvent): void => void this.held.push(event);
-  private endLogin?: (failure: LoginFailure) => void;
-  private closing?: Promise<void>;
 
   constructor(
     { db, lanes, log, settings, terminals }: EngineContext,
@@ -45,19 +41,10 @@ export class BrokerSession {
         this.listener(event);
       },
     });
-    this.firstLogin = new Promise((resolve, reject) => {
-      this.endLogin = resolve;
-      this.link.firstLogin.then(resolve, reject);
-    });
   }
 
   listen(listener: (event: FeedEvent) => void): void {
     this.listener = listener;
     for (const event of this.held.splice(0)) listener(event);
-  }
-
-  close(): Promise<void> {
-    this.endLogin?.('timeout');
-    return (this.closing ??= this.link.close());
   }
 }
