@@ -14,18 +14,17 @@ export const TIMEFRAME_MS: Record<Timeframe, number> = {
   D1: 1440 * MINUTE_MS,
 };
 
-export const MAX_CANDLES_A_PAGE = 5_000;
+export const timeframeNamed = (text: string): Timeframe | null =>
+  TIMEFRAMES.find((name) => name === text.trim().toUpperCase()) ?? null;
+
+const MAX_CANDLES_A_PAGE = 5_000;
 
 export const candleQuerySchema = z.object({
   symbol: textInput(40),
-  tf: spelledInput(
-    (text) => TIMEFRAMES.find((name) => name === text.toUpperCase()) ?? null,
-    'invalid',
-  ).describe(TIMEFRAMES.join(', ')),
+  tf: spelledInput(timeframeNamed, 'invalid').describe(TIMEFRAMES.join(', ')),
   accountId: optionalInput(id).describe("Without it, the user's first account that has the symbol"),
   cursor: optionalInput(z.iso.datetime({ offset: true, error: problem('invalid') })).describe(
     'The last `nextCursor`, or any ISO 8601 time: gives the candles that opened before it',
   ),
   limit: wholeInput(1, MAX_CANDLES_A_PAGE, 'limit_range').default(500),
 });
-export type CandleQuery = z.input<typeof candleQuerySchema>;

@@ -64,3 +64,30 @@ export const drawingsSavedSchema = z.object({
   outdated: z.array(id).describe('Drawings left alone, because they have changed since the version given'),
 });
 export type DrawingsSaved = z.infer<typeof drawingsSavedSchema>;
+
+export const samePoints = (a: DrawingPoint[], b: DrawingPoint[]): boolean =>
+  a.length === b.length &&
+  a.every(({ time, price }, index) => time === b[index]?.time && price === b[index].price);
+
+/**
+ * A change counts only if it was made to the version that is stored, so a stale client overwrites, deletes
+ * and revives nothing. A change that has already been stored, as after a lost answer, is no conflict.
+ */
+export function mergeDrawings(stored: DrawingChange[], changes: DrawingChange[]) {
+  const storedById = new Map(stored.map((drawing) => [drawing.id, drawing]));
+  const changed = new Map<string, DrawingChange>();
+  const outdated = new Set<string>();
+  for (const change of changes) {
+    const { id, version } = change;
+    if (outdated.has(id)) continue;
+    const current = changed.get(id) ?? storedById.get(id);
+    const alike =
+      current?.tool === change.tool &&
+      current.deleted === change.deleted &&
+      samePoints(current.points, change.points);
+    if (alike) continue;
+    if (version === (current?.version ?? 0)) changed.set(id, { ...change, version: version + 1 });
+    else outdated.add(id);
+  }
+  return { changed: [...changed.values()], outdated: [...outdated] };
+}

@@ -1,4 +1,3 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import { TIMEFRAME_MS } from '../../domain/candles';
 import type { Quote } from '../../domain/market';
 import { isUsableQuote, type BrokerLink, type Tick } from '../broker';
@@ -69,7 +68,7 @@ export function createQuoteStreams(link: Pick<BrokerLink, 'watchAlso'>) {
           ask: tick.ask.toFixed(digits),
           minutes: listener.minutes.splice(0).map((minute) => toCandle(minute, digits)),
         };
-        await sleep(QUOTE_GAP_MS);
+        await new Promise((resolve) => setTimeout(resolve, QUOTE_GAP_MS));
       }
     } finally {
       signal?.removeEventListener('abort', wake);

@@ -1,0 +1,69 @@
+import { useStore } from 'zustand';
+import { useTheme } from '../../../theme';
+import type { Chart } from '../model/chart';
+import { stackLabels } from '../model/labelStack';
+import { LABEL_HEIGHT, PriceLabel, RowAt } from './marks';
+import type { PriceLine } from './PriceLines';
+import { usePriceScale } from './usePriceScale';
+
+interface AxisContent {
+  ticks: number[];
+  /** Most important first. A tag hides the tick that it would cover. */
+  tags: Pick<PriceLine, 'key' | 'price' | 'tone'>[];
+  digits: number;
+}
+
+export function PriceLabels({
+  y,
+  height,
+  ticks,
+  tags,
+  digits,
+}: AxisContent & { y(price: number): number; height: number }) {
+  const { colors, tones } = useTheme();
+  const inSight = tags
+    .map((tag) => ({ ...tag, y: y(tag.price) }))
+    .filter((tag) => tag.y >= 0 && tag.y <= height);
+  const stacked = stackLabels(inSight, LABEL_HEIGHT, height);
+  const isFree = (top: number) =>
+    top >= 0 &&
+    top <= height - LABEL_HEIGHT &&
+    stacked.every((tag) => Math.abs(tag.top - top) > LABEL_HEIGHT - 4);
+
+  return (
+    <>
+      {ticks.map((price) => {
+        const top = Math.round(y(price) - LABEL_HEIGHT / 2);
+        return (
+          isFree(top) && (
+            <RowAt key={price} top={top}>
+              <PriceLabel price={price} digits={digits} color={colors.textMuted} />
+            </RowAt>
+          )
+        );
+      })}
+      {stacked.map(({ key, top, price, tone }) => (
+        <RowAt key={key} top={top}>
+          <PriceLabel price={price} digits={digits} color={colors.onSolid} background={tones[tone].text} />
+        </RowAt>
+      ))}
+    </>
+  );
+}
+
+/** Follows the camera, and also tags horizontal lines and the points of the selected drawing. */
+export function PriceAxis({ chart, tags, ...content }: AxisContent & { chart: Chart }) {
+  const { y, height } = usePriceScale(chart.camera);
+  const { shapes, draft, selectedId } = useStore(chart.sketch.store);
+  const drawn = shapes
+    .filter(({ id, tool }) => id !== draft?.id && (tool === 'hline' || id === selectedId))
+    .concat(draft ?? [])
+    .flatMap(({ id, points }) =>
+      points.map(({ price }, index) => ({
+        key: `${id} ${index}`,
+        price: Number(price),
+        tone: 'accent' as const,
+      })),
+    );
+  return <PriceLabels {...content} y={y} height={height} tags={[...tags, ...drawn]} />;
+}

@@ -1,0 +1,37 @@
+import { memo } from 'react';
+import Svg from 'react-native-svg';
+import { useStore } from 'zustand';
+import type { Chart } from '../model/chart';
+import type { Grid } from '../model/grid';
+import type { Projection } from '../model/projection';
+import { CandleLayer } from './CandleLayer';
+import { DrawingLayer, FibLabels } from './DrawingLayer';
+import { TradeLayer } from './TradeLayer';
+
+interface SheetContentProps {
+  chart: Chart;
+  sheet: Projection;
+  grid: Grid;
+  plotWidth: number;
+}
+
+/** Everything that is anchored in both time and price. */
+export const SheetContent = memo(function SheetContent({ chart, sheet, grid, plotWidth }: SheetContentProps) {
+  const { shapes: saved, draft, selectedId, digits } = useStore(chart.sketch.store);
+  const marks = useStore(chart.controls.store, (state) => state.marks);
+  const shapes = draft ? [...saved.filter(({ id }) => id !== draft.id), draft] : saved;
+  return (
+    <>
+      <Svg aria-hidden width={sheet.width} height={sheet.height}>
+        <CandleLayer sheet={sheet} grid={grid} />
+        <DrawingLayer
+          sheet={sheet}
+          shapes={shapes}
+          held={draft ?? saved.find(({ id }) => id === selectedId)}
+        />
+        <TradeLayer sheet={sheet} marks={marks} />
+      </Svg>
+      <FibLabels sheet={sheet} shapes={shapes} digits={digits} plotWidth={plotWidth} />
+    </>
+  );
+});

@@ -1,0 +1,60 @@
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, Text, View, type StyleProp, type TextStyle, type ViewStyle } from 'react-native';
+import { fonts, space } from '../../../theme';
+import { useFormat } from '../../../utils/format';
+
+/** The small parts that every layer is labelled with. They keep one size, as the axes around them do. */
+
+export const LABEL_HEIGHT = 18;
+export const TIME_AXIS_HEIGHT = 26;
+
+export const widthOfLabel = (text: string): number => Math.ceil(text.length * 6.6) + 14;
+
+interface LabelProps {
+  color: string;
+  /** Makes the label a tag. */
+  background?: string;
+  style?: StyleProp<TextStyle>;
+}
+
+/** Not SVG text, which a browser lays out again whenever the sheet under it is stretched. */
+export function Label({ color, background, style, children }: LabelProps & { children: ReactNode }) {
+  return (
+    <Text
+      allowFontScaling={false}
+      numberOfLines={1}
+      style={[
+        styles.label,
+        background !== undefined && styles.tag,
+        { color, backgroundColor: background },
+        style,
+      ]}
+    >
+      {children}
+    </Text>
+  );
+}
+
+export const PriceLabel = memo(function PriceLabel({
+  price,
+  digits,
+  ...look
+}: LabelProps & { price: number; digits: number }) {
+  return (
+    <Label {...look} style={styles.price}>
+      {useFormat().price(price, digits)}
+    </Label>
+  );
+});
+
+/** A full-width row that is placed by transform, so that moving it lays nothing out. */
+export function RowAt({ top, style, children }: { top: number; style?: ViewStyle; children: ReactNode }) {
+  return <View style={[styles.row, style, { transform: [{ translateY: top }] }]}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  label: { fontFamily: fonts.medium, fontSize: 11, lineHeight: LABEL_HEIGHT, fontVariant: ['tabular-nums'] },
+  tag: { fontFamily: fonts.bold, paddingHorizontal: 6, borderRadius: space.xs, overflow: 'hidden' },
+  price: { paddingLeft: 6, paddingRight: 0, marginRight: space.xxs },
+  row: { position: 'absolute', top: 0, left: 0, right: 0 },
+});

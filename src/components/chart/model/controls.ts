@@ -1,0 +1,161 @@
+import { createStore } from 'zustand/vanilla';
+import type { Trade } from '../../../../domain/trade';
+import type { Camera } from './camera';
+import { clamp, type Point } from './geometry';
+import type { Sketch } from './sketch';
+import { tradeAt, type TradeMark } from './tradeMarks';
+
+export type Device = 'finger' | 'mouse';
+type Cursor = 'crosshair' | 'pointer' | 'grabbing' | 'ns-resize' | 'ew-resize';
+
+interface PointerState {
+  crosshair: Point | null;
+  cursor: Cursor;
+  marks: TradeMark[];
+  /** The trade whose marker was last pressed. */
+  trade: Trade | null;
+}
+
+interface Drag {
+  move(at: Point, step: Point): void;
+  end?(at: Point, pointsPerMs: number): void;
+  /** Set if the drag changes a drawing, which a second finger or a lost touch must not keep. */
+  sketching?: boolean;
+}
+
+const REACH: Record<Device, number> = { finger: 22, mouse: 7 };
+/** Dragging an axis this far scales it by e. */
+const AXIS_DRAG = 200;
+
+/** Turns what a finger or mouse does into moves of the camera, edits of the sketch and the crosshair. */
+export function createControls(camera: Camera, sketch: Sketch) {
+  const store = createStore<PointerState>(() => ({
+    crosshair: null,
+    cursor: 'crosshair',
+    marks: [],
+    trade: null,
+  }));
+  const view = () => camera.store.getState().view;
+  let touch: { start: Point; last: Point; device: Device; fingers: number; drag?: Drag } | null = null;
+  /** Lifting a finger that was held still is not a tap. */
+  let wasHeld = false;
+
+  const inPlot = ({ x, y }: Point): Point => ({
+    x: clamp(x, 0, view().width),
+    y: clamp(y, 0, view().height),
+  });
+  const pointAt = (at: Point | null) => store.setState({ crosshair: at && inPlot(at) });
+  const markedAt = (at: Point, device: Device) => tradeAt(at, store.getState().marks, view(), REACH[device]);
+
+  function areaAt({ x, y }: Point) {
+    if (x > view().width) return 'prices';
+    return y > view().height ? 'times' : 'plot';
+  }
+
+  function startPan(): Drag {
+    store.setState({ crosshair: null, cursor: 'grabbing' });
+    return { move: (_, step) => camera.panBy(step), end: (_, speed) => camera.flick(speed) };
+  }
+
+  function startDrawing(start: Point): Drag {
+    if (!sketch.store.getState().draft) sketch.begin(start, view());
+    return {
+      sketching: true,
+      move: (at) => sketch.aim(inPlot(at), view()),
+      end: (at) => sketch.place(inPlot(at), view()),
+    };
+  }
+
+  function startEditing(start: Point, device: Device): Drag | null {
+    const grip = sketch.grip(start, view(), REACH[device]);
+    // A finger covers a lot of chart, so it moves only a drawing that it has tapped first.
+    if (!grip || (device === 'finger' && grip.shape.id !== sketch.store.getState().selectedId)) return null;
+    const moveBy = sketch.take(grip, view());
+    return {
+      sketching: true,
+      move: (at) => moveBy({ x: inPlot(at).x - start.x, y: inPlot(at).y - start.y }),
+      end: sketch.drop,
+    };
+  }
+
+  function startDrag(start: Point, device: Device): Drag {
+    const area = areaAt(start);
+    if (area === 'prices') return { move: (_, step) => camera.stretchPrices(Math.exp(step.y / AXIS_DRAG)) };
+    if (area === 'times')
+      return { move: (_, step) => camera.zoomAt(view().width, Math.exp(-step.x / AXIS_DRAG)) };
+    return (sketch.store.getState().tool ? startDrawing(start) : startEditing(start, device)) ?? startPan();
+  }
+
+  function hover(at: Point | null): void {
+    if (touch?.drag) return;
+    const area = at && areaAt(at);
+    if (!at || area !== 'plot') {
+      return store.setState({ crosshair: null, cursor: area === 'prices' ? 'ns-resize' : 'ew-resize' });
+    }
+    sketch.aim(at, view());
+    const target =
+      !sketch.store.getState().tool && (sketch.grip(at, view(), REACH.mouse) ?? markedAt(at, 'mouse'));
+    store.setState({ crosshair: at, cursor: target ? 'pointer' : 'crosshair' });
+  }
+
+  return {
+    store,
+    hover,
+
+    press(at: Point, device: Device): void {
+      camera.stopGliding();
+      wasHeld = false;
+      touch = { start: at, last: at, device, fingers: 1 };
+    },
+
+    /** A finger that rests brings up the crosshair, and then carries it. */
+    hold(): void {
+      if (!touch || touch.drag || touch.device !== 'finger' || areaAt(touch.start) !== 'plot') return;
+      if (sketch.store.getState().tool) return;
+      wasHeld = true;
+      touch.drag = startEditing(touch.start, touch.device) ?? { move: pointAt };
+      pointAt(touch.start);
+    },
+
+    /** `at` is the middle of the fingers, which jumps when one comes or goes. */
+    move(at: Point, fingers: number): void {
+      if (!touch) return;
+      if (fingers !== touch.fingers) {
+        if (touch.drag?.sketching) sketch.letGo();
+        touch = { ...touch, last: at, fingers, drag: startPan() };
+      }
+      touch.drag ??= startDrag(touch.start, touch.device);
+      touch.drag.move(at, { x: at.x - touch.last.x, y: at.y - touch.last.y });
+      if (touch.drag.sketching) pointAt(at);
+      touch.last = at;
+    },
+
+    /** Without a speed, the touch was taken away rather than finished. */
+    release(pointsPerMs: number | null): void {
+      const ended = touch;
+      touch = null;
+      if (!ended?.drag) return;
+      if (pointsPerMs !== null) ended.drag.end?.(ended.last, pointsPerMs);
+      else if (ended.drag.sketching) sketch.letGo();
+      if (ended.device === 'mouse') hover(ended.last);
+      else if (ended.drag.sketching) pointAt(null);
+    },
+
+    pinch: (factor: number) => camera.zoomAt(Math.min(touch?.last.x ?? Infinity, view().width), factor),
+
+    tap(at: Point, device: Device): void {
+      if ((wasHeld && device === 'finger') || areaAt(at) !== 'plot') return;
+      const { tool, selectedId } = sketch.store.getState();
+      if (tool) return sketch.place(at, view());
+      const before = store.getState();
+      const trade = markedAt(at, device);
+      const shape = trade ? undefined : sketch.grip(at, view(), REACH[device])?.shape;
+      sketch.select(shape?.id ?? null);
+      store.setState({ trade });
+      const changedSomething = trade ?? shape ?? selectedId ?? before.trade ?? before.crosshair;
+      if (device === 'finger') pointAt(changedSomething ? null : at);
+    },
+  };
+}
+
+export type Controls = ReturnType<typeof createControls>;

@@ -1,0 +1,51 @@
+import { project, type Projection } from './projection';
+import { stretched } from './viewport';
+
+/**
+ * The chart is drawn on a sheet larger than the plot. A pan only slides and stretches that sheet, which
+ * costs a fraction of drawing it again.
+ */
+
+/** On each side, as a share of the plot. */
+const SPARE_WIDTH = 0.5;
+const SPARE_HEIGHT = 0.3;
+/** Past this, stretched labels start to show. */
+const MOST_STRETCH = 1.3;
+
+/** A zoom redraws on every frame, so it asks for no spare room. */
+export function sheetAround(view: Projection, { spare }: { spare: boolean }): Projection {
+  if (!spare) return view;
+  const spareWidth = Math.round(view.width * SPARE_WIDTH);
+  const height = view.height + 2 * Math.round(view.height * SPARE_HEIGHT);
+  return project(
+    view.series,
+    {
+      rightSlot: view.x.invert(view.width + spareWidth),
+      slotWidth: view.slotWidth,
+      prices: stretched(view.prices, height / view.height),
+    },
+    { width: view.width + 2 * spareWidth, height },
+  );
+}
+
+/** Where the sheet's top left corner goes in the plot, and how far it is stretched from there. */
+export function placementOf(sheet: Projection, view: Projection) {
+  const top = view.y(sheet.prices[1]);
+  return {
+    left: Math.round(view.x(sheet.x.invert(0))),
+    top,
+    stretch: (view.y(sheet.prices[0]) - top) / sheet.height,
+  };
+}
+
+export function covers(sheet: Projection, view: Projection): boolean {
+  const { left, top, stretch } = placementOf(sheet, view);
+  return (
+    sheet.slotWidth === view.slotWidth &&
+    Math.max(stretch, 1 / stretch) <= MOST_STRETCH &&
+    left <= 0 &&
+    top <= 0 &&
+    left + sheet.width >= view.width &&
+    top + sheet.height * stretch >= view.height
+  );
+}

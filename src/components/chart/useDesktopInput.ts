@@ -1,0 +1,1 @@
+export { useDesktopInput } from './useDesktopInput.native';

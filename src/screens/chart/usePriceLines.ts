@@ -1,0 +1,60 @@
+import { useTranslation } from 'react-i18next';
+import type { PriceLine } from '../../components/chart/layers/PriceLines';
+import { levelsOf, type PositionLevel } from '../../components/chart/model/levels';
+import type { Series } from '../../components/chart/model/series';
+import { useAccount, usePlans } from '../../hooks/data';
+import { useFormat } from '../../utils/format';
+import type { ChartSource } from './useChartSource';
+
+/** What the broker holds is solid, and what Holdline holds is dashed. */
+const LOOKS: Record<PositionLevel['kind'], Pick<PriceLine, 'tone' | 'stroke'>> = {
+  guard: { tone: 'warning', stroke: 'bold' },
+  trailing: { tone: 'warning', stroke: 'dashed' },
+  entry: { tone: 'neutral', stroke: 'solid' },
+  sl: { tone: 'loss', stroke: 'solid' },
+  backstop: { tone: 'loss', stroke: 'solid' },
+  tp: { tone: 'gain', stroke: 'solid' },
+  planSl: { tone: 'loss', stroke: 'dashed' },
+  planTp: { tone: 'gain', stroke: 'dashed' },
+  breakEven: { tone: 'loss', stroke: 'dashed' },
+};
+
+/** The last price, then the levels of the account's open positions on the symbol. */
+export function usePriceLines({ accountId, symbol }: ChartSource, series: Series): PriceLine[] {
+  const { t } = useTranslation(['chart', 'common']);
+  const format = useFormat();
+  const plans = usePlans(accountId);
+  const positions = useAccount(accountId, (account) =>
+    account.positions.filter((each) => each.symbol === symbol.name),
+  );
+  const account = useAccount(accountId, ({ currency, protection }) => ({ currency, protection }));
+
+  function labelOf(level: PositionLevel): string {
+    if ('closePct' in level) return t(`level.${level.kind}`, { share: format.percent(level.closePct) });
+    if (level.kind !== 'entry') return t(`level.${level.kind}`);
+    const { side, volume, floatingPnl } = level.position;
+    return `${t(`common:side.${side}`)} ${format.lots(volume)} · ${format.signedMoney(floatingPnl, account?.currency)}`;
+  }
+
+  const levels = levelsOf(positions ?? [], plans, account?.protection ?? 'blind').map(
+    (level, index): PriceLine => ({
+      ...LOOKS[level.kind],
+      key: `${level.kind} ${index}`,
+      price: Number(level.price),
+      label: labelOf(level),
+      labelBeyond:
+        level.kind === 'guard'
+          ? t('level.guardBeyond', { price: format.price(level.price, symbol.digits) })
+          : undefined,
+    }),
+  );
+  const last = series.bars
+    .slice(-1)
+    .map(({ open, close }): PriceLine => ({
+      key: 'last',
+      price: close,
+      tone: close < open ? 'loss' : 'gain',
+      stroke: 'dotted',
+    }));
+  return [...last, ...levels];
+}

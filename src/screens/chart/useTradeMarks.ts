@@ -1,0 +1,39 @@
+import { useEffect, useLayoutEffect } from 'react';
+import { useStore } from 'zustand';
+import type { Page } from '../../../domain/envelopes';
+import type { Trade } from '../../../domain/trade';
+import type { Chart } from '../../components/chart/model/chart';
+import { timeOfSlot } from '../../components/chart/model/series';
+import { tradeMarkOf } from '../../components/chart/model/tradeMarks';
+import { usePagedQuery, useServices, useSocketMessage } from '../../hooks/data';
+import { useChartSettings } from './chartSettings';
+import type { ChartSource } from './useChartSource';
+
+const MOST_TRADES = 2_000;
+
+/** Puts the symbol's closed trades on the chart, reading as far back as the view has gone. */
+export function useTradeMarks({ camera, controls }: Chart, { accountId, symbol }: ChartSource): void {
+  const { http } = useServices();
+  const shown = useChartSettings(({ showTrades }) => showTrades);
+  const filter = { accountId, symbol: symbol.name };
+  const { items, error, loadMore, refetch } = usePagedQuery({
+    queryKey: ['chartTrades', filter],
+    readPage: (cursor, signal) =>
+      http.get<Page<Trade>>('/trades', { ...filter, cursor, limit: 200 }, { signal }),
+  });
+  useSocketMessage('trades_changed', (message) => message.accountId === accountId && refetch());
+
+  const oldest = items && items.length < MOST_TRADES ? items.at(-1) : undefined;
+  const seesOlder = useStore(
+    camera.store,
+    ({ sheet }) =>
+      oldest !== undefined && timeOfSlot(sheet.series, sheet.fromSlot) < Date.parse(oldest.closeTime),
+  );
+  useEffect(() => {
+    if (shown && seesOlder && !error) loadMore();
+  });
+
+  useLayoutEffect(() => {
+    controls.store.setState({ marks: shown && items ? items.map(tradeMarkOf) : [], trade: null });
+  }, [controls, shown, items]);
+}
