@@ -2,7 +2,7 @@ const { defineConfig } = require('eslint/config');
 const expo = require('eslint-config-expo/flat');
 const typescript = require('typescript-eslint');
 
-const FOLDERS = ['domain', 'src', 'api', 'engine', 'db', 'dev', 'e2e', 'bench', 'test'];
+const FOLDERS = ['domain', 'src', 'api', 'engine', 'db', 'server', 'dev', 'e2e', 'bench', 'test'];
 const TESTS = ['**/__tests__/**', 'e2e/**', 'test/**'];
 
 /** Lets `files` import only the `allowed` folders, and the types of `typesOnly`. */
@@ -57,6 +57,7 @@ module.exports = defineConfig([
   boundary(['domain/**/*.ts'], ['domain']),
   boundary(['src/**/*.{ts,tsx}', 'App.tsx', 'index.ts'], ['src', 'domain']),
   boundary(['db/**/*.ts'], ['db', 'domain']),
-  boundary(['engine/**/*.ts'], ['engine', 'db', 'domain']),
-  boundary(['api/**/*.ts'], ['api', 'db', 'domain'], ['engine']),
+  boundary(['server/**/*.ts'], ['server', 'db', 'domain']),
+  boundary(['engine/**/*.ts'], ['engine', 'server', 'db', 'domain']),
+  boundary(['api/**/*.ts'], ['api', 'server', 'db', 'domain'], ['engine']),
 ]);

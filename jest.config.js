@@ -1,4 +1,7 @@
-const expoBabel = require('jest-expo/jest-preset').transform['\\.[jt]sx?$'];
+const [babelJest, babelOptions] = require('jest-expo/jest-preset').transform['\\.[jt]sx?$'];
+
+// The presets for one platform carry no Babel preset of their own.
+const babelFor = (platform) => [babelJest, { ...babelOptions, caller: { ...babelOptions.caller, platform } }];
 
 const app = (platform, testMatch) => ({
   displayName: platform,
@@ -6,7 +9,7 @@ const app = (platform, testMatch) => ({
   roots: ['<rootDir>/src'],
   testMatch,
   setupFilesAfterEnv: ['<rootDir>/test/appSetup.js'],
-  transform: { '\\.mjs$': expoBabel },
+  transform: { '\\.[jt]sx?$': babelFor(platform), '\\.mjs$': babelFor(platform) },
   transformIgnorePatterns: [
     '/node_modules/(?!(@?react-native|@?expo|@react-navigation|standard-navigation|@shopify/flash-list|lucide-|d3-|internmap))',
     '/node_modules/@react-native/babel-preset/',
@@ -38,7 +41,7 @@ const node = (displayName, roots) => ({
 module.exports = {
   testTimeout: 60_000,
   projects: [
-    node('server', ['api', 'engine', 'domain', 'db', 'dev', 'bridge']),
+    node('server', ['api', 'engine', 'domain', 'db', 'server', 'dev', 'bridge']),
     node('system', ['e2e/system']),
     app('ios', ['**/*.test.ts?(x)']),
     app('android', ['**/screens/**/*.test.tsx']),
