@@ -25,6 +25,7 @@ export const FIELD_PROBLEMS = {
   invalid_login: 'The login is a number.',
   invalid_time: 'Enter a time such as 17:00.',
   invalid_date: 'Enter a date such as 2027-01-31.',
+  ambiguous_date: 'Day and month could be either way round. Enter a date such as 2027-01-31.',
   reversed_dates: 'The end date is before the start date.',
   unknown_timezone: 'Choose a time zone such as Europe/Prague.',
   unknown_programme: 'Choose one of the listed programmes.',

@@ -38,6 +38,8 @@ export interface EventParams {
   firm_overall_breach: Breach & { equity: string; closeAt: string; floor: string };
   /** In the last minute before the reset, open positions would have broken the new day's floor. */
   reset_floor_breach: Breach & { equity: string; closeAt: string; floor: string };
+  /** Found in the broker's deals: the engine stopped between sending the closes and recording why. */
+  breach_recovered: { reason: 'daily_loss' | 'daily_profit' | 'overall_loss' };
 
   position_closed: Money &
     OnPosition & {
@@ -91,6 +93,7 @@ export const EVENT_TYPE_OF: Record<EventCode, EventType> = {
   firm_daily_breach: 'breach',
   firm_overall_breach: 'breach',
   reset_floor_breach: 'breach',
+  breach_recovered: 'breach',
   position_closed: 'close',
   order_cancelled: 'info',
   flat: 'info',

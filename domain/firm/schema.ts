@@ -73,3 +73,6 @@ export const correctionsSchema = z.object({
   dayStartEquity: optionalInput(amountInput),
 });
 export type Corrections = z.infer<typeof correctionsSchema>;
+
+export const needsStartBalance = (firm: FirmRules | null): boolean =>
+  Boolean(firm?.overall) || firm?.daily?.base === 'initial';

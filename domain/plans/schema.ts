@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { ZERO } from '../decimal';
 import {
   choiceInput,
+  decimalInput,
   decimalText,
   id,
   isoTime,
@@ -64,13 +65,23 @@ export const exitPlanSchema = planDraftSchema.extend({
 });
 export type ExitPlan = z.infer<typeof exitPlanSchema>;
 
-const levelFieldsSchema = z.object({
-  kind: choiceInput(LEVEL_KINDS),
-  trigger: priceInput,
-  triggerUnit: choiceInput(TRIGGER_UNITS),
-  closePct: percentInput,
-  breakEven: z.boolean().default(false),
-});
+const levelFieldsSchema = z
+  .object({
+    kind: choiceInput(LEVEL_KINDS),
+    trigger: decimalInput('price', (value) => (value.isZero() ? 'not_positive' : null)),
+    triggerUnit: choiceInput(TRIGGER_UNITS),
+    closePct: percentInput,
+    breakEven: z.boolean().default(false),
+  })
+  .transform((level, context) => {
+    if (!level.trigger.startsWith('-')) return level;
+    // Traders write a stop both as 20 pips and as -20.
+    if (level.triggerUnit === 'pips' && level.kind === 'sl')
+      return { ...level, trigger: level.trigger.slice(1) };
+    const message = problem(level.triggerUnit === 'pips' ? 'tp_wrong_side' : 'not_positive');
+    context.addIssue({ code: 'custom', path: ['trigger'], message });
+    return z.NEVER;
+  });
 
 export const planInputSchema = z
   .object({
