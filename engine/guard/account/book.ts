@@ -1,0 +1,176 @@
+import { sumOf, ZERO } from '../../../domain/decimal';
+import {
+  isUsableQuote,
+  type BrokerPosition,
+  type BrokerSnapshot,
+  type Deal,
+  type HeldSymbol,
+  type Tick,
+} from '../../broker';
+import type { PositionNotes } from '../memory';
+import type { DealWindow } from './dealWindow';
+import { Holding, positionKey, type Market } from './holding';
+import { AwaitedDeals, volumeAfterDeals } from './lateNews';
+
+/** A position's own price lags the ticks. Only when they have stopped for this long does it take over. */
+const TICKS_TRUSTED_MS = 2_000;
+const MAX_WATCHED_SPANS = 20;
+
+/** The open positions and their value now. */
+export class Book {
+  snapshot: BrokerSnapshot | null = null;
+  holdings: Holding[] = [];
+  floating = ZERO;
+  lastTickAt: number | null = null;
+  readonly awaited = new AwaitedDeals();
+
+  private byKey = new Map<string, Holding>();
+  private readonly markets = new Map<string, Market>();
+  /** When the feed last spoke; null while it is down. */
+  private heardAt: number | null = null;
+
+  constructor(
+    private readonly deals: DealWindow,
+    private readonly notes: Record<string, PositionNotes>,
+  ) {}
+
+  holding(key: string): Holding | undefined {
+    return this.byKey.get(key);
+  }
+
+  holdingWithId(positionId: string): Holding | undefined {
+    return this.holdings.find((holding) => holding.position.id === positionId);
+  }
+
+  /** Gone from the broker, with no deal of it still to come. */
+  isOver(key: string): boolean {
+    return !this.byKey.has(key) && !this.awaited.has(key);
+  }
+
+  learnSymbols(symbols: HeldSymbol[]): { termsChanged: boolean } {
+    let termsChanged = false;
+    for (const { symbol, worth } of symbols) {
+      const market = this.market(symbol.name);
+      termsChanged ||= market.spec?.tradeMode !== symbol.tradeMode;
+      market.spec = symbol;
+      market.worth = worth ?? market.worth;
+      market.convertedBy = market.worth?.conversion ? this.market(market.worth.conversion.symbol) : null;
+      for (const holding of market.held) holding.takeWorth();
+    }
+    this.indexHoldings();
+    return { termsChanged };
+  }
+
+  /** Squares the book with the broker's positions and with the deals that came since the last call. */
+  reconcile(snapshot: BrokerSnapshot, newDeals: Deal[], now: number): void {
+    const before = this.byKey;
+    const wasWatching = this.heardAt !== null;
+    if (wasWatching) this.markWatched(now);
+    this.snapshot = snapshot;
+    this.heardAt = now;
+    this.byKey = new Map();
+
+    for (const position of snapshot.positions) {
+      const volume = volumeAfterDeals(position, this.deals.of(position.id), now);
+      if (volume.lte(0)) continue;
+      const known = before.get(positionKey(position.id, position.side));
+      const holding = known ?? this.open(position, snapshot.currencyDigits);
+      if (known && volume.lt(known.volume)) this.awaited.noteShrunk(known, volume, now);
+      if (!known || !wasWatching) {
+        const { watched } = holding.notes;
+        const from = wasWatching && watched.length === 0 ? Math.min(position.openTime, now) : now;
+        if (watched.push([from, now]) > MAX_WATCHED_SPANS) watched.shift();
+      }
+      holding.heldSince = snapshot.netting ? position.updateTime : position.openTime;
+      holding.reconcile(position, volume, now);
+      this.byKey.set(holding.key, holding);
+    }
+    for (const [key, holding] of before)
+      if (!this.byKey.has(key)) this.awaited.noteShrunk(holding, ZERO, now);
+    this.awaited.settle(newDeals, now);
+
+    this.holdings = [...this.byKey.values()];
+    this.indexHoldings();
+  }
+
+  /** Returns whether any position's value may have moved; `sumFloating` then brings the total up to date. */
+  onTick(tick: Tick, now: number): boolean {
+    this.heardAt = this.lastTickAt = now;
+    const market = this.market(tick.symbol);
+    if (!isUsableQuote(tick)) {
+      // The broker values positions at this broken quote too.
+      market.trustTicksUntil = Infinity;
+      return false;
+    }
+    market.quote = tick;
+    market.trustTicksUntil = now + TICKS_TRUSTED_MS;
+    for (const holding of market.held) holding.onTick(tick);
+    for (const holding of market.converted) holding.revalue();
+    return market.held.length + market.converted.length > 0;
+  }
+
+  sumFloating(): void {
+    this.floating = sumOf(this.holdings, (holding) => holding.pnl);
+  }
+
+  /** Brings the notes' record of when we were watching up to date. */
+  markWatched(until = this.heardAt): void {
+    if (until === null) return;
+    for (const { notes } of this.holdings) {
+      const span = notes.watched.at(-1);
+      if (span) span[1] = until;
+    }
+  }
+
+  onFeedLost(): void {
+    this.markWatched();
+    this.heardAt = null;
+    for (const market of this.markets.values()) {
+      market.quote = null;
+      market.trustTicksUntil = 0;
+    }
+  }
+
+  private open(position: BrokerPosition, currencyDigits: number): Holding {
+    const key = positionKey(position.id, position.side);
+    const price = position.openPrice.toNumber();
+    const notes = (this.notes[key] ??= {
+      positionId: position.id,
+      side: position.side,
+      lowest: price,
+      highest: price,
+      watched: [],
+      intents: [],
+      receipts: [],
+    });
+    this.awaited.noteBack(key);
+    return new Holding(position, this.market(position.symbol), notes, currencyDigits);
+  }
+
+  private indexHoldings(): void {
+    for (const market of this.markets.values()) market.held.length = market.converted.length = 0;
+    for (const holding of this.holdings) {
+      const { market } = holding;
+      market.held.push(holding);
+      if (market.convertedBy !== market) market.convertedBy?.converted.push(holding);
+    }
+    this.sumFloating();
+  }
+
+  private market(symbol: string): Market {
+    let market = this.markets.get(symbol);
+    if (!market) {
+      market = {
+        spec: null,
+        worth: null,
+        convertedBy: null,
+        quote: null,
+        trustTicksUntil: 0,
+        held: [],
+        converted: [],
+      };
+      this.markets.set(symbol, market);
+    }
+    return market;
+  }
+}

@@ -1,0 +1,142 @@
+import { dec, ZERO, type Decimal } from '../../../domain/decimal';
+import type { Side } from '../../../domain/market';
+import type { BrokerPosition, BrokerSymbol, SymbolWorth, Tick } from '../../broker';
+import type { PositionNotes } from '../memory';
+
+/** A netting reversal keeps the identifier but is another trade, so the side is part of a position's key. */
+export const positionKey = (positionId: string, side: Side): string => `${positionId}:${side}`;
+
+/** What is known of one symbol. */
+export interface Market {
+  spec: BrokerSymbol | null;
+  worth: SymbolWorth | null;
+  /** The market of `worth.conversion`, which may be this one. */
+  convertedBy: Market | null;
+  /** The last usable quote since the feed came up. */
+  quote: Tick | null;
+  /** Until then the tick stream is fresher, or sounder, than the price in a snapshot. */
+  trustTicksUntil: number;
+  held: Holding[];
+  /** Positions in other symbols whose profit this one converts. */
+  converted: Holding[];
+}
+
+/** An open position, valued on every tick. */
+export class Holding {
+  readonly key: string;
+  volume: Decimal;
+  /** The price at which it would close now. */
+  price: Decimal;
+  /** Profit and swap, in the account's currency. */
+  pnl = ZERO;
+  /** The P&L one tick earlier, against which a spike can be told from a move. */
+  earlierPnl = ZERO;
+  /** Since when the broker has had this exposure. Earlier ticks close nothing. */
+  heldSince = 0;
+
+  private perPrice: { gain: Decimal; loss: Decimal } | null = null;
+  /** Swap, and whatever the broker's own figure differs from our arithmetic. */
+  private offset = ZERO;
+
+  constructor(
+    public position: BrokerPosition,
+    readonly market: Market,
+    readonly notes: PositionNotes,
+    private readonly currencyDigits: number,
+  ) {
+    this.key = positionKey(position.id, position.side);
+    this.volume = position.volume;
+    this.price = position.openPrice;
+  }
+
+  get side(): Side {
+    return this.position.side;
+  }
+
+  /** How events name it. */
+  get named(): { positionId: string; symbol: string; side: Side } {
+    return { positionId: this.position.id, symbol: this.position.symbol, side: this.side };
+  }
+
+  /** What an adverse move of 1.0 costs now; null until the broker has said. */
+  get lossPerPrice(): Decimal | null {
+    return this.perPrice && this.perPrice.loss.times(this.conversionDrift(this.price));
+  }
+
+  /** Takes the broker's latest word. `volume` is less than the position's while its deals run ahead of it. */
+  reconcile(position: BrokerPosition, volume: Decimal, now: number): void {
+    const { quote, trustTicksUntil } = this.market;
+    const isResized = !volume.eq(this.volume);
+    this.position = position;
+    this.volume = volume;
+    this.takeWorth();
+
+    const whole = position.profit.plus(position.swap);
+    const stated = volume.eq(position.volume)
+      ? whole
+      : this.rounded(whole.times(volume).div(position.volume));
+    const isPriced = position.currentPrice.gt(0);
+    const gap = stated.minus(position.swap).minus(isPriced ? this.profitAt(position.currentPrice) : ZERO);
+    // One unit in the last place is the broker's rounding, which does not carry over to other prices.
+    const agrees = this.perPrice && (!isPriced || gap.abs().lte(10 ** -this.currencyDigits));
+    this.offset = agrees ? position.swap : position.swap.plus(gap);
+
+    if (quote && quote.time >= this.heldSince && now < trustTicksUntil)
+      this.moveTo(this.closingPriceOf(quote));
+    else if (isPriced && trustTicksUntil !== Infinity) this.moveTo(position.currentPrice.toNumber());
+    this.revalue();
+    if (isResized) this.earlierPnl = ZERO;
+  }
+
+  takeWorth(): void {
+    const { worth } = this.market;
+    // Until now the broker's whole figure stood in for our arithmetic.
+    if (worth && !this.perPrice) this.offset = this.position.swap;
+    this.perPrice = worth && { gain: worth.gain.times(this.volume), loss: worth.loss.times(this.volume) };
+  }
+
+  onTick(tick: Tick): void {
+    if (tick.time < this.heldSince) return;
+    this.moveTo(this.closingPriceOf(tick));
+    this.earlierPnl = this.pnl;
+    this.revalue();
+  }
+
+  revalue(): void {
+    this.pnl = this.profitAt(this.price).plus(this.offset);
+  }
+
+  private closingPriceOf(quote: Tick): number {
+    return this.side === 'buy' ? quote.bid : quote.ask;
+  }
+
+  private moveTo(price: number): void {
+    this.price = dec(price);
+    if (price > this.notes.highest) this.notes.highest = price;
+    if (price < this.notes.lowest) this.notes.lowest = price;
+  }
+
+  private profitAt(price: Decimal): Decimal {
+    if (!this.perPrice) return ZERO;
+    const { openPrice } = this.position;
+    const move = this.side === 'buy' ? price.minus(openPrice) : openPrice.minus(price);
+    const profit = move.times(move.isNegative() ? this.perPrice.loss : this.perPrice.gain);
+    const drift = this.conversionDrift(price);
+    return this.rounded(drift === 1 ? profit : profit.times(drift));
+  }
+
+  /** How far the exchange rate has moved since the worth was measured. A ratio, so a float is exact enough. */
+  private conversionDrift(price: Decimal): number {
+    const conversion = this.market.worth?.conversion;
+    if (!conversion) return 1;
+    const quote = this.market.convertedBy?.quote;
+    const rate =
+      this.market.convertedBy === this.market ? price.toNumber() : quote && (quote.bid + quote.ask) / 2;
+    if (!rate) return 1;
+    return conversion.inverse ? conversion.rate / rate : rate / conversion.rate;
+  }
+
+  private rounded(amount: Decimal): Decimal {
+    return amount.decimalPlaces(this.currencyDigits);
+  }
+}

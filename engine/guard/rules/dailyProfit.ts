@@ -1,0 +1,13 @@
+import type { AccountRule } from './verdict';
+
+export const dailyProfit: AccountRule = ({ limits: { profitAt, breakEven, figures }, floating, account }) => {
+  if (!profitAt) return null;
+  const equity = figures.worstBalance.plus(floating);
+  if (equity.lt(profitAt)) return null;
+  const params = {
+    ...account,
+    pnl: equity.minus(breakEven).toString(),
+    target: profitAt.minus(breakEven).toString(),
+  };
+  return { reason: 'daily_profit', event: { code: 'daily_profit_reached', params } };
+};
