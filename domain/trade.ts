@@ -93,3 +93,6 @@ export type TradeTotals = z.infer<typeof tradeTotalsSchema>;
 
 export const tradedSymbolSchema = z.object({ name: z.string(), trades: z.number() });
 export type TradedSymbol = z.infer<typeof tradedSymbolSchema>;
+
+export const durationOf = ({ openTime, closeTime }: Trade): number | null =>
+  openTime === null ? null : Date.parse(closeTime) - Date.parse(openTime);

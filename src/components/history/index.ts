@@ -1,0 +1,2 @@
+export { HistoryFilters } from './HistoryFilters';
+export { TradeList } from './TradeList';

@@ -1,0 +1,6 @@
+export { CardStudio } from './card/CardStudio';
+export { ExcursionCard } from './ExcursionCard';
+export { ExecutionFigures } from './ExecutionFigures';
+export { ResultCard } from './ResultCard';
+export { TradeLegs } from './TradeLegs';
+export { TradeUnavailable } from './TradeUnavailable';
