@@ -6,7 +6,7 @@ from typing import Any, Callable
 from .wire import WIDE_FIELDS, Record
 
 INVALID_PARAMS = -2
-ACTION_DEAL = 1
+ACTION_DEAL, ACTION_STOPS, ACTION_REMOVE = 1, 6, 8
 
 Cast = Callable[[Any], Any]
 
@@ -59,7 +59,7 @@ def checked(mt5: ModuleType, name: str, result: Any) -> Any:
     return result
 
 
-def call(mt5: ModuleType, params: Record) -> Any:
+def call(mt5: ModuleType, params: Record, may_open: bool) -> Any:
     name = str(params.get("name"))
     try:
         casts = ALLOWED[name]
@@ -72,23 +72,27 @@ def call(mt5: ModuleType, params: Record) -> Any:
         # The cause would quote the value, which may be a password.
         raise CallFailed(name, INVALID_PARAMS, "The bridge allows no such call") from None
 
+    if name == "order_send" and not (args and (may_open or _opens_nothing(args[0]))):
+        raise CallFailed(name, INVALID_PARAMS, "The bridge sends nothing that could open a trade")
     if name in ("order_check", "order_send"):
-        return checked(mt5, name, _trade(mt5, name, args))
+        return checked(mt5, name, _submit(mt5, name, args[0]))
     function = getattr(mt5, name)
     return checked(mt5, name, function(*args, **kwargs) if kwargs else function(*args))
 
 
-def _trade(mt5: ModuleType, name: str, args: list[Record]) -> Any:
-    if not args:
-        raise CallFailed(name, INVALID_PARAMS, "The request is missing")
-    if name == "order_send" and args[0].get("action") == ACTION_DEAL and not args[0].get("position"):
-        raise CallFailed(name, INVALID_PARAMS, "A deal that names no position would open one")
+def _opens_nothing(request: Record) -> bool:
+    """A close is a deal the other way, and only its position tells it from a new trade."""
+    if request.get("action") == ACTION_DEAL:
+        return bool(request.get("position", 0) > 0)
+    return request.get("action") in (ACTION_STOPS, ACTION_REMOVE)
 
+
+def _submit(mt5: ModuleType, name: str, request: Record) -> Any:
     function = getattr(mt5, name)
-    result = function(args[0])
+    result = function(request)
     if result is None:
         code, message = mt5.last_error()
         # Some builds take the request only as keywords. Nothing has been sent at this point.
         if code == INVALID_PARAMS and "Unnamed arguments" in message:
-            return function(**args[0])
+            return function(**request)
     return result

@@ -6,6 +6,7 @@ import os
 import signal
 import sys
 import threading
+from argparse import ArgumentParser
 from queue import SimpleQueue
 from types import ModuleType
 from typing import Any, NoReturn
@@ -21,8 +22,9 @@ PR_SET_PDEATHSIG = 1
 
 
 class Server:
-    def __init__(self, mt5: ModuleType) -> None:
+    def __init__(self, mt5: ModuleType, may_open: bool) -> None:
         self._mt5 = mt5
+        self._may_open = may_open
         self._watcher: Watcher | None = None
 
     def run(self, requests: "SimpleQueue[bytes]") -> NoReturn:
@@ -47,7 +49,7 @@ class Server:
 
     def _dispatch(self, method: str, params: Record) -> Any:
         if method == "call":
-            return _in_short_lines(call(self._mt5, params))
+            return _in_short_lines(call(self._mt5, params, self._may_open))
         if method != "watch":
             raise CallFailed(method, METHOD_NOT_FOUND, "No such method")
         watcher = self._watcher or Watcher(self._mt5)
@@ -74,7 +76,11 @@ def _read_until_parent_leaves(requests: "SimpleQueue[bytes]") -> None:
         os._exit(0)
 
 
-def serve(mt5: ModuleType) -> NoReturn:
+def serve(mt5: ModuleType, arguments: list[str]) -> NoReturn:
+    parser = ArgumentParser("bridge")
+    parser.add_argument("--may-open", action="store_true", help="for the doctor: allow opening a trade")
+    may_open = parser.parse_args(arguments).may_open
+
     # A stuck call holds the interpreter's lock, so no thread of ours could see the parent go, and the system
     # has to. On Windows, Node does that by putting its children in a job that ends with it.
     if sys.platform == "linux":
@@ -84,4 +90,4 @@ def serve(mt5: ModuleType) -> NoReturn:
 
     requests: SimpleQueue[bytes] = SimpleQueue()
     threading.Thread(target=_read_until_parent_leaves, args=[requests], daemon=True).start()
-    Server(mt5).run(requests)
+    Server(mt5, may_open).run(requests)

@@ -1,10 +1,10 @@
 import type { OrderRequest } from '../broker';
 
-const Action = { Deal: 1, Stops: 6, Remove: 8 } as const;
+export const Action = { Deal: 1, Stops: 6, Remove: 8 } as const;
 export const OrderType = { Buy: 0, Sell: 1 } as const;
 
 /** In points. A protective close wants out at whatever the market gives, so it invites no requote. */
-const DEVIATION = 10_000;
+export const DEVIATION = 10_000;
 const MAX_COMMENT_LENGTH = 16;
 
 export function toMt5Request(request: OrderRequest): Record<string, string | number> {

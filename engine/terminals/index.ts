@@ -19,7 +19,7 @@ export interface Programs {
   bridge: Command;
 }
 
-const installedPrograms = ({ python }: TerminalSettings): Programs => ({
+export const installedPrograms = ({ python }: TerminalSettings): Programs => ({
   terminal: (program) => [program],
   bridge: [python, '-m', 'bridge'],
 });

@@ -7,7 +7,7 @@ import { denoised } from '../translate';
 import type { HistoryReader } from './reader';
 import type { SymbolCatalogue } from './symbols';
 
-export const TIMEFRAME_CODES: Record<Timeframe, number> = {
+const TIMEFRAME_CODES: Record<Timeframe, number> = {
   M1: 1,
   M5: 5,
   M15: 15,
@@ -15,7 +15,7 @@ export const TIMEFRAME_CODES: Record<Timeframe, number> = {
   H4: 16388,
   D1: 16408,
 };
-export const BID_AND_ASK_TICKS = 1;
+const BID_AND_ASK_TICKS = 1;
 const QUOTE_LOOK_BACK_MS = 5 * MINUTE;
 
 /** Past ticks and bars. */
