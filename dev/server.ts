@@ -1,0 +1,3 @@
+import { develop } from './stack/develop';
+
+void develop();
