@@ -5,8 +5,10 @@ import type { Http } from './http';
 
 type EventPages = InfiniteData<Page<RiskEvent>>;
 
+const EVENTS = 'events';
+
 /** Without an account, the feed of all of them. */
-export const eventsKey = (accountId?: string) => ['events', accountId ?? 'all'];
+export const eventsKey = (accountId?: string) => [EVENTS, accountId ?? 'all'];
 
 function withEvent(data: EventPages | undefined, event: RiskEvent): EventPages | undefined {
   const [first, ...rest] = data?.pages ?? [];
@@ -18,6 +20,8 @@ export function createEventService(http: Http, queryClient: QueryClient) {
   return {
     list: (query: { accountId?: string; cursor: string | null }, signal?: AbortSignal) =>
       http.get<Page<RiskEvent>>('/events', query, { signal }),
+
+    readAgain: () => void queryClient.invalidateQueries({ queryKey: [EVENTS] }),
 
     /** Puts an event from the socket at the top of the feeds that show it. */
     receive(event: RiskEvent) {

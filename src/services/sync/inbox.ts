@@ -14,15 +14,24 @@ export function createInbox(stores: Stores, { events }: Resources, reader: Reade
   const liveQueue = createLiveQueue(accounts.putLive);
   const listeners = new Set<Listener>();
 
+  function fileSnapshot(snapshot: Extract<ServerMessage, { type: 'snapshot' }>) {
+    const { accountId } = snapshot;
+    const { ids, streamedAt } = stores.accounts.getState();
+    // One that was on its way while the account was deleted must not bring it back.
+    if (!ids?.includes(accountId)) return;
+    liveQueue.forget(accountId);
+    rules.put(accountId, snapshot.rules);
+    plans.putSnapshot(accountId, snapshot.plans);
+    accounts.putSnapshot(snapshot.account);
+    // Events are streamed only from here on, and one may have come since the feed was read.
+    const awaited = ids.filter((id) => !(id in streamedAt));
+    if (awaited.length === 1 && awaited[0] === accountId) events.readAgain();
+  }
+
   function file(message: ServerMessage) {
     switch (message.type) {
       case 'snapshot':
-        // One that was on its way while the account was deleted must not bring it back.
-        if (!stores.accounts.getState().byId[message.accountId]) return;
-        liveQueue.forget(message.accountId);
-        rules.put(message.accountId, message.rules);
-        plans.putSnapshot(message.accountId, message.plans);
-        return accounts.putSnapshot(message.account);
+        return fileSnapshot(message);
       case 'live':
         return liveQueue.add(message.accountId, message.live);
       case 'import':
