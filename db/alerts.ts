@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { and, desc, eq, inArray, lt, type SQL } from 'drizzle-orm';
+import type { BlindReason } from '../domain/account';
 import { EVENT_TYPE_OF, type CodedEvent, type EventCode, type EventType } from '../domain/events/catalogue';
 import type { Queryable } from './client';
 import { cancelJob, queueJob } from './jobs';
@@ -16,7 +17,9 @@ const SETTLE_SECONDS = 30;
 /** Trouble that has had no all-clear is not reported again any sooner. */
 export const REMIND_AFTER_MS = 3_600_000;
 
-const TROUBLES: [trouble: EventCode, allClear: EventCode][] = [
+type Trouble = [trouble: EventCode, allClear: EventCode];
+
+const TROUBLES: Trouble[] = [
   ['protection_lost', 'protection_restored'],
   ['trading_blocked', 'trading_restored'],
 ];
@@ -26,11 +29,14 @@ const ALERTED_TYPES: EventType[] = ['breach', 'pause', 'disconnect', 'warning'];
 /** Single attempts stay in the feed: `close_failing` is their one alert. */
 const ATTEMPTS: EventCode[] = ['close_refused', 'close_unconfirmed', 'cancel_refused'];
 
-function deservesAlert({ code, params }: CodedEvent): boolean {
-  // The trader has just asked for these two.
-  if (code === 'locked') return params.kind !== 'manual' && params.kind !== 'self';
+function deservesAlert({ code, params }: CodedEvent, besideBreach: boolean): boolean {
+  // A breach's alert covers its lock, and the trader has just asked for a pause or lockout.
+  if (code === 'locked') return !besideBreach && params.kind !== 'manual' && params.kind !== 'self';
   return ALERTED_TYPES.includes(EVENT_TYPE_OF[code]) && !ATTEMPTS.includes(code);
 }
+
+const isLossBy = (event: CodedEvent, reason: BlindReason) =>
+  event.code === 'protection_lost' && event.params.reason === reason;
 
 export async function newestEvent(db: Queryable, accountId: string, codes: EventCode[], condition?: SQL) {
   const [row] = await db
@@ -47,33 +53,41 @@ export async function queueDelivery(db: Queryable, eventId: string): Promise<voi
   await queueJob(db, 'mail_alert', { eventId });
 }
 
-async function repeatsLast(db: Queryable, event: StoredEvent, pair: EventCode[]): Promise<boolean> {
-  const last = await newestEvent(db, event.accountId, pair, lt(events.sequence, event.sequence));
-  return (
-    last?.code === event.code &&
-    isDeepStrictEqual(last.params, event.params) &&
-    event.at.getTime() - last.at.getTime() < REMIND_AFTER_MS
-  );
-}
-
-export async function queueAlert(db: Queryable, event: StoredEvent): Promise<void> {
-  const pair = TROUBLES.find((codes) => codes.includes(event.code));
-  if (!pair) return deservesAlert(event) ? queueDelivery(db, event.id) : undefined;
-
-  const [, allClear] = pair;
+async function followTrouble(db: Queryable, event: StoredEvent, [trouble, allClear]: Trouble): Promise<void> {
   const key = `${allClear}:${event.accountId}`;
+  const last = await newestEvent(
+    db,
+    event.accountId,
+    [trouble, allClear],
+    lt(events.sequence, event.sequence),
+  );
   if (event.code === allClear) {
+    // The trader's own disconnect raises no alarm, and so needs no all-clear.
+    if (last?.code !== trouble || isLossBy(last, 'not_connected')) return;
     return queueJob(db, 'all_clear', { eventId: event.id }, { key, delaySeconds: SETTLE_SECONDS });
   }
 
   // While its all-clear has not gone out, the last alert still says what the trader needs to know.
-  const alreadyTold = (await cancelJob(db, key)) || (await repeatsLast(db, event, pair));
-  const mustAct = event.code === 'protection_lost' && event.params.reason === 'password_changed';
-  if (!alreadyTold || mustAct) await queueDelivery(db, event.id);
+  const isFlap = (await cancelJob(db, key)) && !isLossBy(event, 'password_changed');
+  const isRepeat =
+    last?.code === trouble &&
+    isDeepStrictEqual(last.params, event.params) &&
+    event.at.getTime() - last.at.getTime() < REMIND_AFTER_MS;
+  if (!isFlap && !isRepeat && !isLossBy(event, 'not_connected')) await queueDelivery(db, event.id);
+}
+
+/** For the events of one transaction. */
+export async function queueAlerts(db: Queryable, recorded: StoredEvent[]): Promise<void> {
+  const hasBreach = recorded.some(({ code }) => EVENT_TYPE_OF[code] === 'breach');
+  for (const event of recorded) {
+    const trouble = TROUBLES.find((codes) => codes.includes(event.code));
+    if (trouble) await followTrouble(db, event, trouble);
+    else if (deservesAlert(event, hasBreach)) await queueDelivery(db, event.id);
+  }
 }
 
 /** An all-clear that was held up must not arrive after the trouble has come back. */
 export async function isOutdatedAllClear(db: Queryable, event: EventRow): Promise<boolean> {
-  const pair = TROUBLES.find(([, allClear]) => allClear === event.code);
-  return pair !== undefined && (await newestEvent(db, event.accountId, pair))?.id !== event.id;
+  const trouble = TROUBLES.find(([, allClear]) => allClear === event.code);
+  return trouble !== undefined && (await newestEvent(db, event.accountId, trouble))?.code !== event.code;
 }

@@ -1,6 +1,6 @@
 import { EVENT_TYPE_OF, type CodedEvent, type RiskEvent } from '../domain/events/catalogue';
 import { wordEvent } from '../domain/events/wording';
-import { newestEvent, queueAlert, type StoredEvent } from './alerts';
+import { newestEvent, queueAlerts, type StoredEvent } from './alerts';
 import type { Queryable, Transaction } from './client';
 import { events } from './schema/guarding';
 
@@ -43,7 +43,7 @@ export async function recordEvents(
     .onConflictDoNothing({ target: [events.accountId, events.key] })
     .returning();
 
-  for (const row of rows) await queueAlert(tx, row as StoredEvent);
+  await queueAlerts(tx, rows as StoredEvent[]);
   return rows.map(toRiskEvent);
 }
 

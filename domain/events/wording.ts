@@ -88,6 +88,8 @@ function ownPhrasesOf(
   language: Language,
 ): { variant?: string | false } & Record<string, unknown> {
   switch (code) {
+    case 'breach_recovered':
+      return { closeReason: locale.closeReason[params.reason] };
     case 'position_closed':
       return { closeReason: locale.closeReason[params.reason], variant: params.partial && 'partial' };
     case 'flat':
