@@ -23,7 +23,7 @@ export async function startEngine(settings: EngineSettings, terminals: TerminalH
 
   const router = await serveEngine(
     settings,
-    createEngineService(roster, connections),
+    createEngineService(roster, connections, context.lease),
     () => fleet.isReady,
     log,
   );

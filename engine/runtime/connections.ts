@@ -21,7 +21,10 @@ import { waitWhile } from './waiting';
 
 /** Within the 60 s that a connect may take, the answer waits for today's deals to have been read. */
 const ANSWER_BY_MS = 55_000;
-const FIRST_READ_MS = 10_000;
+const FIRST_READ_MS = 5_000;
+
+const isStarting = (live: AccountLive | null) =>
+  live?.day === null || live?.protectionReason === 'connecting';
 
 /** Connecting, reconnecting, disconnecting and forgetting an account, at its trader's request. */
 export class Connections {
@@ -43,8 +46,7 @@ export class Connections {
     const outcome = await this.changeOwned(ref, (account) => this.start(account, password));
     if (!outcome.ok) return outcome;
     const runner = outcome.value;
-    const isStarting = () => runner.view()?.protectionReason === 'connecting';
-    await waitWhile(isStarting, Math.min(FIRST_READ_MS, answerBy - Date.now()));
+    await waitWhile(() => isStarting(runner.view()), Math.min(FIRST_READ_MS, answerBy - Date.now()));
     return storedView(runner);
   }
 
