@@ -1,4 +1,4 @@
-import { and, count, eq, getTableColumns, gte, inArray, lt, ne, sql, type SQL } from 'drizzle-orm';
+import { and, count, eq, getTableColumns, gte, inArray, lt, max, ne, sql, type SQL } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { Queryable, Transaction } from '../../db/client';
 import { deals } from '../../db/schema/ledger';
@@ -69,10 +69,10 @@ export async function loadOldestDeal(db: Queryable, accountId: string): Promise<
   return oldest;
 }
 
-export async function countStoredDeals(db: Queryable, accountId: string, from: number, to: number) {
+export async function tallyStoredDeals(db: Queryable, accountId: string, from: number, to: number) {
   const [stored] = await db
-    .select({ deals: count() })
+    .select({ count: count(), newest: max(deals.time) })
     .from(deals)
     .where(and(eq(deals.accountId, accountId), gte(deals.time, from), lt(deals.time, to)));
-  return stored?.deals ?? 0;
+  return stored ?? { count: 0, newest: null };
 }

@@ -3,7 +3,7 @@ import { sql } from 'drizzle-orm';
 import type { Deal } from '../broker';
 import { isTradeDeal } from '../ledger/deals';
 import type { HistoryContext } from './context';
-import { countStoredDeals, loadOldestDeal } from './dealStore';
+import { loadOldestDeal, tallyStoredDeals } from './dealStore';
 import type { Span } from './excursion';
 import { recordLedger } from './recordLedger';
 
@@ -36,6 +36,14 @@ function split([from, to]: Span, parts: number): Span[] {
   );
 }
 
+async function isStored({ db, accountId, broker }: HistoryContext, [from, to]: Span, count: number) {
+  const stored = await tallyStoredDeals(db, accountId, from, to);
+  if (stored.count !== count || stored.newest === null) return false;
+  // The counts also agree if the broker has archived as many old deals as it has new ones.
+  const after = wholeSecond(stored.newest) + SECOND_MS;
+  return after >= to || (await broker.countDeals(after, to)) === 0;
+}
+
 /**
  * Oldest first, so that a trade never appears without an opening deal that the broker has. Correcting times
  * goes newest first instead, so that the oldest deal still shows the need for it after an interruption.
@@ -46,10 +54,10 @@ async function* slicesOf(
   count: number,
   correctTimes: boolean,
 ): AsyncGenerator<Slice> {
-  const { db, accountId, broker, signal } = context;
+  const { broker, signal } = context;
   const [from, to] = span;
   if (count === 0) return;
-  if (!correctTimes && count === (await countStoredDeals(db, accountId, from, to))) {
+  if (!correctTimes && (await isStored(context, span, count))) {
     yield { deals: [], count };
   } else if (count <= SLICE_DEALS || to - from <= SECOND_MS) {
     yield { deals: await broker.deals(from, to), count };
@@ -80,24 +88,22 @@ const refreshStatistics = ({ db }: HistoryContext) =>
       trades (account_id, position_id, symbol, origin, close_time, lookups_left),
       trade_sums (account_id, hours, start)`);
 
-async function store(context: HistoryContext, deals: Deal[]): Promise<void> {
+/** Answers whether any trade changed. */
+async function store(context: HistoryContext, deals: Deal[]): Promise<boolean> {
   const { accountId, symbols, signal } = context;
   await symbols.fetch(deals.filter(isTradeDeal).map((deal) => deal.symbol));
   signal.throwIfAborted();
-  const changed = await context.write((tx) =>
+  return context.write((tx) =>
     recordLedger(tx, accountId, { deals, fills: [], excursions: [] }, symbols.get, context.openPositionIds()),
   );
-  if (changed) context.onTradesChanged();
 }
 
 /** Stores every deal that the broker has and we lack. Answers how many the broker has. */
 export async function importDeals(context: HistoryContext): Promise<number> {
-  const { db, accountId, broker } = context;
+  const { broker } = context;
   const ever: Span = [BEFORE_MT5, wholeSecond(Date.now()) + DAY_MS];
   const total = await broker.countDeals(...ever);
   const correctTimes = await storedTimesAreWrong(context);
-  const missing = total - (await countStoredDeals(db, accountId, ...ever));
-  if (missing === 0 && !correctTimes) return total;
 
   // The stream reads the next slice from the broker while this one is being stored.
   const slices: AsyncIterable<Slice> = Readable.from(slicesOf(context, ever, total, correctTimes));
@@ -107,9 +113,10 @@ export async function importDeals(context: HistoryContext): Promise<number> {
   for await (const { deals, count } of slices) {
     passed += count;
     if (deals.length === 0) continue;
-    await store(context, deals);
+    if (!(await store(context, deals))) continue;
+    context.onTradesChanged();
     const progressPct = Math.min(99, Math.floor((100 * passed) / total));
-    if (missing > 0 || correctTimes) context.onProgress({ state: 'running', progressPct, deals: passed });
+    context.onProgress({ state: 'running', progressPct, deals: passed });
     stored += deals.length;
     if (stored >= analyseAt) {
       await refreshStatistics(context);

@@ -11,8 +11,10 @@ const HALF_A_CENT = dec('0.005');
 
 /** For a symbol that the broker no longer lists, its name and the trade's prices are all there is. */
 export function guessSymbol({ symbol: name, entries, exits }: LedgerTrade): SymbolFacts {
-  const digits = Math.max(...[...entries, ...exits].map(({ deal }) => deal.price.split('.')[1]?.length ?? 0));
-  return { digits, pipSize: pipSizeOf({ name, digits }) };
+  // A price may have lost trailing zeros, so its decimals say nothing about the pip.
+  const pipSize = pipSizeOf({ name });
+  const figures = [pipSize, ...[...entries, ...exits].map(({ deal }) => deal.price)];
+  return { pipSize, digits: Math.max(...figures.map((figure) => figure.split('.')[1]?.length ?? 0)) };
 }
 
 /**

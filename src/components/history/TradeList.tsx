@@ -6,12 +6,14 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { tradeFilterSchema, type TradeFilter } from '../../../domain/tradeFilter';
-import { useAccountSummaries } from '../../hooks/data';
+import { useAccountSummaries, useStaleness } from '../../hooks/data';
 import { useTradeList, useTradeTotals } from '../../hooks/history/useTrades';
 import { useErrorText, useProblemText } from '../../i18n';
+import { readFailureOf } from '../../services/apiError';
 import { space } from '../../theme';
 import { useFormat } from '../../utils/format';
 import { groupByDay } from '../../utils/tradeDays';
+import { StaleNotice } from '../connection/StaleBanner';
 import { EmptyState, LoadingView, Notice, PageScroll, Stack, usePageScrollProps } from '../ui';
 import { DayHeading } from './DayHeading';
 import { ImportProgress } from './ImportProgress';
@@ -47,6 +49,7 @@ function FilteredList({ filter, onClear }: { filter: TradeFilter; onClear: () =>
   const errorText = useErrorText();
   const { dayOf } = useFormat();
   const accounts = useAccountSummaries().filter(({ id }) => id === (filter.accountId ?? id));
+  const bannerShown = useStaleness() !== null;
   const list = useTradeList(filter);
   const totals = useTradeTotals(filter, { keepOffline: true });
   const rows = useMemo(
@@ -69,7 +72,7 @@ function FilteredList({ filter, onClear }: { filter: TradeFilter; onClear: () =>
       return (
         <EmptyState
           icon={CloudOff}
-          tone="loss"
+          tone="warning"
           title={t('common:loadFailed')}
           message={errorText(list.error)}
           action={retry}
@@ -113,7 +116,7 @@ function FilteredList({ filter, onClear }: { filter: TradeFilter; onClear: () =>
           ))}
           {shown.length > 0 && (
             <>
-              {error && <Notice tone="warning" message={errorText(error)} action={retry} />}
+              {error && !bannerShown && <StaleNotice reason={readFailureOf(error)} asOf={list.readAt} />}
               <TotalsCard byCurrency={totals.items ?? []} />
               <TradesHeading filter={filter} />
             </>

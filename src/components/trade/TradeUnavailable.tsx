@@ -26,7 +26,7 @@ export function TradeUnavailable({ error, onRetry }: { error: Error | null; onRe
   ) : (
     <EmptyState
       icon={CloudOff}
-      tone="loss"
+      tone="warning"
       title={t('common:loadFailed')}
       message={errorText(error)}
       action={{ label: t('common:retry'), onPress: onRetry }}

@@ -2,11 +2,13 @@ import type { Routes } from '../routing';
 import type { World } from '../world';
 import { accountRoutes } from './accounts';
 import { authRoutes } from './auth';
+import { chartRoutes } from './chart';
 import { commandRoutes } from './commands';
 import { eventRoutes } from './events';
 import { planRoutes } from './plans';
 import { rulesRoutes } from './rules';
 import { symbolRoutes } from './symbols';
+import { tradeRoutes } from './trades';
 
 export const createRoutes = (world: World): Routes => ({
   ...authRoutes(world),
@@ -16,4 +18,6 @@ export const createRoutes = (world: World): Routes => ({
   ...planRoutes(world),
   ...eventRoutes(world),
   ...symbolRoutes(),
+  ...chartRoutes(world),
+  ...tradeRoutes(),
 });
