@@ -1,7 +1,6 @@
-import { once } from 'node:events';
 import { connect, type Socket } from 'node:net';
 import path from 'node:path';
-import { createInterface } from 'node:readline';
+import { text } from 'node:stream/consumers';
 import type { Terminal, TerminalHost } from '../../engine/mt5/protocol';
 
 function simulatedTerminal(port: number, accountId: string): Terminal {
@@ -25,8 +24,7 @@ function simulatedTerminal(port: number, accountId: string): Terminal {
     async serverOfFailedLogin() {
       const request = { jsonrpc: '2.0', id: 1, method: 'journal', params: { path: terminalPath } };
       const socket = open().end(`${JSON.stringify(request)}\n`);
-      const [line] = await once(createInterface({ input: socket }), 'line');
-      return JSON.parse(line).result;
+      return JSON.parse(await text(socket)).result;
     },
     loggedIn: async () => undefined,
     stop: async () => sockets.forEach(kill),

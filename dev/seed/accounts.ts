@@ -1,4 +1,5 @@
 import type { Account, ConnectInput } from '../../domain/account';
+import { presetOf, rulesOfPreset } from '../../domain/firm/presets';
 import type { PlanInput } from '../../domain/plans/schema';
 import type { RulesInput } from '../../domain/rules';
 import type { BrokerAccount } from '../clients/brokerAccount';
@@ -72,19 +73,16 @@ export const DEMO_ACCOUNTS: DemoAccount[] = [
       days: 21,
       symbols: ['XAUUSD', 'XAUUSD', 'EURUSD', 'NAS100', 'GBPUSD'],
       riskPct: 0.35,
-      skill: 0.3,
+      skill: 0.5,
     },
     rules: {
+      ...rulesOfPreset(presetOf('ftmo-2-step')!),
       dailyLossLimit: 2.5,
-      dailyLossMode: 'pct',
       dailyProfitTarget: 4_000,
-      perTradeMax: 1.5,
+      perTradeMax: 1,
       perTradeMode: 'pct',
       streakCount: 4,
       cooldownMinutes: 30,
-      dayResetTime: '00:00',
-      timezone: 'Europe/Prague',
-      firm: null,
     },
     stage: openPositionsWithPlan,
   },
@@ -101,7 +99,7 @@ export const DEMO_ACCOUNTS: DemoAccount[] = [
       days: 42,
       symbols: ['XAUUSD', 'NAS100', 'USDJPY'],
       riskPct: 0.3,
-      skill: 0.3,
+      skill: 0.45,
       payoutDaysAgo: 14,
     },
     rules: {
@@ -123,7 +121,7 @@ export const DEMO_ACCOUNTS: DemoAccount[] = [
       commissionPerLot: 0,
     },
     kind: 'personal',
-    habits: { days: 28, symbols: ['BTCUSD', 'EURUSD', 'GBPUSD'], riskPct: 0.5, skill: 0.1 },
+    habits: { days: 28, symbols: ['BTCUSD', 'EURUSD', 'GBPUSD'], riskPct: 0.5, skill: 0.2 },
     rules: {
       dailyLossLimit: 3,
       dailyLossMode: 'pct',

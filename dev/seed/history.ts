@@ -16,7 +16,7 @@ export interface Habits {
   symbols: string[];
   /** Of the balance, on a usual trade. */
   riskPct: number;
-  /** How often the trader knows which way the next half hour goes. */
+  /** How often the trader knows which way the next twenty minutes go. */
   skill: number;
   payoutDaysAgo?: number;
 }
@@ -60,7 +60,7 @@ class PastTrader {
     for (const each of this.feeds.keys()) this.tick(each);
     const instrument = account.instrument(symbol);
     const { bid } = instrument.quote;
-    const rises = random() < habits.skill ? this.quote(symbol, 30 * MINUTE).bid > bid : random() < 0.5;
+    const rises = random() < habits.skill ? this.quote(symbol, 20 * MINUTE).bid > bid : random() < 0.5;
     const type = rises ? OrderType.Buy : OrderType.Sell;
     const stop = bid * MARKET_SHAPES[symbol]!.character.volatility * (0.1 + 0.08 * random());
     const risk = (account.balance * habits.riskPct) / 100;

@@ -4,6 +4,7 @@ import { Archive } from './archive';
 import { brokerTimeOf, type Clock } from './clock';
 import { Instrument } from './instrument';
 import { Money } from './money';
+import type { TradeRequest } from './orderSend';
 import {
   DealType,
   opposite,
@@ -26,7 +27,8 @@ export interface AccountListener {
   settled(changed: boolean): void;
 }
 
-export interface LoggedRequest extends Record<string, unknown> {
+export interface LoggedRequest extends TradeRequest {
+  time_msc: number;
   /** Null until the request is answered. */
   retcode: number | null;
   reactionMs: number | null;

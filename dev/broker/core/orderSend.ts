@@ -3,7 +3,16 @@ import type { Account, LoggedRequest } from './account';
 import { checkClose, checkMargin, checkNotFrozen, checkPriced, checkStops, checkVolume } from './checks';
 import { createOrder, fillOrder, finishOrder } from './dealing';
 import type { Instrument } from './instrument';
-import { directionOf, OrderState, OrderType, Reason, Retcode, TradeRefusal, type Order } from './records';
+import {
+  Action,
+  directionOf,
+  OrderState,
+  OrderType,
+  Reason,
+  Retcode,
+  TradeRefusal,
+  type Order,
+} from './records';
 import { exact } from './rounding';
 import { ticket, type Faults } from './setup';
 import { keepLast } from './sorted';
@@ -11,7 +20,6 @@ import { cancelOrder, placeOrder, setStops } from './trader';
 
 /** `order_send`: a program's trade requests, which meet the account's faults. */
 
-export const Action = { Deal: 1, Pending: 5, Stops: 6, Remove: 8 } as const;
 const Filling = { Fok: 0, Ioc: 1, Return: 2 } as const;
 const Execution = { Instant: 1, Exchange: 3 } as const;
 const REQUESTS_KEPT = 5_000;

@@ -13,6 +13,7 @@ export const OrderType = {
   SellStopLimit: 7,
   CloseBy: 8,
 } as const;
+export const Action = { Deal: 1, Pending: 5, Stops: 6, Remove: 8 } as const;
 export const OrderState = { Started: 0, Placed: 1, Canceled: 2, Filled: 4 } as const;
 export const DealType = { Balance: 2, Credit: 3, BuyCanceled: 13 } as const;
 export const Entry = { In: 0, Out: 1, InOut: 2, OutBy: 3 } as const;

@@ -1,5 +1,6 @@
 import path from 'node:path';
 import fastifyStatic from '@fastify/static';
+import { build } from 'esbuild';
 import fastify, { type FastifyError, type FastifyInstance, type FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { Account } from '../core/account';
@@ -77,11 +78,24 @@ function readBodies(app: FastifyInstance): void {
   }
 }
 
+function servePage(app: FastifyInstance): void {
+  const root = path.resolve('dev', 'broker', 'page');
+  app.register(fastifyStatic, { root });
+  app.get('/main.js', async (_request, reply) => {
+    const { outputFiles } = await build({
+      entryPoints: [path.join(root, 'main.ts')],
+      bundle: true,
+      write: false,
+    });
+    return reply.type('text/javascript').send(outputFiles[0]!.text);
+  });
+}
+
 /** The broker's HTTP calls and its page. */
 export function createHttpServer(broker: Broker, onOpened?: (account: Account) => void): FastifyInstance {
   const app = fastify({ bodyLimit: BODY_LIMIT, forceCloseConnections: true });
   readBodies(app);
-  app.register(fastifyStatic, { root: path.resolve('dev', 'broker', 'page') });
+  servePage(app);
   app.setErrorHandler((thrown: FastifyError, _request, reply) => {
     const [status, error] = describeError(thrown);
     return reply.status(status).send({ error });
