@@ -20,7 +20,7 @@ import type { GuardMemory } from './memory';
 import { Outbox } from './outbox';
 import { cancelPlan, savePlan } from './plans/planCommands';
 import { Plans } from './plans/plans';
-import { announceTradeBlock, goBlind, goLive } from './protection';
+import { announceTradeBlock, dropStaleCloses, goBlind, goLive } from './protection';
 import { Judge } from './rules/judge';
 import { previewRules } from './rules/preview';
 import { adoptPendingRules, saveRules } from './rules/ruleChanges';
@@ -45,6 +45,7 @@ export class Guard {
 
   constructor(setup: GuardSetup, now: number) {
     this.state = new GuardState(setup, now);
+    if (setup.wasDisconnected) dropStaleCloses(this.state);
     this.senders = new Senders(this.state, setup.senders);
     this.closer = new Closer(this.state, this.senders);
     this.judge = new Judge(this.state, this.closer);
@@ -87,9 +88,10 @@ export class Guard {
     return viewOf(this.state, this.judge, this.closer, this.plans);
   }
 
+  /** The next step changes it, so serialise it at once. */
   memory(): GuardMemory {
     this.state.book.markWatched();
-    return structuredClone(this.state.memory);
+    return this.state.memory;
   }
 
   /** The past quotes that it takes to know the day's opening equity under another reset. */
@@ -136,7 +138,7 @@ export class Guard {
     }
     adoptPendingRules(state, sync);
     endExpiredLocks(state);
-    if (state.now >= state.book.awaited.expiresAt) this.takeDeals([]);
+    if (state.now >= state.book.reconcileAt) this.takeDeals([]);
   }
 
   private take(input: Exclude<GuardInput, { type: 'ticks' }>): void {
@@ -247,6 +249,6 @@ export class Guard {
     announceFlat(state);
     if (judge.limits?.rules.backstop) this.backstop.maintain(situationOf(state, judge.limits));
     if (judge.figures) sync.check(judge.figures);
-    state.wakeBy(state.book.awaited.expiresAt);
+    state.wakeBy(state.book.reconcileAt);
   }
 }

@@ -23,7 +23,7 @@ export function protectionOf(
 }
 
 /** Closes that were decided while nobody meant us to act must not go off hours later. The rules judge afresh. */
-function dropStaleCloses(state: GuardState): void {
+export function dropStaleCloses(state: GuardState): void {
   for (const notes of Object.values(state.memory.positions)) dropIntent(state, notes, 'rule');
   state.memory.cancels = {};
   state.memory.flattening = null;

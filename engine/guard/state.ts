@@ -18,6 +18,8 @@ export interface GuardSetup {
   newId: () => string;
   /** Set if the trader was told that no engine ran this account, so that they get the all-clear. */
   blindSince?: number | null;
+  /** The trader disconnected the account while no engine ran it, so its guard never heard. */
+  wasDisconnected?: boolean;
 }
 
 /** What the parts of one guard share. */

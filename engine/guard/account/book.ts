@@ -12,8 +12,6 @@ import type { DealWindow } from './dealWindow';
 import { Holding, positionKey, type Market } from './holding';
 import { AwaitedDeals, volumeAfterDeals } from './lateNews';
 
-/** A position's own price lags the ticks. Only when they have stopped for this long does it take over. */
-const TICKS_TRUSTED_MS = 2_000;
 const MAX_WATCHED_SPANS = 20;
 
 /** The open positions and their value now. */
@@ -23,6 +21,8 @@ export class Book {
   floating = ZERO;
   lastTickAt: number | null = null;
   readonly awaited = new AwaitedDeals();
+  /** When to reconcile again if no snapshot comes, because a wait for a tick or a deal runs out. */
+  reconcileAt = Infinity;
 
   private byKey = new Map<string, Holding>();
   private readonly markets = new Map<string, Market>();
@@ -90,6 +90,8 @@ export class Book {
     this.awaited.settle(newDeals, now);
 
     this.holdings = [...this.byKey.values()];
+    const overdue = this.holdings.map((holding) => holding.ticksOverdueAt).filter((time) => time > now);
+    this.reconcileAt = Math.min(this.awaited.expiresAt, ...overdue);
     this.indexHoldings();
   }
 
@@ -97,13 +99,9 @@ export class Book {
   onTick(tick: Tick, now: number): boolean {
     this.heardAt = this.lastTickAt = now;
     const market = this.market(tick.symbol);
-    if (!isUsableQuote(tick)) {
-      // The broker values positions at this broken quote too.
-      market.trustTicksUntil = Infinity;
-      return false;
-    }
+    market.isQuoteBroken = !isUsableQuote(tick);
+    if (market.isQuoteBroken) return false;
     market.quote = tick;
-    market.trustTicksUntil = now + TICKS_TRUSTED_MS;
     for (const holding of market.held) holding.onTick(tick);
     for (const holding of market.converted) holding.revalue();
     return market.held.length + market.converted.length > 0;
@@ -127,7 +125,7 @@ export class Book {
     this.heardAt = null;
     for (const market of this.markets.values()) {
       market.quote = null;
-      market.trustTicksUntil = 0;
+      market.isQuoteBroken = false;
     }
   }
 
@@ -165,7 +163,7 @@ export class Book {
         worth: null,
         convertedBy: null,
         quote: null,
-        trustTicksUntil: 0,
+        isQuoteBroken: false,
         held: [],
         converted: [],
       };

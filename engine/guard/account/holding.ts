@@ -6,6 +6,9 @@ import type { PositionNotes } from '../memory';
 /** A netting reversal keeps the identifier but is another trade, so the side is part of a position's key. */
 export const positionKey = (positionId: string, side: Side): string => `${positionId}:${side}`;
 
+/** A snapshot's price can be older or newer than the ticks around it. It counts only when none comes for this long. */
+const TICKS_OVERDUE_MS = 1_500;
+
 /** What is known of one symbol. */
 export interface Market {
   spec: BrokerSymbol | null;
@@ -14,8 +17,8 @@ export interface Market {
   convertedBy: Market | null;
   /** The last usable quote since the feed came up. */
   quote: Tick | null;
-  /** Until then the tick stream is fresher, or sounder, than the price in a snapshot. */
-  trustTicksUntil: number;
+  /** The last quote was zero or crossed. The broker values positions at such a quote too. */
+  isQuoteBroken: boolean;
   held: Holding[];
   /** Positions in other symbols whose profit this one converts. */
   converted: Holding[];
@@ -33,6 +36,8 @@ export class Holding {
   earlierPnl = ZERO;
   /** Since when the broker has had this exposure. Earlier ticks close nothing. */
   heldSince = 0;
+  /** When the snapshots' price takes over, unless a tick comes first. */
+  ticksOverdueAt = Infinity;
 
   private perPrice: { gain: Decimal; loss: Decimal } | null = null;
   /** Swap, and whatever the broker's own figure differs from our arithmetic. */
@@ -65,8 +70,8 @@ export class Holding {
 
   /** Takes the broker's latest word. `volume` is less than the position's while its deals run ahead of it. */
   reconcile(position: BrokerPosition, volume: Decimal, now: number): void {
-    const { quote, trustTicksUntil } = this.market;
     const isResized = !volume.eq(this.volume);
+    const isRepriced = !position.currentPrice.eq(this.position.currentPrice);
     this.position = position;
     this.volume = volume;
     this.takeWorth();
@@ -81,9 +86,7 @@ export class Holding {
     const agrees = this.perPrice && (!isPriced || gap.abs().lte(10 ** -this.currencyDigits));
     this.offset = agrees ? position.swap : position.swap.plus(gap);
 
-    if (quote && quote.time >= this.heldSince && now < trustTicksUntil)
-      this.moveTo(this.closingPriceOf(quote));
-    else if (isPriced && trustTicksUntil !== Infinity) this.moveTo(position.currentPrice.toNumber());
+    this.choosePrice(isPriced ? position.currentPrice.toNumber() : null, isRepriced, now);
     this.revalue();
     if (isResized) this.earlierPnl = ZERO;
   }
@@ -98,12 +101,22 @@ export class Holding {
   onTick(tick: Tick): void {
     if (tick.time < this.heldSince) return;
     this.moveTo(this.closingPriceOf(tick));
+    this.ticksOverdueAt = Infinity;
     this.earlierPnl = this.pnl;
     this.revalue();
   }
 
   revalue(): void {
     this.pnl = this.profitAt(this.price).plus(this.offset);
+  }
+
+  private choosePrice(stated: number | null, isRepriced: boolean, now: number): void {
+    const { quote, isQuoteBroken } = this.market;
+    const quoted = quote && quote.time >= this.heldSince ? this.closingPriceOf(quote) : null;
+    if (quoted === null || stated === null || stated === quoted) this.ticksOverdueAt = Infinity;
+    else if (isRepriced) this.ticksOverdueAt = Math.min(this.ticksOverdueAt, now + TICKS_OVERDUE_MS);
+    const price = isQuoteBroken || (quoted !== null && now < this.ticksOverdueAt) ? quoted : stated;
+    if (price !== null) this.moveTo(price);
   }
 
   private closingPriceOf(quote: Tick): number {
