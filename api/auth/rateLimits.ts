@@ -1,4 +1,5 @@
 import { getTableName } from 'drizzle-orm';
+import ipaddr from 'ipaddr.js';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import type { Database } from '../../db/client';
 import { rateLimits } from '../../db/schema/access';
@@ -8,6 +9,13 @@ import { fastHash } from './secrets';
 
 const MINUTE = 60;
 const HOUR = 60 * MINUTE;
+
+/** One IPv6 client commands a whole /64, so that counts as one address. */
+export function networkOf(ip: string): string {
+  if (!ipaddr.isValid(ip)) return ip;
+  const address = ipaddr.process(ip);
+  return address instanceof ipaddr.IPv6 ? address.parts.slice(0, 4).join(':') : address.toString();
+}
 
 /** Counted in PostgreSQL, so that they hold across copies of the API. */
 export function createRateLimits(db: Database, settings: ApiSettings) {

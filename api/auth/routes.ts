@@ -17,6 +17,7 @@ import { ApiError } from '../http/errors';
 import { noBody } from '../http/schemas';
 import { updateUser } from '../me';
 import { redeemCode, requestCode } from './codes';
+import { networkOf } from './rateLimits';
 import { endSessions } from './sessions';
 import { signInWithCode, signInWithPassword, signUp } from './signIn';
 
@@ -27,7 +28,7 @@ export const authRoutes: Routes = async (app, context) => {
   const { db, limits } = context;
   const entrance = {
     config: { public: true },
-    onRequest: (request: FastifyRequest) => limits.entriesByIp.count(request.ip),
+    onRequest: (request: FastifyRequest) => limits.entriesByIp.count(networkOf(request.ip)),
   };
 
   app.post(

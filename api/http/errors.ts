@@ -53,7 +53,8 @@ const ANSWERS = {
   engine_unavailable: [503, "The account's engine did not answer. Check the account before you try again."],
 } satisfies Record<string, Answer>;
 
-export type ErrorCode = keyof typeof ANSWERS;
+type ErrorCode = keyof typeof ANSWERS;
+export const ERROR_CODES = Object.keys(ANSWERS);
 
 interface Details {
   fields?: FieldProblems;
