@@ -1,3 +1,4 @@
+import { execFileSync } from 'node:child_process';
 import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import type { Programs } from '../../engine/terminals';
@@ -6,7 +7,12 @@ import type { TerminalSettings } from '../../engine/terminals/settings';
 
 /** What the real terminal host needs to run the real bridge, with stand-ins for MetaQuotes' two parts. */
 
-export const PYTHON = process.env.MT5_PYTHON || (process.platform === 'win32' ? 'python' : 'python3');
+const pythonCommand = process.env.MT5_PYTHON || (process.platform === 'win32' ? 'python' : 'python3');
+
+/** The interpreter itself: a version manager's wrapper would cost more than the bridge at each start. */
+export const PYTHON = execFileSync(pythonCommand, ['-c', 'import sys; print(sys.executable)'])
+  .toString()
+  .trim();
 
 /** Makes a template in `folder`, where the accounts' terminals go too. */
 export function standInSettings(folder: string): TerminalSettings {

@@ -49,7 +49,7 @@ export function openBrokerLink(options: BrokerLinkOptions): OpenedBrokerLink {
     count: options.senders,
     login,
     log,
-    onNoneLeft: () => status === 'up' && supervisor.watcher?.bridge.end('No process can send orders'),
+    onNoneLeft: () => supervisor.watcher?.stopWatching('No process can send orders'),
   });
 
   const context: WatcherContext = {

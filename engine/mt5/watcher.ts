@@ -68,6 +68,10 @@ export class Watcher {
     await this.feed.start();
   }
 
+  stopWatching(reason: string): void {
+    if (this.phase === 'watching') this.bridge.end(reason);
+  }
+
   updateWatchList(): void {
     if (this.phase === 'watching') this.feed.updateWatchList();
   }

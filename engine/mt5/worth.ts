@@ -62,6 +62,9 @@ export function toWorth(
   const size = dec(measured.lots).times(measured.move);
   const gain = dec(measured.gain).abs().div(size);
   const loss = dec(measured.loss).abs().div(size);
+  if (quote?.symbol === symbol.name) {
+    return { gain, loss, conversion: { symbol: symbol.name, inverse: true, rate: measured.price } };
+  }
   const perUnitOfContract = gain.plus(loss).toNumber() / 2 / symbol.trade_contract_size;
   return { gain, loss, conversion: quote && conversionOf(perUnitOfContract, quote) };
 }

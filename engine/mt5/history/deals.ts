@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { z } from 'zod';
 import { sumOf, ZERO } from '../../../domain/decimal';
 import type { Deal, PastOrder } from '../../broker';
@@ -18,6 +19,8 @@ import type { HistoryReader } from './reader';
 const STEADY_MS = 2_500;
 /** An account with money has at least its deposit, so an empty history gets longer to appear. */
 const STEADY_WHEN_EMPTY_MS = 10_000;
+/** A broker may have archived an old position's entry for good. */
+const ENTRY_WAIT_MS = 30_000;
 const SETTLE_POLL_MS = 250;
 const SETTLE_MS = 300_000;
 /** Up to this many deals, adding them all up is quicker than waiting to see whether more arrive. */
@@ -45,6 +48,7 @@ export class DealHistory {
   private readonly reader: HistoryReader;
   private readonly clock: BrokerClock;
   private settling: Promise<void> | null = null;
+  private entriesDueBy = 0;
 
   constructor(reader: HistoryReader, clock: BrokerClock) {
     this.reader = reader;
@@ -65,15 +69,12 @@ export class DealHistory {
 
   async recentDeals(since: number, openPositionIds: string[]): Promise<Deal[]> {
     await this.settled();
-    // Open-ended, so that a wrong guess at the broker's offset hides none of the latest deals.
-    const recent = await this.deals(since, Date.now() + DAY);
-    const byTicket = new Map(recent.map((deal) => [deal.ticket, deal]));
-    for (const position of new Set([...openPositionIds, ...unfinishedPositions(recent)])) {
-      for (const deal of await this.readDeals({ kwargs: { position } })) {
-        if (deal.positionId === position) byTicket.set(deal.ticket, deal);
-      }
+    for (;;) {
+      const deals = await this.dealsWithTheirPositions(since, openPositionIds);
+      const known = new Set(deals.map(({ positionId }) => positionId));
+      if (openPositionIds.every((id) => known.has(id)) || performance.now() > this.entriesDueBy) return deals;
+      await sleep(SETTLE_POLL_MS);
     }
-    return [...byTicket.values()].sort(inDealOrder);
   }
 
   async countDeals(from: number, to: number): Promise<number> {
@@ -107,6 +108,18 @@ export class DealHistory {
       .map((order) => toPastOrder(order, this.clock));
   }
 
+  private async dealsWithTheirPositions(since: number, openPositionIds: string[]): Promise<Deal[]> {
+    // Open-ended, so that a wrong guess at the broker's offset hides none of the latest deals.
+    const recent = await this.deals(since, Date.now() + DAY);
+    const byTicket = new Map(recent.map((deal) => [deal.ticket, deal]));
+    for (const position of new Set([...openPositionIds, ...unfinishedPositions(recent)])) {
+      for (const deal of await this.readDeals({ kwargs: { position } })) {
+        if (deal.positionId === position) byTicket.set(deal.ticket, deal);
+      }
+    }
+    return [...byTicket.values()].sort(inDealOrder);
+  }
+
   private readDeals(selection: Selection): Promise<Deal[]> {
     return this.reader.list({ name: 'history_deals_get', ...selection }, (row) =>
       toDeal(dealRecord.parse(row), this.clock),
@@ -115,6 +128,7 @@ export class DealHistory {
 
   private async waitForDownload(): Promise<void> {
     const startedAt = performance.now();
+    this.entriesDueBy = startedAt + ENTRY_WAIT_MS;
     let last = { total: -1, since: startedAt };
     while (performance.now() - startedAt < SETTLE_MS) {
       const total = await this.countDeals(0, Date.now() + DAY);
@@ -122,7 +136,7 @@ export class DealHistory {
         last = { total, since: performance.now() };
         if (total <= MAX_DEALS_TO_ADD_UP && (await this.explainsBalance())) return;
       } else if (performance.now() - last.since >= (total === 0 ? STEADY_WHEN_EMPTY_MS : STEADY_MS)) return;
-      await new Promise((resolve) => setTimeout(resolve, SETTLE_POLL_MS));
+      await sleep(SETTLE_POLL_MS);
     }
     throw new Error('The history is still downloading');
   }
