@@ -72,7 +72,7 @@ export const DEMO_ACCOUNTS: DemoAccount[] = [
     habits: {
       days: 21,
       symbols: ['XAUUSD', 'XAUUSD', 'EURUSD', 'NAS100', 'GBPUSD'],
-      riskPct: 0.35,
+      riskPct: 0.25,
       skill: 0.5,
     },
     rules: {
@@ -121,7 +121,7 @@ export const DEMO_ACCOUNTS: DemoAccount[] = [
       commissionPerLot: 0,
     },
     kind: 'personal',
-    habits: { days: 28, symbols: ['BTCUSD', 'EURUSD', 'GBPUSD'], riskPct: 0.5, skill: 0.2 },
+    habits: { days: 28, symbols: ['BTCUSD', 'EURUSD', 'GBPUSD'], riskPct: 0.5, skill: 0.3 },
     rules: {
       dailyLossLimit: 3,
       dailyLossMode: 'pct',

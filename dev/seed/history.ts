@@ -16,7 +16,7 @@ export interface Habits {
   symbols: string[];
   /** Of the balance, on a usual trade. */
   riskPct: number;
-  /** How often the trader knows which way the next twenty minutes go. */
+  /** How often the trader knows where the price is going. */
   skill: number;
   payoutDaysAgo?: number;
 }
@@ -60,9 +60,10 @@ class PastTrader {
     for (const each of this.feeds.keys()) this.tick(each);
     const instrument = account.instrument(symbol);
     const { bid } = instrument.quote;
-    const rises = random() < habits.skill ? this.quote(symbol, 20 * MINUTE).bid > bid : random() < 0.5;
+    const patience = LONGEST_TRADE * (0.15 + 0.8 * random());
+    const rises = random() < habits.skill ? this.quote(symbol, patience).bid > bid : random() < 0.5;
     const type = rises ? OrderType.Buy : OrderType.Sell;
-    const stop = bid * MARKET_SHAPES[symbol]!.character.volatility * (0.1 + 0.08 * random());
+    const stop = bid * MARKET_SHAPES[symbol]!.character.volatility * (0.08 + 0.07 * random());
     const risk = (account.balance * habits.riskPct) / 100;
     const lots = risk / (stop * account.money.worth(instrument, bid, false));
     const level = (stops: number) => roundTo(bid + stops * stop * directionOf(type), instrument.terms.digits);
@@ -83,7 +84,7 @@ class PastTrader {
       this.execute(createClosingOrder(account, position, { volume_initial: part, ...origin }));
 
     let takesHalf = random() < 0.35;
-    const leaveAt = clock.now() + LONGEST_TRADE * (0.15 + 0.8 * random());
+    const leaveAt = clock.now() + patience;
     while (position.volume > 0) {
       if (clock.now() >= leaveAt) close(position.volume);
       else if (takesHalf && account.profitOf(position) >= risk) {

@@ -26,6 +26,15 @@ describe('money', () => {
   test.each([
     ['a euro account', { currency: 'EUR' }, { EURUSD: 1.25 }, 'XAUUSD', 2000, 2010, 800],
     ['a cross', { symbols: [{ name: 'EURJPY' }] }, { USDJPY: 125 }, 'EURJPY', 160, 159, -800],
+    [
+      'an index in yen',
+      { symbols: [{ name: 'JP225', currency_base: 'USD', currency_profit: 'JPY' }] },
+      { USDJPY: 125 },
+      'JP225',
+      50_000,
+      51_000,
+      8,
+    ],
     ['two rates', { currency: 'GBP' }, { GBPUSD: 1.25 }, 'USDJPY', 99, 100, 800],
     [
       'a cent account',

@@ -76,14 +76,14 @@ export class Money {
     return route;
   }
 
-  /** Prefers the traded symbol itself, then a pair with its suffix. */
+  /** Prefers the traded symbol itself, then a pair with its suffix. Only names tell: an index has two currencies too. */
   private hopsBetween(from: string, to: string, traded: Instrument): Hop[] | null {
     if (from === to) return [];
     const pairs = [traded, ...[...this.instruments.values()].filter(({ priced }) => priced)].filter(
-      ({ terms }) => [from + to, to + from].includes(terms.currency_base + terms.currency_profit),
+      ({ terms }) => terms.name.startsWith(from + to) || terms.name.startsWith(to + from),
     );
     const suffix = traded.terms.name.slice(6);
     const pair = pairs.find(({ terms }) => terms.name.slice(6) === suffix) ?? pairs[0];
-    return pair ? [{ pair, inverse: pair.terms.currency_base === to }] : null;
+    return pair ? [{ pair, inverse: pair.terms.name.startsWith(to) }] : null;
   }
 }

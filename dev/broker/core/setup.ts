@@ -3,10 +3,12 @@ import { OrderState, Retcode, seconds, type Deal } from './records';
 
 /** What callers hand the broker. Numbers may come as text, and a null or empty cell means "not given". */
 
-const withoutBlanks = (record: unknown) =>
-  record && typeof record === 'object' && !Array.isArray(record)
-    ? Object.fromEntries(Object.entries(record).filter(([, value]) => value !== null && value !== ''))
-    : (record ?? {});
+function withoutBlanks(record: unknown): unknown {
+  if (!record || typeof record !== 'object' || Array.isArray(record)) return record ?? {};
+  const given: Record<string, unknown> = { ...record };
+  for (const key in given) if (given[key] === null || given[key] === '') given[key] = undefined;
+  return given;
+}
 
 export const fields = <Shape extends z.ZodRawShape>(shape: Shape) =>
   z.preprocess(withoutBlanks, z.object(shape));

@@ -44,17 +44,22 @@ async function listAccounts(): Promise<string[]> {
   return items.map(({ login }) => login);
 }
 
-async function showFaults(): Promise<void> {
-  const faults: Record<string, unknown> = (await readAccount()).faults;
+function showFaults(faults: Record<string, unknown>): void {
   for (const control of controlsOf(byId('faults'))) {
     if (control.type === 'checkbox') control.checked = faults[control.name] === true;
     else control.value = String(faults[control.name] ?? '');
   }
 }
 
+let shownLogin = '';
+
 async function refresh(): Promise<void> {
-  if (picker.value) showAccount(await readAccount());
-  else if ((await listAccounts()).length > 0) await showFaults();
+  if (!picker.value && (await listAccounts()).length === 0) return;
+  const state = await readAccount();
+  if (state.login !== picker.value) return;
+  if (state.login !== shownLogin) showFaults(state.faults);
+  shownLogin = state.login;
+  showAccount(state);
 }
 
 async function startBadDay(): Promise<void> {
@@ -90,17 +95,14 @@ onSubmit(
     if ((await listAccounts()).includes(String(account.login))) throw new Error('That login is taken.');
     await post('/accounts', JSON.stringify(account));
     picker.selectedIndex = (await listAccounts()).length - 1;
-    await showFaults();
   },
 );
 
-byId('faults').addEventListener('reset', () =>
-  attempt(() => call('faults').then(showFaults), 'Faults cleared.'),
-);
+byId('faults').addEventListener('reset', () => attempt(() => call('faults'), 'Faults cleared.'));
 byId('bad-day').addEventListener('click', () => attempt(startBadDay, 'Gold is falling.'));
 byId('stop-replay').addEventListener('click', () => attempt(() => call('replay/stop')));
 picker.addEventListener('focus', () => attempt(listAccounts));
-picker.addEventListener('change', () => attempt(showFaults));
+picker.addEventListener('change', () => attempt(refresh));
 document.addEventListener('click', ({ target }) => {
   if (target instanceof HTMLButtonElement && target.name)
     void attempt(() => call(target.name, JSON.parse(target.value)));

@@ -29,6 +29,8 @@ export interface Shape {
 const WAVELENGTHS_IN_DAYS = [1, 2, 5, 11, 23, 59, 149, 401, 997];
 /** The server's day starts with the quiet Asian hours; London and New York fill its middle. */
 const PACE_OF_DAY = [0.4, 0.6, 1.1, 1.3, 1.5, 0.7];
+/** Of this many tries at a bar's parts, the one that needs the least stretching is kept. */
+const SKETCHES = 5;
 
 function openOfDay({ seed, level, volatility }: Character, day: number): number {
   const drift = WAVELENGTHS_IN_DAYS.reduce((sum, wavelength) => {
@@ -68,20 +70,34 @@ function stretchTo(parent: Shape, highest: number, lowest: number): (price: numb
   };
 }
 
-function splitIntoBars(parent: Shape, count: number, period: number, random: () => number): Shape[] {
-  const usual = (0.6 * (parent.high - parent.low)) / Math.sqrt(count);
-  const sizeAt = (index: number) => usual * (period === 4 * HOUR ? PACE_OF_DAY[index]! : 1);
-  const prices = walkThrough(parent, count, (index) => sizeAt(index) * bell(random));
-  const rough = prices.slice(1).map((close, index) => {
-    const open = prices[index]!;
-    const wick = () => sizeAt(index) * (0.1 + 0.6 * random());
+function sketchBars(parent: Shape, sizes: number[], random: () => number) {
+  const prices = walkThrough(parent, sizes.length, (index) => sizes[index]! * bell(random));
+  const rough = sizes.map((size, index) => {
+    const [open, close] = [prices[index]!, prices[index + 1]!];
+    const wick = () => size * (0.1 + 0.6 * random());
     return { open, close, high: Math.max(open, close) + wick(), low: Math.min(open, close) - wick() };
   });
-  const fit = stretchTo(
-    parent,
-    Math.max(...rough.map((bar) => bar.high)),
-    Math.min(...rough.map((bar) => bar.low)),
-  );
+  const highest = Math.max(...rough.map((bar) => bar.high));
+  const lowest = Math.min(...rough.map((bar) => bar.low));
+  return { rough, highest, lowest, misfit: Math.hypot(highest - parent.high, lowest - parent.low) };
+}
+
+function splitIntoBars(
+  character: Character,
+  parent: Shape,
+  count: number,
+  period: number,
+  random: () => number,
+): Shape[] {
+  // Leaning towards the symbol's usual pace keeps a quiet bar from having ever quieter parts.
+  const usual = parent.open * character.volatility * Math.sqrt(period / DAY);
+  const size = Math.sqrt((usual * 0.6 * (parent.high - parent.low)) / Math.sqrt(count));
+  const sizes =
+    period === 4 * HOUR ? PACE_OF_DAY.map((pace) => size * pace) : Array<number>(count).fill(size);
+  const { rough, highest, lowest } = Array.from({ length: SKETCHES }, () =>
+    sketchBars(parent, sizes, random),
+  ).reduce((best, sketch) => (sketch.misfit < best.misfit ? sketch : best));
+  const fit = stretchTo(parent, highest, lowest);
   return rough.map((bar, index) => ({
     time: parent.time + index * period,
     open: fit(bar.open),
@@ -132,6 +148,6 @@ export class MarketShape {
     const random = seededRandom(this.character.seed, period, parent.time / MINUTE);
     return period === TICK_PERIOD
       ? splitIntoTicks(parent, random)
-      : splitIntoBars(parent, parentPeriod / period, period, random);
+      : splitIntoBars(this.character, parent, parentPeriod / period, period, random);
   }
 }

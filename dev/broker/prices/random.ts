@@ -1,6 +1,4 @@
-import { unsafeUniformIntDistribution, xoroshiro128plus } from 'pure-rand';
-
-const RESOLUTION = 2 ** 30;
+import { xoroshiro128plus } from 'pure-rand';
 
 /** Numbers in (0, 1) that depend on the whole-number keys alone. */
 export function seededRandom(...keys: number[]): () => number {
@@ -11,7 +9,7 @@ export function seededRandom(...keys: number[]): () => number {
   }, 1);
   const generator = xoroshiro128plus(seed);
   for (let skipped = 0; skipped < 4; skipped++) generator.unsafeNext();
-  return () => unsafeUniformIntDistribution(1, RESOLUTION - 1, generator) / RESOLUTION;
+  return () => ((generator.unsafeNext() >>> 0) + 0.5) / 2 ** 32;
 }
 
 /** Roughly normal, with a deviation of 1. */
