@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Account } from '../../../domain/account';
 import { useAccount, useIsAccountLive } from '../../hooks/data';
+import { space, useBreakpoint } from '../../theme';
 import { dayPnlOf, protectionOf } from '../../utils/accountStanding';
 import { useFormat } from '../../utils/format';
 import { LimitMeter, Row, Stack, Text, Well } from '../ui';
@@ -42,6 +43,7 @@ const AMOUNTS = {
 /** What is left to lose, over equity and today's result. Without a limit, equity takes the top place. */
 export function AccountFigures({ accountId }: { accountId: string }) {
   const { t } = useTranslation('account');
+  const { narrow } = useBreakpoint();
   const live = useIsAccountLive(accountId);
   const account = useAccount(accountId, (known) => ({
     hasFigures: known.equity !== null,
@@ -61,7 +63,7 @@ export function AccountFigures({ accountId }: { accountId: string }) {
           <LiveAmount
             accountId={accountId}
             select={limitKind ? AMOUNTS.room : AMOUNTS.equity}
-            variant="hero"
+            variant={narrow ? 'title' : 'hero'}
             tone={current ? 'main' : 'muted'}
           />
         </Stack>
@@ -69,13 +71,13 @@ export function AccountFigures({ accountId }: { accountId: string }) {
       </Stack>
       <Row align="stretch" wrap>
         {([limitKind ? 'equity' : 'balance', 'dayPnl'] as const).map((figure) => (
-          <Well key={figure} style={styles.well}>
+          <Well key={figure} style={[styles.well, narrow && styles.narrowWell]}>
             <Text variant="caption">{t(`figure.${figure}`)}</Text>
             <LiveAmount
               accountId={accountId}
               select={AMOUNTS[figure]}
               signed={figure === 'dayPnl'}
-              variant="subheading"
+              variant={narrow ? 'strong' : 'subheading'}
             />
           </Well>
         ))}
@@ -86,5 +88,7 @@ export function AccountFigures({ accountId }: { accountId: string }) {
 
 const styles = StyleSheet.create({
   captions: { rowGap: 0 },
-  well: { flexGrow: 1, flexBasis: 110, gap: 2 },
+  // Sized by its amount, so that a long one takes a row of its own instead of breaking in two.
+  well: { flexGrow: 1, minWidth: '48%', gap: space.xxs },
+  narrowWell: { paddingHorizontal: space.sm },
 });

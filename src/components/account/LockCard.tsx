@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import type { Lock } from '../../../domain/account';
 import { useAccount, useEdit, useServices } from '../../hooks/data';
 import { lastLockEnd } from '../../utils/accountStanding';
-import { useFormat } from '../../utils/format';
 import { Button, Card, IconTile, Row, Stack, Text, toast } from '../ui';
 import { CooldownRing } from './CooldownRing';
+import { useWhen } from './useWhen';
 
 function LockLine({ lock: { kind, cause, since, until } }: { lock: Lock }) {
   const { t } = useTranslation('account');
@@ -35,11 +35,11 @@ function LockLine({ lock: { kind, cause, since, until } }: { lock: Lock }) {
 /** Why Resume cannot be pressed, if it cannot: only a manual pause is the trader's to end. */
 function useResumeBlock(locks: Lock[]): string | undefined {
   const { t } = useTranslation('account');
-  const format = useFormat();
+  const when = useWhen();
   const overall = locks.find(({ kind }) => kind === 'overall');
-  if (overall) return t('resume.needsRearm', { from: format.dateTime(overall.rearmFrom ?? overall.since) });
+  if (overall) return t('resume.needsRearm', { from: when(overall.rearmFrom ?? overall.since) });
   const end = lastLockEnd(locks);
-  return end === null ? undefined : t('resume.lockedUntil', { until: format.dateTime(end) });
+  return end === null ? undefined : t('resume.lockedUntil', { until: when(end) });
 }
 
 export function LockCard({ accountId }: { accountId: string }) {

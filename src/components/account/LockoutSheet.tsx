@@ -6,12 +6,14 @@ import { useFormat } from '../../utils/format';
 import { LOCKOUT_LENGTHS, lockoutEnd, type LockoutChoice } from '../../utils/lockout';
 import { ChipRow, ConfirmSheet, DateField, Notice, TimeField, toast } from '../ui';
 import type { AccountSheetProps } from './ReconnectSheet';
+import { useWhen } from './useWhen';
 
 const DAY_MS = 86_400_000;
 
 export function LockoutSheet({ accountId, visible, onClose }: AccountSheetProps) {
   const { t } = useTranslation(['account', 'problems']);
   const format = useFormat();
+  const when = useWhen();
   const now = useNow(5_000);
   const lockOut = useEdit(useServices().accounts.lockOut);
   const account = useAccount(accountId, ({ label, day }) => ({ label, resetsAt: day?.resetsAt }));
@@ -26,7 +28,7 @@ export function LockoutSheet({ accountId, visible, onClose }: AccountSheetProps)
 
   async function confirm() {
     if (!until || !(await lockOut.run(accountId, until)).ok) return;
-    toast.success(t('lockout.done', { until: format.dateTime(until) }));
+    toast.success(t('lockout.done', { until: when(until) }));
     onClose();
   }
 
@@ -63,7 +65,7 @@ export function LockoutSheet({ accountId, visible, onClose }: AccountSheetProps)
       {until && (
         <Notice
           tone="warning"
-          title={t('lockout.until', { until: format.dateTime(until) })}
+          title={t('lockout.until', { until: when(until) })}
           message={t('lockout.final')}
         />
       )}

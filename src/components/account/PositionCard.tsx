@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Account } from '../../../domain/account';
 import { useAccount } from '../../hooks/data';
-import { space } from '../../theme';
+import { space, useBreakpoint } from '../../theme';
 import { useFormat } from '../../utils/format';
 import { PositionPlanSummary } from '../plans/PositionPlanSummary';
 import { Badge, Card, IconButton, IconTile, Row, Stack, Text, Well } from '../ui';
@@ -55,6 +55,7 @@ function PositionPrices({ accountId, positionId }: PositionRef) {
 export const PositionCard = memo(function PositionCard({ accountId, positionId }: PositionRef) {
   const { t } = useTranslation(['account', 'common']);
   const format = useFormat();
+  const { narrow } = useBreakpoint();
   const navigation = useNavigation();
   const position = useAccount(accountId, (account) => {
     const found = positionIn(account, positionId);
@@ -70,7 +71,7 @@ export const PositionCard = memo(function PositionCard({ accountId, positionId }
   return (
     <Card padding="none" tone={closing ? 'warning' : undefined} style={styles.card}>
       <Row>
-        <IconTile icon={side === 'buy' ? TrendingUp : TrendingDown} />
+        {!narrow && <IconTile icon={side === 'buy' ? TrendingUp : TrendingDown} />}
         <Stack gap="none" grow>
           <Text variant="strong" headingLevel={3}>
             {symbol}

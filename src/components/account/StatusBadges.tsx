@@ -6,10 +6,10 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import ShieldOff from 'lucide-react-native/icons/shield-off';
 import ShieldQuestionMark from 'lucide-react-native/icons/shield-question-mark';
 import { useTranslation } from 'react-i18next';
-import type { Protection } from '../../../domain/account';
+import type { Account, Protection } from '../../../domain/account';
 import { useAccount, useIsAccountLive, useStaleness } from '../../hooks/data';
 import type { Tone } from '../../theme';
-import { protectionOf } from '../../utils/accountStanding';
+import { protectionOf, troubleOf } from '../../utils/accountStanding';
 import { Badge, Dot, Row, Text, type Icon } from '../ui';
 
 type Standing = Protection | 'unknown';
@@ -57,14 +57,19 @@ export function StatusBadges({ accountId }: { accountId: string }) {
 
 const DOT_TONES = { live: 'gain', connecting: 'neutral', lost: 'loss' } as const;
 
+function brokerLinkOf(account: Account): keyof typeof DOT_TONES {
+  if (protectionOf(account) !== 'blind') return 'live';
+  return troubleOf(account) === 'connecting' ? 'connecting' : 'lost';
+}
+
 /** Green only while the whole chain holds: from the broker to the engine, and on to this device. */
 export function ConnectionDot({ accountId }: { accountId: string }) {
   const { t } = useTranslation('account');
-  const standing = useStanding(accountId);
+  const brokerLink = useAccount(accountId, brokerLinkOf) ?? 'lost';
   const live = useIsAccountLive(accountId);
-  const staleReason = useStaleness()?.reason ?? 'connecting';
-  const lost = standing === 'blind' || staleReason !== 'connecting';
-  const state = lost ? 'lost' : live ? 'live' : 'connecting';
+  const staleReason = useStaleness()?.reason;
+  const ownLink = staleReason && staleReason !== 'connecting' ? 'lost' : 'connecting';
+  const state = live ? brokerLink : ownLink;
   return (
     <Row gap="xs">
       <Dot tone={DOT_TONES[state]} />

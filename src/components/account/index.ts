@@ -9,3 +9,4 @@ export { ReconnectSheet } from './ReconnectSheet';
 export { ConnectionDot, StatusBadges, useStandingTone } from './StatusBadges';
 export { TroubleNotice } from './TroubleNotice';
 export { useAccountCaption } from './useAccountCaption';
+export { useWhen } from './useWhen';

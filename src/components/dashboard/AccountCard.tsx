@@ -6,7 +6,6 @@ import { StyleSheet } from 'react-native';
 import { useAccount } from '../../hooks/data';
 import { radius, space, useTheme } from '../../theme';
 import { lastLockEnd } from '../../utils/accountStanding';
-import { useFormat } from '../../utils/format';
 import {
   AccountFigures,
   ConnectionDot,
@@ -15,8 +14,23 @@ import {
   TroubleNotice,
   useAccountCaption,
   useStandingTone,
+  useWhen,
 } from '../account';
 import { HeroCard, Row, Stack, Text, Touchable } from '../ui';
+
+function LockEnd({ accountId }: { accountId: string }) {
+  const { t } = useTranslation('dashboard');
+  const when = useWhen();
+  const end = useAccount(accountId, ({ locks }) =>
+    locks.every(({ until }) => until) ? lastLockEnd(locks) : null,
+  );
+  if (!end) return null;
+  return (
+    <Text variant="caption" weight="semibold" tone="warning">
+      {t('lockedUntil', { until: when(end) })}
+    </Text>
+  );
+}
 
 function OpenPositions({ accountId }: { accountId: string }) {
   const { t } = useTranslation('account');
@@ -50,15 +64,10 @@ function OpenPositions({ accountId }: { accountId: string }) {
 
 /** Nothing here reads a figure that moves with the price: its parts follow those by themselves. */
 export const AccountCard = memo(function AccountCard({ accountId }: { accountId: string }) {
-  const { t } = useTranslation('dashboard');
-  const format = useFormat();
   const navigation = useNavigation();
   const tone = useStandingTone(accountId);
   const caption = useAccountCaption(accountId);
   const label = useAccount(accountId, (account) => account.label);
-  const lockedUntil = useAccount(accountId, ({ locks }) =>
-    locks.every(({ until }) => until !== null) ? lastLockEnd(locks) : null,
-  );
 
   return (
     <HeroCard tone={tone} role="group" aria-label={label} style={styles.card}>
@@ -77,11 +86,7 @@ export const AccountCard = memo(function AccountCard({ accountId }: { accountId:
             <Text variant="caption">{caption}</Text>
           </Stack>
           <StatusBadges accountId={accountId} />
-          {lockedUntil ? (
-            <Text variant="caption" weight="semibold" tone="warning">
-              {t('lockedUntil', { until: format.dateTime(lockedUntil) })}
-            </Text>
-          ) : null}
+          <LockEnd accountId={accountId} />
         </Stack>
         <AccountFigures accountId={accountId} />
         <OpenPositions accountId={accountId} />

@@ -31,7 +31,6 @@ function Overview({ accountId }: { accountId: string }) {
           <ConnectionDot accountId={accountId} />
         </Row>
         <AccountFigures accountId={accountId} />
-        <DayDetails accountId={accountId} />
       </HeroCard>
       <AccountControls accountId={accountId} />
       <SectionHeading
@@ -68,8 +67,12 @@ export function LiveTab({ accountId }: { accountId: string }) {
       maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={<Overview accountId={accountId} />}
       ListEmptyComponent={<NoPositions accountId={accountId} />}
-      ListFooterComponent={<ChallengeProgress accountId={accountId} />}
-      ListFooterComponentStyle={styles.progress}
+      ListFooterComponent={
+        <Stack gap="lg" style={styles.footer}>
+          <ChallengeProgress accountId={accountId} />
+          <DayDetails accountId={accountId} />
+        </Stack>
+      }
     />
   );
 }
@@ -77,5 +80,5 @@ export function LiveTab({ accountId }: { accountId: string }) {
 const styles = StyleSheet.create({
   overview: { marginBottom: space.md },
   hero: { gap: space.lg },
-  progress: { marginTop: space.lg },
+  footer: { marginTop: space.lg },
 });
