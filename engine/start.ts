@@ -6,6 +6,7 @@ import type { TerminalHost } from './mt5/protocol';
 import { serveEngine } from './rpc/server';
 import { Connections } from './runtime/connections';
 import { createContext } from './runtime/context';
+import { FreezeWatch } from './runtime/freezeWatch';
 import { resealCredentials } from './runtime/keyring';
 import { addGauges } from './runtime/metrics';
 import { Roster } from './runtime/roster';
@@ -20,13 +21,10 @@ export async function startEngine(settings: EngineSettings, terminals: TerminalH
   const roster = new Roster(context);
   const connections = new Connections(context, roster);
   const fleet = new Fleet(context, roster, connections);
+  const freezes = new FreezeWatch();
+  const service = createEngineService(roster, connections, freezes);
 
-  const router = await serveEngine(
-    settings,
-    createEngineService(roster, connections, context.lease),
-    () => fleet.isReady,
-    log,
-  );
+  const router = await serveEngine(settings, service, () => fleet.isReady, log);
   let metrics: Listener | undefined;
   if (settings.metricsPort !== undefined) {
     addGauges(context, roster);
@@ -42,6 +40,7 @@ export async function startEngine(settings: EngineSettings, terminals: TerminalH
     metricsUrl: metrics?.url,
     async stop(): Promise<void> {
       await fleet.leave();
+      freezes.stop();
       await Promise.all([router.close(), metrics?.close()]);
       await Promise.all([context.db.$client.end(), context.historyDb.$client.end()]);
       log.info('The engine has stopped');

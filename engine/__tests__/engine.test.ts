@@ -217,6 +217,17 @@ describe('connecting', () => {
   );
 });
 
+describe('a password that no key opens', () => {
+  test('is not held by an engine that cannot use it, and the trader can enter it again', async () => {
+    const credential = { keyId: 'test', sealedPassword: randomBytes(40).toString('base64') };
+    const account = await accountFor(await openAtBroker(), { status: 'connected', credential });
+    await readUntil(account.stored, ({ epoch, engineId }) => epoch > 0 && engineId === null);
+
+    expect(await account.connect()).toMatchObject({ code: 'password_needed' });
+    expect(await account.connect(account.sim.password)).toMatchObject({ value: { protection: 'no_rules' } });
+  });
+});
+
 describe('faults', () => {
   afterEach(() => jest.restoreAllMocks());
 

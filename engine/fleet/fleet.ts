@@ -24,7 +24,7 @@ export class Fleet {
     private readonly roster: Roster,
     private readonly connections: Connections,
   ) {
-    this.db = openEngineDatabase(context.settings.databaseUrl, context.log, 1);
+    this.db = openEngineDatabase(context.settings.databaseUrl, context.log, { max: 1 });
     this.membership = new Membership(this.db, context.settings);
   }
 
@@ -34,12 +34,9 @@ export class Fleet {
 
   async join(url: string): Promise<void> {
     await this.membership.join(url);
-    await this.beat(Date.now());
+    await this.beat();
     this.loops = [
-      this.repeat(BEAT_MS, () => {
-        const sentAt = Date.now();
-        return this.beat(sentAt).catch((error) => this.onOutage(error, sentAt));
-      }),
+      this.repeat(BEAT_MS, () => this.beat().catch((error) => this.onOutage(error))),
       this.repeat(CHORES_MS, async () => {
         if (this.isReady) await doChores(this.context, this.roster, this.connections);
       }),
@@ -64,8 +61,9 @@ export class Fleet {
     while (await delay(everyMs, true, { signal }).catch(() => false)) await work();
   }
 
-  private async beat(sentAt: number): Promise<void> {
+  private async beat(): Promise<void> {
     const { lease, log } = this.context;
+    const sentAt = Date.now();
     // Listed first: an account that starts while we ask may be missing from the answer.
     const runners = this.roster.all();
     if (!(await this.membership.beat())) return this.onReplaced();
@@ -106,18 +104,18 @@ export class Fleet {
     }
   }
 
-  private onOutage(error: unknown, sentAt: number): void {
+  private onOutage(error: unknown): void {
     const { lease, log } = this.context;
     if (lease.isHeld())
       log.error({ err: error }, 'PostgreSQL is out of reach: only closes that limit a loss go on');
-    lease.lose(sentAt);
+    lease.lose();
     this.tellGuards();
   }
 
   private onReplaced(): void {
     if (this.state === 'serving') this.context.log.fatal('Another engine has started with this ENGINE_ID');
     this.state = 'replaced';
-    this.context.lease.lose(Date.now());
+    this.context.lease.lose();
     this.connections.close();
     for (const runner of this.roster.all()) runner.fail(new ClaimLost());
   }

@@ -3,8 +3,6 @@ import type { Claimant } from './claims';
 
 /** We stop trusting the lease this long before another engine may act on its end. */
 const MARGIN_MS = 2_000;
-/** Even heartbeats that wait out every timeout end more often than this. */
-const FROZEN_AFTER_MS = 12_000;
 
 /**
  * Whether this engine can be sure that its accounts are still its own. It goes by the wall clock, which unlike
@@ -13,7 +11,6 @@ const FROZEN_AFTER_MS = 12_000;
 export class Lease {
   private heldUntil = 0;
   private heldSince = 0;
-  private lastTriedAt = 0;
 
   constructor(private readonly engineId: string) {}
 
@@ -26,20 +23,13 @@ export class Lease {
     return { engineId: this.engineId, mayTakeOver: this.isHeld() && Date.now() - this.heldSince >= LEASE_MS };
   }
 
-  /** This process has been standing still, so a request that it reads now may be minutes old. */
-  get hasJustThawed(): boolean {
-    return Date.now() - this.lastTriedAt > FROZEN_AFTER_MS;
-  }
-
   /** Counted from before the heartbeat was sent: its answer may have waited out a freeze. */
   renew(sentAt: number): void {
     if (!this.isHeld()) this.heldSince = Date.now();
     this.heldUntil = sentAt + LEASE_MS - MARGIN_MS;
-    this.lastTriedAt = sentAt;
   }
 
-  lose(sentAt: number): void {
+  lose(): void {
     this.heldUntil = 0;
-    this.lastTriedAt = sentAt;
   }
 }

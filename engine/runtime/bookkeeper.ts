@@ -48,9 +48,8 @@ export class Bookkeeper {
   }
 
   readonly summarise = async (request: SummaryRequest): Promise<HistorySummary> => {
-    const { db, lanes } = this.context;
     await this.books.recorder.stored();
-    return lanes.history(() => summariseHistory(db, this.books.accountId, request));
+    return summariseHistory(this.context.historyDb, this.books.accountId, request);
   };
 
   async stop(): Promise<void> {

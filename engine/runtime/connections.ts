@@ -13,7 +13,7 @@ import {
 } from './connectionStore';
 import type { EngineContext } from './context';
 import { storedView } from './commands';
-import { loadGuardState } from './guardStore';
+import { loadGuard } from './guardStore';
 import type { Roster } from './roster';
 import type { AccountRunner } from './runner';
 import { BrokerSession } from './session';
@@ -110,7 +110,7 @@ export class Connections {
   private async start(account: StoredAccount, typedPassword?: string): Promise<Outcome<AccountRunner>> {
     const { db, lanes, lease, keyring, settings, terminals } = this.context;
     const running = await this.currentRunner(account);
-    const password = typedPassword ?? (account.credential && keyring.open(account.id, account.credential));
+    const password = typedPassword ?? this.storedPassword(account);
     if (!password) return refuse('password_needed');
     if (running?.session.password === password) return succeed(running);
 
@@ -137,7 +137,8 @@ export class Connections {
       if (!admitted) return await turnAway('already_connected');
 
       const freshClaim = running ? await this.takeOverFrom(running) : claim;
-      const stored = await lanes.accounts(() => loadGuardState(db, account.id));
+      const stored = await lanes.accounts(() => loadGuard(db, account.id));
+      stored.wasDisconnected = account.status === 'disconnected';
       runner = this.roster.run({ claim: freshClaim, userId: account.userId, stored, session }, canTrade);
       return succeed(runner);
     } finally {
@@ -147,6 +148,15 @@ export class Connections {
           .then(() => terminals.remove(session.terminalId))
           .catch(() => undefined);
       this.logins.delete(account.id);
+    }
+  }
+
+  private storedPassword({ id, credential }: StoredAccount): string | null {
+    try {
+      return credential && this.context.keyring.open(id, credential);
+    } catch (error) {
+      this.context.log.error({ err: error, accountId: id }, 'Could not decrypt a stored password');
+      return null;
     }
   }
 

@@ -1,4 +1,5 @@
 import pLimit from 'p-limit';
+import type { PoolConfig } from 'pg';
 import type { Logger } from 'pino';
 import { openDatabase } from '../../db/client';
 import { createLog } from '../../server/log';
@@ -10,12 +11,14 @@ import { Keyring } from './keyring';
 import { createMetrics } from './metrics';
 
 /** No wait on PostgreSQL is open-ended, and no lock of a frozen engine outlasts its lease. */
-export const openEngineDatabase = (url: string, log: Logger, connections: number) =>
+export const openEngineDatabase = (url: string, log: Logger, pool: PoolConfig) =>
   openDatabase(url, (error) => log.warn({ err: error }, 'Lost a connection to PostgreSQL'), {
-    max: connections,
+    min: 1,
+    idleTimeoutMillis: 1_000,
     statement_timeout: 4_000,
     query_timeout: 5_000,
     idle_in_transaction_session_timeout: 5_000,
+    ...pool,
   });
 
 /** What the accounts of one engine share. */
@@ -25,11 +28,16 @@ export function createContext(settings: EngineSettings, terminals: TerminalHost)
     settings,
     terminals,
     log,
-    db: openEngineDatabase(settings.databaseUrl, log, 7),
+    db: openEngineDatabase(settings.databaseUrl, log, { max: 7 }),
     /** Shares of that pool, so that neither imports nor a wave of logins can keep a breach from being stored. */
     lanes: { records: pLimit(3), history: pLimit(2), accounts: pLimit(2) },
-    /** For the history's own reads, which take no lane. */
-    historyDb: openEngineDatabase(settings.databaseUrl, log, 2),
+    /** For the history's own reads, which can be long and hold no lock. */
+    historyDb: openEngineDatabase(settings.databaseUrl, log, {
+      min: 0,
+      max: 2,
+      statement_timeout: 25_000,
+      query_timeout: 30_000,
+    }),
     keyring: new Keyring(settings.credentialKeys),
     lease: new Lease(settings.id),
     background: new Background(),

@@ -7,7 +7,7 @@ import type { AccountUpdate } from '../../domain/socket';
 import type { BrokerSymbol } from '../broker';
 import { ClaimLost, type Claim } from '../fleet/claims';
 import { DEAL_WINDOW_MS, type GuardRecords } from '../guard/contract';
-import type { GuardMemory } from '../guard/guard';
+import type { GuardMemory, GuardSetup } from '../guard/guard';
 import { loadRecentDeals, recordLedger } from '../history';
 
 /** What a guard starts from, and how its steps are stored. */
@@ -35,7 +35,11 @@ export interface Batch extends AccountState {
   rowChanges: Partial<AccountRow> | null;
 }
 
-export async function loadGuardState(db: Database, accountId: string) {
+export type StoredGuard = Pick<GuardSetup, 'memory' | 'deals' | 'blindSince' | 'wasDisconnected'> & {
+  row: AccountRow;
+};
+
+export async function loadGuard(db: Database, accountId: string): Promise<StoredGuard> {
   const { currency, startBalance, historyImport } = accounts;
   const [stored] = await db
     .select({ memory: accountStates.memory, currency, startBalance, historyImport })
@@ -51,8 +55,6 @@ export async function loadGuardState(db: Database, accountId: string) {
     blindSince: await blindSinceOf(db, accountId),
   };
 }
-
-export type GuardState = Awaited<ReturnType<typeof loadGuardState>>;
 
 /** Locks the account's row, so that no other engine can claim it before this transaction ends. */
 const stillOurs = ({ accountId, epoch }: Claim) =>

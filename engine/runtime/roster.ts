@@ -1,7 +1,7 @@
 import { ClaimLost, type Claim } from '../fleet/claims';
 import { admit, findAccount, markFailed } from './connectionStore';
 import type { EngineContext } from './context';
-import { loadGuardState } from './guardStore';
+import { loadGuard } from './guardStore';
 import { AccountRunner, type RunnerEnd, type RunnerOptions } from './runner';
 import { BrokerSession } from './session';
 import { waitWhile, within } from './waiting';
@@ -74,9 +74,11 @@ export class Roster {
     this.changeUnattended(accountId, async () => {
       let session: BrokerSession | undefined;
       try {
-        const account = await lanes.accounts(() => findAccount(db, accountId));
+        const [account, stored] = await Promise.all([
+          lanes.accounts(() => findAccount(db, accountId)),
+          lanes.accounts(() => loadGuard(db, accountId)),
+        ]);
         if (account?.epoch !== claim.epoch || !account.credential) return;
-        const stored = await lanes.accounts(() => loadGuardState(db, accountId));
         session = new BrokerSession(this.context, account, keyring.open(accountId, account.credential));
         const runner = this.run({ claim, userId: account.userId, stored, session }, account.canTrade);
         void session.link.firstLogin.then((failure) => {
@@ -88,7 +90,7 @@ export class Roster {
       } catch (error) {
         metrics.faults.inc();
         this.rest(accountId);
-        await session?.close();
+        await session?.link.close();
         throw error;
       }
     });
@@ -104,7 +106,12 @@ export class Roster {
     const closed = runner.session.link.close().catch((error) => {
       this.context.log.error({ err: error, accountId }, 'Could not close a terminal');
     });
-    await within(LAST_SAVE_MS, runner.recorder.stored());
+    if ((await within(LAST_SAVE_MS, runner.recorder.stored())) === undefined) {
+      this.context.log.error(
+        { accountId, steps: runner.recorder.unstoredSteps },
+        'Stopped with steps not stored',
+      );
+    }
     runner.recorder.abandon();
     runner.publisher.close();
     await closed;

@@ -10,7 +10,7 @@ import { createMarketData, type MarketData } from '../market';
 import { Alarm } from './alarm';
 import { Bookkeeper } from './bookkeeper';
 import type { EngineContext } from './context';
-import type { AccountState, GuardState } from './guardStore';
+import type { AccountState, StoredGuard } from './guardStore';
 import { Inbox } from './inbox';
 import { Publisher } from './publisher';
 import { answerRead } from './reads';
@@ -23,7 +23,7 @@ export type RunnerEnd = 'fault' | 'claim_lost' | 'password_changed';
 export interface RunnerOptions {
   claim: Claim;
   userId: string;
-  stored: GuardState;
+  stored: StoredGuard;
   session: BrokerSession;
 }
 

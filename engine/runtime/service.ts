@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import { refuse, type Outcome } from '../../domain/refusal';
-import type { Lease } from '../fleet/lease';
 import type { AccountRef, EngineService } from '../rpc/service';
 import {
   changeAccount,
@@ -14,17 +13,22 @@ import {
   storedView,
 } from './commands';
 import type { Connections } from './connections';
+import type { FreezeWatch } from './freezeWatch';
 import type { Roster } from './roster';
 import type { AccountRunner } from './runner';
 
-export function createEngineService(roster: Roster, connections: Connections, lease: Lease): EngineService {
+export function createEngineService(
+  roster: Roster,
+  connections: Connections,
+  freezes: FreezeWatch,
+): EngineService {
   const call =
     <Input extends AccountRef, Value>(
       work: (runner: AccountRunner, input: Input) => Promise<Outcome<Value>>,
     ) =>
     async (input: Input): Promise<Outcome<Value>> => {
       const runner = roster.runner(input.accountId);
-      if (!runner || lease.hasJustThawed) return refuse('not_owner');
+      if (!runner || freezes.hasJustThawed()) return refuse('not_owner');
       return runner.userId === input.userId ? work(runner, input) : refuse('not_found');
     };
 

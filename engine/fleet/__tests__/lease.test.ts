@@ -27,7 +27,7 @@ test('a heartbeat whose answer waited out a freeze renews nothing', () => {
 });
 
 test.each([
-  ['an outage', (lease) => lease.lose(Date.now())],
+  ['an outage', (lease) => lease.lose()],
   ['a silence', () => jest.advanceTimersByTime(30_000)],
 ])("after %s, other engines' accounts are left alone for one lease", (_, interrupt) => {
   const lease = new Lease('a');
