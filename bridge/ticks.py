@@ -45,8 +45,12 @@ class TickCursor:
         # The tick history can lag behind the quote, or be missing altogether.
         if latest not in reversed(stored):
             stored.append(latest)
-        self._watermark, self._sent_at_watermark = latest[0], _count_at(stored, latest[0])
-        return stored[already_sent:]
+        fresh = stored[already_sent:]
+        if latest[0] != watermark:
+            self._sent_at_watermark = 0
+        self._watermark = latest[0]
+        self._sent_at_watermark += _count_at(fresh, latest[0])
+        return fresh
 
     def _stored(self, first: int, last: int) -> list[Quote]:
         rows = self._mt5.copy_ticks_range(self._symbol, first // 1000, last // 1000 + 1, BID_AND_ASK_TICKS)

@@ -157,7 +157,10 @@ export interface PastOrder {
 export type LoginFailure = 'invalid_credentials' | 'unknown_server' | 'timeout';
 
 export type FeedEvent =
-  /** In time order, and none from before the latest login. `receivedAt` is `performance.now()` at the read. */
+  /**
+   * In time order, and no usable one from before the latest login. Zero and crossed quotes come too, as the
+   * broker values positions at them. `receivedAt` is `performance.now()` at the read.
+   */
   | { type: 'ticks'; ticks: Tick[]; receivedAt: number }
   /** Comes before the first snapshot that holds the symbol, and again when its record or worth changes. */
   | { type: 'symbols'; symbols: HeldSymbol[] }

@@ -36,7 +36,7 @@ describeWithMarketData("real brokers' symbols", () => {
 
   test('every record gets the pip of its kind, or else ten points', () => {
     const records = readMarketJson('symbols.json');
-    const expected = (record) => conventionOf(record) ?? Number(`1e${1 - record.digits}`);
+    const expected = (record) => conventionOf(record) ?? Number(`1e${1 - (record.digits ?? 2)}`);
     expect(records).toHaveLength(208);
     expect(records.filter((record) => Number(pipSizeOf(record)) !== expected(record))).toEqual([]);
   });

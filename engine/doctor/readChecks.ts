@@ -81,7 +81,7 @@ export async function checkReads(patient: Patient, report: Report, watchMs: numb
   const { history } = patient.link;
   await report.check('The deal history settles after the login', async () => {
     await history.settled();
-    return { held: true, detail: `${await history.countDeals(0, Date.now() + DAY)} deals` };
+    return { held: true, detail: `its count is ${await history.countDeals(0, Date.now() + DAY)}` };
   });
   await report.check('Reads are quick enough to poll', () => readsAreQuick(patient));
   await report.check('No tick is lost between polls', () => noTickIsLost(patient, watchMs));

@@ -1,7 +1,8 @@
+import { z } from 'zod';
 import type { BrokerPosition, OrderResult } from '../broker';
 import { DealEntry, DealReason } from '../ledger/deals';
 import { Action, DEVIATION, OrderType } from '../mt5/orderRequest';
-import { accountRecord, sendResultRecord } from '../mt5/records';
+import { sendResultRecord } from '../mt5/records';
 import { ask, comesTrue, readSymbol, type Patient } from './patient';
 import { ranAlongside, slowestReadDuring } from './readChecks';
 import { inMs, timed, type Finding, type Report } from './report';
@@ -28,7 +29,9 @@ class Trial {
   }
 
   async isAllowed(): Promise<Finding> {
-    const { trade_mode } = accountRecord.loose().parse(await ask(this.patient, 'account_info'));
+    const { trade_mode } = z
+      .object({ trade_mode: z.number() })
+      .parse(await ask(this.patient, 'account_info'));
     if (trade_mode !== DEMO) return { held: false, detail: 'it is no demo account, so nothing is traded' };
     if (this.positions.length > 0 || this.patient.seen.snapshot?.orders.length) {
       return { held: false, detail: 'it has positions or orders, so nothing is traded' };

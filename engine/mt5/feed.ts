@@ -131,7 +131,10 @@ export class Feed {
     for (const wireTick of wire) {
       const [symbol, brokerTime, bid, ask] = wireTick;
       const tick = { symbol, time: clock.liveToUtc(brokerTime, now), bid: denoised(bid), ask: denoised(ask) };
-      if (!isUsableQuote(tick)) continue;
+      if (!isUsableQuote(tick)) {
+        ticks.push(tick);
+        continue;
+      }
       const isFirst = !this.lastTicks.has(symbol);
       this.lastTicks.set(symbol, wireTick);
       if (isFirst) this.emitSymbols(this.held.convertedBy(symbol));

@@ -40,7 +40,7 @@ export interface WireWorth {
 type Mt5Record = Record<string, unknown>;
 
 export interface Notifications {
-  /** Every new tick, merged in time order. In one poll, a snapshot goes before the ticks. */
+  /** Every new tick, merged in time order. A snapshot that only shows their prices comes after them. */
   ticks: { ticks: WireTick[] };
   /**
    * At once when the balance, a permission, a position, an order, the deals or the connection changes, and at

@@ -1,0 +1,62 @@
+"""A package whose every answer a test sets by hand."""
+
+from collections import namedtuple
+
+from bridge.wire import SYMBOL_FIELDS
+from dev.metatrader5.records import TICK_FIELDS, Array, to_tick
+
+
+def record(**fields):
+    return namedtuple("Record", fields)(**fields)
+
+
+def position(symbol="EURUSD", time_msc=0, profit=0.0):
+    terms = dict.fromkeys("type volume price_open sl tp swap price_current".split(), 0)
+    return record(ticket=2**63, symbol=symbol, time_msc=time_msc, profit=profit, **terms)
+
+
+class ScriptedPackage:
+    def __init__(self):
+        self.connected, self.balance, self.error = True, 100.0, (-1, "Call failed")
+        self.positions, self.deals, self.history_reads = (), (), 0
+        self.ticks = {"EURUSD": [], "XAUUSD": []}
+        self.keeps_ticks = True
+
+    def add_ticks(self, symbol, *ticks):
+        self.ticks[symbol] += [to_tick(time, bid, bid) for time, bid in ticks]
+
+    def last_error(self):
+        return self.error
+
+    def terminal_info(self):
+        return record(connected=self.connected, trade_allowed=True, tradeapi_disabled=False)
+
+    def account_info(self):
+        allowed = {"trade_allowed": True, "trade_expert": True}
+        return record(login=7, server="Demo", balance=self.balance, credit=0.0, **allowed)
+
+    def positions_get(self):
+        return self.positions
+
+    def orders_get(self):
+        return ()
+
+    def history_deals_get(self, first, last):
+        self.history_reads += 1
+        return self.deals
+
+    def history_deals_total(self, first, last):
+        return len(self.deals)
+
+    def symbol_select(self, symbol, enable):
+        return symbol in self.ticks
+
+    def symbol_info(self, symbol):
+        return record(**{**dict.fromkeys(SYMBOL_FIELDS, 0), "name": symbol, "unused": 1})
+
+    def symbol_info_tick(self, symbol):
+        return self.ticks[symbol][-1] if self.ticks.get(symbol) else None
+
+    def copy_ticks_range(self, symbol, first, last, flags):
+        rows = [tick for tick in self.ticks[symbol] if first * 1000 <= tick.time_msc <= last * 1000]
+        return Array(TICK_FIELDS, rows) if self.keeps_ticks else None
