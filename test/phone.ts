@@ -48,7 +48,10 @@ export const notifications = {
   AndroidNotificationVisibility: { PRIVATE: 2 },
   setNotificationHandler() {},
   setNotificationChannelAsync: jest.fn(async () => null),
-  getPermissionsAsync: async () => ({ status: phone.permission }),
+  getPermissionsAsync: async () => ({
+    granted: phone.permission === 'granted',
+    canAskAgain: phone.permission !== 'denied',
+  }),
   requestPermissionsAsync: jest.fn(async () => ({ status: (phone.permission = phone.answerToPermission) })),
   getExpoPushTokenAsync: async () => ({ type: 'expo', data: phone.pushToken }),
   unregisterForNotificationsAsync: jest.fn(async () => {}),

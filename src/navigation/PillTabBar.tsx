@@ -1,4 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { LinearGradient } from 'expo-linear-gradient';
 import Activity from 'lucide-react-native/icons/activity';
 import ChartCandlestick from 'lucide-react-native/icons/chart-candlestick';
 import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
@@ -7,7 +8,7 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text, Touchable, type Icon } from '../components/ui';
-import { layout, radius, space, useTheme } from '../theme';
+import { layout, radius, space, useBreakpoint, useTheme, withAlpha } from '../theme';
 import type { TabParams } from './routes';
 
 const ICONS: Record<keyof TabParams, Icon> = {
@@ -28,13 +29,19 @@ export function PillTabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   const { colors, tones, shadows } = useTheme();
   const { strongTint, edge, text } = tones.accent;
+  const { narrow } = useBreakpoint();
 
   return (
     <View
       role="navigation"
       aria-label={t('tabs.label')}
-      style={[styles.dock, { bottom: insets.bottom + LIFT }]}
+      style={[styles.dock, { paddingBottom: insets.bottom + LIFT }]}
     >
+      <LinearGradient
+        colors={[withAlpha(colors.page, 0), colors.page]}
+        locations={[0, 0.6]}
+        style={styles.fade}
+      />
       <View
         role="tablist"
         style={[
@@ -56,7 +63,11 @@ export function PillTabBar({ state, navigation, insets }: BottomTabBarProps) {
               role="tab"
               aria-selected={current}
               onPress={open}
-              style={[styles.tab, current && { backgroundColor: strongTint, borderColor: edge }]}
+              style={[
+                styles.tab,
+                !narrow && styles.even,
+                current && { backgroundColor: strongTint, borderColor: edge },
+              ]}
             >
               <Glyph size={18} color={current ? text : colors.textMuted} strokeWidth={2.2} />
               <Text
@@ -80,11 +91,14 @@ export function PillTabBar({ state, navigation, insets }: BottomTabBarProps) {
 const styles = StyleSheet.create({
   dock: {
     position: 'absolute',
-    left: space.sm,
-    right: space.sm,
+    left: 0,
+    right: 0,
+    bottom: 0,
+    paddingHorizontal: space.sm,
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
+  fade: { position: 'absolute', left: 0, right: 0, bottom: 0, top: -space.md, pointerEvents: 'none' },
   pill: {
     flexDirection: 'row',
     width: '100%',
@@ -104,5 +118,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: 'transparent',
   },
+  even: { flexBasis: 0 },
   label: { fontSize: 10, lineHeight: 14 },
 });

@@ -3,4 +3,11 @@ export type Space = keyof typeof space;
 
 export const radius = { sm: 6, well: 10, tile: 12, control: 14, card: 20, sheet: 24, pill: 999 } as const;
 
-export const layout = { column: 720, overlay: 540, touch: 44, narrowBelow: 360, wideFrom: 600 } as const;
+export const layout = {
+  column: 720,
+  overlay: 540,
+  touch: 44,
+  narrowBelow: 360,
+  wideFrom: 600,
+  shortBelow: 600,
+} as const;

@@ -2,6 +2,10 @@ import { useWindowDimensions } from 'react-native';
 import { layout } from './scales';
 
 export function useBreakpoint() {
-  const { width } = useWindowDimensions();
-  return { narrow: width < layout.narrowBelow, wide: width >= layout.wideFrom };
+  const { width, height } = useWindowDimensions();
+  return {
+    narrow: width < layout.narrowBelow,
+    wide: width >= layout.wideFrom,
+    short: height < layout.shortBelow,
+  };
 }

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { space, useTheme } from '../../theme';
+import { space, useBreakpoint, useTheme } from '../../theme';
 import { IconTile, Row, Text, usePageInsets } from '../ui';
 import { APP_NAME, Mark } from './Mark';
 import { ThemeSwitch } from './QuickSwitches';
@@ -7,6 +7,7 @@ import { ThemeSwitch } from './QuickSwitches';
 export function BrandBar() {
   const { colors } = useTheme();
   const { side } = usePageInsets();
+  if (useBreakpoint().short) return null;
   return (
     <Row role="banner" style={[styles.bar, { paddingHorizontal: side, borderColor: colors.lineFaint }]}>
       <IconTile icon={Mark} size={32} />

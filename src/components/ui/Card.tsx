@@ -16,7 +16,7 @@ export function Card({ variant = 'plain', tone, padding = 'full', onPress, style
   const surface = [
     styles.card,
     padding === 'row' && styles.row,
-    padding === 'full' && { padding: narrow ? space.lg : space.xl },
+    padding === 'full' && (narrow ? styles.snug : styles.roomy),
     {
       backgroundColor: variant === 'plain' ? colors.card : colors[variant],
       borderColor: tone ? tones[tone].edge : colors.line,
@@ -47,6 +47,8 @@ export function Well({ style, ...rest }: ViewProps) {
 
 const styles = StyleSheet.create({
   card: { borderRadius: radius.card, borderWidth: 1 },
+  roomy: { padding: space.xl },
+  snug: { padding: space.lg },
   row: { paddingVertical: 10, paddingHorizontal: 14 },
   well: { borderRadius: radius.well, borderWidth: 1, padding: space.md },
 });

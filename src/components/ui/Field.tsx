@@ -1,8 +1,8 @@
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import { useId, useState, type ReactNode, type Ref } from 'react';
+import { useEffect, useId, useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { layout, radius, space, useTheme } from '../../theme';
 import { FIELD_TEXT, FieldFrame, useFieldBox, type FieldLabels } from './FieldFrame';
 import type { Icon } from './icon';
@@ -28,6 +28,8 @@ export function Field({
   suffix,
   secret,
   disabled,
+  autoFocus,
+  ref,
   onFocus,
   onBlur,
   style,
@@ -41,11 +43,22 @@ export function Field({
   const noteId = useId();
   const RevealGlyph = revealed ? EyeOff : Eye;
 
+  const inputRef = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => inputRef.current!, []);
+
+  // A turn later than `autoFocus` would, so that a sheet first notes where to hand the focus back.
+  useEffect(() => {
+    if (!autoFocus) return;
+    const timer = setTimeout(() => inputRef.current?.focus());
+    return () => clearTimeout(timer);
+  }, [autoFocus]);
+
   return (
     <FieldFrame {...{ label, hideLabel, hint, error, containerStyle, noteId }}>
       <View style={box}>
         {Glyph && <Glyph size={18} color={colors.textMuted} />}
         <TextInput
+          ref={inputRef}
           aria-label={label}
           aria-invalid={Boolean(error)}
           aria-describedby={error || hint ? noteId : undefined}
@@ -56,6 +69,8 @@ export function Field({
           cursorColor={tones.accent.solid}
           maxFontSizeMultiplier={2}
           {...(secret && { secureTextEntry: !revealed, autoCapitalize: 'none', autoCorrect: false })}
+          // In a browser, Enter would otherwise drop the keyboard's place on the page.
+          {...(Platform.OS === 'web' && { blurOnSubmit: false })}
           {...input}
           onFocus={(event) => {
             setFocused(true);

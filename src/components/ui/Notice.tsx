@@ -28,7 +28,8 @@ interface NoticeProps {
 }
 
 export function Notice({ message, title, tone = 'accent', icon, action, children }: NoticeProps) {
-  const { tint, edge, text } = useTheme().tones[tone];
+  const { colors, tones } = useTheme();
+  const { tint, edge, text } = tones[tone];
   const Glyph = icon ?? TONE_ICONS[tone];
   return (
     <Row align="flex-start" style={[styles.notice, { backgroundColor: tint, borderColor: edge }]}>
@@ -47,7 +48,15 @@ export function Notice({ message, title, tone = 'accent', icon, action, children
           </Text>
         </Stack>
         {children}
-        {action && <Button variant="secondary" size="sm" {...action} style={styles.action} />}
+        {action && (
+          <Button
+            variant="secondary"
+            size="sm"
+            tone={tone}
+            {...action}
+            style={[styles.action, { backgroundColor: colors.glass }]}
+          />
+        )}
       </Stack>
     </Row>
   );

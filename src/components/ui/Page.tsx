@@ -63,7 +63,10 @@ function PageFrame({
   const { header, banner } = use(PageChromeContext);
   const { colors } = useTheme();
   const { top } = useSafeAreaInsets();
-  const { side } = usePageInsets();
+  const { side, gutter } = usePageInsets();
+  // Beside the column where there is room, so that it covers nothing.
+  const beside = side - FLOATING_ROOM - space.md;
+  const floatingRight = beside >= gutter ? beside : side;
 
   return (
     <KeyboardAvoidingView
@@ -80,7 +83,9 @@ function PageFrame({
         <View style={styles.fill}>
           {scroll ? <PageScroll>{children}</PageScroll> : children}
           {floating && (
-            <View style={[styles.floating, { right: side, bottom: (footer ? 0 : barRoom) + space.md }]}>
+            <View
+              style={[styles.floating, { right: floatingRight, bottom: (footer ? 0 : barRoom) + space.md }]}
+            >
               {floating}
             </View>
           )}

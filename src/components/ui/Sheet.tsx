@@ -2,6 +2,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import Animated, { type CSSAnimationProperties } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout, radius, space, useBreakpoint, useTheme } from '../../theme';
 import { Concealable } from './Concealable';
@@ -20,6 +21,13 @@ export interface SheetProps {
   children?: ReactNode;
 }
 
+const FADE_IN: CSSAnimationProperties = { animationName: { from: { opacity: 0 } }, animationDuration: 180 };
+const RISE: CSSAnimationProperties = {
+  animationName: { from: { opacity: 0, transform: [{ translateY: 24 }] } },
+  animationDuration: 180,
+  animationTimingFunction: 'ease-out',
+};
+
 /** A bottom sheet on a phone, and a dialog on anything wider. */
 export function Sheet(props: SheetProps) {
   return props.visible ? <OpenSheet {...props} /> : null;
@@ -30,26 +38,27 @@ function OpenSheet({ onClose, title, subtitle, pinned, footer, children }: Sheet
   const { colors, shadows } = useTheme();
   const { wide } = useBreakpoint();
   const { bottom } = useSafeAreaInsets();
+  // The modal itself does not animate: iOS would refuse to open a sheet while the last one fades out.
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
       aria-label={title}
       onRequestClose={onClose}
     >
       <Concealable>
-        <View
+        <Animated.View
           onStartShouldSetResponder={() => true}
           onResponderRelease={onClose}
-          style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
+          style={[StyleSheet.absoluteFill, FADE_IN, { backgroundColor: colors.scrim }]}
         />
         <KeyboardAvoidingView behavior="padding" style={[styles.stage, wide && styles.stageWide]}>
-          <View
+          <Animated.View
             onAccessibilityEscape={onClose}
             style={[
               styles.panel,
+              RISE,
               wide ? styles.dialog : [styles.bottomSheet, { paddingBottom: bottom }],
               Boolean(pinned) && styles.tall,
               { backgroundColor: colors.card, borderColor: colors.lineFirm, boxShadow: shadows.floating },
@@ -70,7 +79,7 @@ function OpenSheet({ onClose, title, subtitle, pinned, footer, children }: Sheet
               {children}
             </ScrollView>
             {footer && <Stack style={styles.footer}>{footer}</Stack>}
-          </View>
+          </Animated.View>
         </KeyboardAvoidingView>
       </Concealable>
     </Modal>

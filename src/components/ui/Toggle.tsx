@@ -13,13 +13,19 @@ interface SwitchState {
 const KNOB = 22;
 const TRAVEL = 18;
 
-function Track({ on }: { on: boolean }) {
+function Track({ value: on, disabled }: Omit<SwitchState, 'onChange'>) {
   const { colors, tones } = useTheme();
   const slide = useAnimatedStyle(() => ({
     transform: [{ translateX: withTiming(on ? TRAVEL : 0, { duration: 180 }) }],
   }));
   return (
-    <View style={[styles.track, { backgroundColor: on ? tones.accent.solid : colors.textFaint }]}>
+    <View
+      style={[
+        styles.track,
+        disabled && styles.dimmed,
+        { backgroundColor: on ? tones.accent.solid : colors.textFaint },
+      ]}
+    >
       <Animated.View style={[styles.knob, slide]} />
     </View>
   );
@@ -40,7 +46,7 @@ function Switchable({ value, onChange, ...rest }: SwitchState & TouchableProps) 
 export function Toggle({ label, ...state }: SwitchState & { label: string }) {
   return (
     <Switchable aria-label={label} {...state}>
-      <Track on={state.value} />
+      <Track {...state} />
     </Switchable>
   );
 }
@@ -50,13 +56,15 @@ type ToggleRowProps = SwitchState & Pick<ListRowProps, 'title' | 'detail' | 'ico
 export function ToggleRow({ value, onChange, disabled, ...row }: ToggleRowProps) {
   return (
     <Switchable aria-label={row.title} accessibilityHint={row.detail} {...{ value, onChange, disabled }}>
-      <ListRow {...row} trailing={<Track on={value} />} />
+      <ListRow {...row} trailing={<Track value={value} disabled={disabled} />} />
     </Switchable>
   );
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: layout.touch, justifyContent: 'center', borderRadius: radius.tile },
+  dimmed: { opacity: 0.4 },
+  // Only the track dims, since the words may say why the switch is disabled.
+  target: { opacity: 1, minHeight: layout.touch, justifyContent: 'center', borderRadius: radius.tile },
   track: { width: KNOB + TRAVEL + 6, padding: 3, borderRadius: radius.pill },
   knob: { width: KNOB, height: KNOB, borderRadius: radius.pill, backgroundColor: palette.white },
 });

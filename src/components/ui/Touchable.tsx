@@ -17,7 +17,7 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'
 }
 
 export function Touchable({ role = 'button', disabled, onPress, style, ...rest }: TouchableProps) {
-  const { tones } = useTheme();
+  const { scheme, tones } = useTheme();
 
   // A browser presses only buttons with Space, but people expect it of switches, radios and tabs too.
   const pressOnSpace = (event: KeyboardEvent) => {
@@ -35,17 +35,21 @@ export function Touchable({ role = 'button', disabled, onPress, style, ...rest }
       {...rest}
       style={({ pressed, hovered }) => [
         { outlineColor: tones.accent.solid },
-        style,
-        hovered && styles.hovered,
-        pressed && styles.pressed,
         disabled && styles.disabled,
+        style,
+        hovered && hoverStyles[scheme],
+        pressed && styles.pressed,
       ]}
     />
   );
 }
 
+const hoverStyles = StyleSheet.create({
+  dark: { filter: 'brightness(1.12)' },
+  light: { filter: 'brightness(0.98)' },
+});
+
 const styles = StyleSheet.create({
-  hovered: { filter: 'saturate(1.25)' },
   pressed: { opacity: 0.75, transform: [{ scale: 0.99 }] },
   disabled: { opacity: 0.5 },
 });

@@ -3,7 +3,7 @@ import { useState, type ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 import { codeRequestSchema } from '../../../domain/auth';
 import { FIELD_KINDS, ResendCode } from '../../components/auth';
-import { Button, FormField, Stack } from '../../components/ui';
+import { Button, FormField, Row } from '../../components/ui';
 import { useServices } from '../../hooks/data';
 import { useEditForm } from '../../hooks/useEditForm';
 import { currentLanguage } from '../../i18n';
@@ -43,7 +43,7 @@ export function CodeFlow({ heading, intro, CodeForm }: CodeFlowProps) {
       {sentTo ? (
         <>
           <CodeForm email={sentTo} />
-          <Stack gap="none">
+          <Row align="flex-start" justify="space-around" wrap>
             <ResendCode email={sentTo} />
             <Button
               variant="ghost"
@@ -52,7 +52,7 @@ export function CodeFlow({ heading, intro, CodeForm }: CodeFlowProps) {
               label={t('code.otherAddress')}
               onPress={() => setSentTo(null)}
             />
-          </Stack>
+          </Row>
         </>
       ) : (
         <>

@@ -1,1 +1,3 @@
-export { default as Bugsnag } from '@bugsnag/expo';
+import Bugsnag, { type Config } from '@bugsnag/expo';
+
+export const startBugsnag = (config: Config) => Bugsnag.start(config);

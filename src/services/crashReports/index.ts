@@ -1,5 +1,5 @@
 import type { Event } from '@bugsnag/expo';
-import { Bugsnag } from './bugsnag';
+import { startBugsnag } from './bugsnag';
 
 export interface CrashReports {
   identify(userId: string | undefined): void;
@@ -10,19 +10,17 @@ export interface CrashReports {
 function keepOnlyTheFault(event: Event) {
   event.context = undefined;
   event.request = {};
-  for (const error of event.errors) {
-    // Bugsnag files the properties of a thrown object under its class.
-    event.clearMetadata(error.errorClass);
-    error.errorMessage = '';
-  }
+  for (const error of event.errors) error.errorMessage = '';
 }
 
 export function startCrashReports(apiKey: string): CrashReports {
-  const client = Bugsnag.start({
+  const client = startBugsnag({
     apiKey,
     autoTrackSessions: false,
     enabledBreadcrumbTypes: [],
     maxBreadcrumbs: 0,
+    // Bugsnag would otherwise attach whatever was thrown or rejected.
+    redactedKeys: [/./],
     logger: null,
     onError: keepOnlyTheFault,
   });

@@ -30,7 +30,12 @@ function takeAccountId(response: Notifications.NotificationResponse | null) {
 }
 
 export const push: Push | null = {
-  permission: async () => (await Notifications.getPermissionsAsync()).status,
+  async permission() {
+    // Android's own status reads "denied" before the user has ever been asked.
+    const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+    if (granted) return 'granted';
+    return canAskAgain ? 'undetermined' : 'denied';
+  },
 
   async askPermission() {
     await openChannel();
