@@ -1,9 +1,12 @@
 import { fork } from 'node:child_process';
 import path from 'node:path';
+import { eventually } from './clients/eventually';
 import { develop, USUAL_APP_PORT } from './stack/develop';
 import { freePort } from './stack/ports';
 
-function startBundler(port: number, apiUrl: string): void {
+const BUNDLER_START_MS = 90_000;
+
+function startBundler(port: number, apiUrl: string): Promise<unknown> {
   fork(require.resolve('expo/bin/cli'), ['start', '--web', '--port', String(port)], {
     cwd: path.resolve('dev', 'app'),
     execArgv: ['--require', path.resolve('dev', 'processes', 'endWithParent.js')],
@@ -18,6 +21,7 @@ function startBundler(port: number, apiUrl: string): void {
       BROWSER: 'none',
     },
   });
+  return eventually(() => fetch(`http://localhost:${port}/status`), BUNDLER_START_MS);
 }
 
 void freePort(USUAL_APP_PORT)

@@ -20,7 +20,8 @@ const variables = z.object({
 
 export interface AppServer {
   port: number;
-  start(apiUrl: string): void;
+  /** Resolves once it answers. */
+  start(apiUrl: string): Promise<unknown>;
 }
 
 /** npm passes a signal on to its shell, which may die of it and tell us nothing. */
@@ -75,10 +76,11 @@ export async function develop(app?: AppServer): Promise<void> {
   whenNpmIsGone(stop);
 
   const { api, broker, mail } = await starting;
-  app?.start(api.url);
-  await seedTestLogin(api.url, broker.url).catch((error) => {
-    if (!stopping) console.error("The test login's accounts could not be set up:", error);
-  });
+  const report = (problem: string) => (error: unknown) => stopping || console.error(problem, error);
+  await Promise.all([
+    app?.start(api.url).catch(report('The Expo bundler could not be reached:')),
+    seedTestLogin(api.url, broker.url).catch(report("The test login's accounts could not be set up:")),
+  ]);
   if (stopping) return;
   const addresses = {
     ...(app && { App: `http://localhost:${app.port}` }),

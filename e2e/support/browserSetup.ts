@@ -10,6 +10,7 @@ export default async function startSharedStack() {
     env: { LOG_LEVEL: 'error' },
   });
   const { apiUrl, brokerUrl, databaseUrl, mailUrl, pushUrl } = stack;
+  process.env.WEB_DIR = web.folder;
   process.env.SHARED_STACK = JSON.stringify({ apiUrl, brokerUrl, databaseUrl, mailUrl, pushUrl });
   return () => stack.stop().finally(web.remove);
 }

@@ -79,9 +79,11 @@ export class Account {
     this.money = new Money(terms.currency, this.instruments);
     this.deals.load(deals);
     this.pastOrders.load(pastOrders);
-    this.lastTicket = deals
-      .flatMap((deal) => [deal.ticket, deal.order, deal.position_id].map(BigInt))
-      .reduce((highest, used) => (used > highest ? used : highest), ticketsAbove);
+    this.lastTicket = ticketsAbove;
+    for (const { ticket, order, position_id } of deals) {
+      for (const used of [ticket, order, position_id].map(BigInt))
+        if (used > this.lastTicket) this.lastTicket = used;
+    }
   }
 
   /** The server's clock. */

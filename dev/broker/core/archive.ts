@@ -8,7 +8,8 @@ export class Archive<Item extends { ticket: string; position_id: string }> {
   constructor(private readonly timeOf: (item: Item) => number) {}
 
   add(item: Item): void {
-    this.all.splice(indexFrom(this.all, this.timeOf, this.timeOf(item) + 1), 0, item);
+    const time = this.timeOf(item);
+    this.all.splice(this.all.findLastIndex((other) => this.timeOf(other) <= time) + 1, 0, item);
     const siblings = this.byPosition.get(item.position_id);
     if (siblings) siblings.push(item);
     else this.byPosition.set(item.position_id, [item]);

@@ -48,7 +48,9 @@ export function completeSymbol(record: PartialSymbol): SymbolTerms {
   const named = currenciesIn(record.name);
   const base = record.currency_base ?? named.base;
   const profit = record.currency_profit ?? named.profit;
-  const usual = usualTermsOf(base, profit);
+  const usual = record.name.startsWith(base + profit)
+    ? usualTermsOf(base, profit)
+    : usualTermsOf(named.base, named.profit);
   const digits = record.digits ?? (record.point ? Math.round(-Math.log10(record.point)) : usual.digits);
   const point = record.point || Number(`1e-${digits}`);
   const step = record.volume_step || 0.01;
