@@ -10,6 +10,7 @@ export const isoTime = z.string().describe('ISO 8601, in UTC');
 export const id = z.guid();
 
 const LARGEST_NUMBER = 1e12;
+const LONGEST_NUMBER = 40;
 const MOST_DECIMALS = 10;
 
 const missingOr = (code: ProblemCode) => ({
@@ -19,6 +20,7 @@ const missingOr = (code: ProblemCode) => ({
 type NumberCheck = (value: Decimal) => ProblemCode | null;
 
 function checkNumber(input: string | number, kind: NumberKind, check: NumberCheck): Decimal | ProblemCode {
+  if (typeof input === 'string' && input.length > LONGEST_NUMBER) return 'too_long';
   if (typeof input === 'string' && input.trim() === '') return 'required';
   const read = typeof input === 'number' ? { value: dec(input) } : readTypedNumber(input, kind);
   if ('problem' in read) return read.problem;
@@ -28,14 +30,12 @@ function checkNumber(input: string | number, kind: NumberKind, check: NumberChec
 
 /** A number, or text as typed, as a plain decimal string. */
 export const decimalInput = (kind: NumberKind, check: NumberCheck) =>
-  z
-    .union([z.string().max(40, problem('too_long')), z.number()], missingOr('not_a_number'))
-    .transform((input, context) => {
-      const checked = checkNumber(input, kind, check);
-      if (typeof checked !== 'string') return checked.toString();
-      context.addIssue({ code: 'custom', message: checked });
-      return z.NEVER;
-    });
+  z.union([z.string(), z.number()], missingOr('not_a_number')).transform((input, context) => {
+    const checked = checkNumber(input, kind, check);
+    if (typeof checked !== 'string') return checked.toString();
+    context.addIssue({ code: 'custom', message: checked });
+    return z.NEVER;
+  });
 
 const positive: NumberCheck = (value) => (value.gt(0) ? null : 'not_positive');
 

@@ -69,6 +69,7 @@ test.each([
   [{ dailyLossLimit: '' }, 'dailyLossLimit', 'required'],
   [{ dailyLossLimit: '2%' }, 'dailyLossLimit', 'percent_in_money'],
   [{ dailyLossLimit: 100.01, dailyLossMode: ' PCT' }, 'dailyLossLimit', 'over_100'],
+  [{ dailyLossLimit: 'x'.repeat(41), dailyLossMode: 'pct' }, 'dailyLossLimit', 'too_long'],
   [{ perTradeMax: 1 }, 'perTradeMode', 'required'],
   [{ dailyProfitTarget: 1e300 }, 'dailyProfitTarget', 'too_large'],
   [{ streakCount: 1 }, 'streakCount', 'streak_range'],
