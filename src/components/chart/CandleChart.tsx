@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import { useTheme } from '../../theme';
 import { chartGestures } from './gestures';
 import { Crosshair } from './layers/Crosshair';
-import { TIME_AXIS_HEIGHT } from './layers/marks';
+import { TIME_AXIS_HEIGHT } from './layers/labels';
 import { PriceAxis } from './layers/PriceAxis';
 import { PriceLines, type PriceLine } from './layers/PriceLines';
 import { SheetContent } from './layers/SheetContent';

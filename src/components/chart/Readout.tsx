@@ -1,8 +1,8 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
-import { space, useBreakpoint, useTheme } from '../../theme';
+import { layout, space, useTheme } from '../../theme';
 import { useFormat } from '../../utils/format';
 import { Row, Text } from '../ui';
 import type { Chart } from './model/chart';
@@ -13,11 +13,18 @@ import { useSlotTime } from './useSlotTime';
 
 const PRICES = ['open', 'high', 'low', 'close'] as const;
 
+interface ReadoutProps {
+  chart: Chart;
+  digits: number;
+  /** Whose prices and positions these are. */
+  account: string | undefined;
+}
+
 /** The candle under the crosshair, or else the newest. */
-export const Readout = memo(function Readout({ chart, digits }: { chart: Chart; digits: number }) {
+export const Readout = memo(function Readout({ chart, digits, account }: ReadoutProps) {
   const { t } = useTranslation('chart');
   const { colors } = useTheme();
-  const { wide } = useBreakpoint();
+  const wide = useWindowDimensions().width >= layout.column;
   const format = useFormat();
   const timeOf = useSlotTime();
   const x = useStore(chart.controls.store, ({ crosshair }) => crosshair?.x);
@@ -30,19 +37,25 @@ export const Readout = memo(function Readout({ chart, digits }: { chart: Chart; 
 
   const before = barIn(series, slot - 1)?.close ?? bar.open;
   const variant = wide ? 'caption' : 'detail';
+  const accountName = (
+    <Text variant={variant} align="right" numberOfLines={1} style={styles.account}>
+      {account}
+    </Text>
+  );
   return (
     <View
       testID="readout"
       aria-live={x === undefined ? 'off' : 'polite'}
       style={[styles.readout, wide && styles.wide, { borderColor: colors.line }]}
     >
-      <Row justify="space-between" gap="md">
+      <Row>
         <Text variant={variant} numeric>
           {timeOf(series, slot)}
         </Text>
         <Text variant={variant} weight="bold" tone={bar.close < before ? 'loss' : 'gain'} numeric>
           {format.signedPercent(before ? (bar.close / before - 1) * 100 : null, 2)}
         </Text>
+        {!wide && accountName}
       </Row>
       <Row justify="space-between" gap={wide ? 'md' : 'xxs'} wrap>
         {PRICES.map((price) => (
@@ -54,15 +67,17 @@ export const Readout = memo(function Readout({ chart, digits }: { chart: Chart; 
           </Text>
         ))}
       </Row>
+      {wide && accountName}
     </View>
   );
 });
 
 const styles = StyleSheet.create({
+  account: { flex: 1 },
   readout: { rowGap: space.xxs, paddingVertical: space.sm, paddingHorizontal: space.md, borderTopWidth: 1 },
   wide: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
+
     columnGap: space.xl,
     paddingVertical: 10,
     paddingHorizontal: space.lg,

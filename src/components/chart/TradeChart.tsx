@@ -8,7 +8,7 @@ import { useTheme } from '../../theme';
 import { useFormat } from '../../utils/format';
 import { LoadingView, Notice, Row, Stack, Text } from '../ui';
 import { CandleLayer } from './layers/CandleLayer';
-import { TIME_AXIS_HEIGHT, widthOfLabel } from './layers/marks';
+import { TIME_AXIS_HEIGHT, widthOfLabel } from './layers/labels';
 import { PriceLabels } from './layers/PriceAxis';
 import { TimeLabels } from './layers/TimeLabels';
 import { TradeLayer } from './layers/TradeLayer';

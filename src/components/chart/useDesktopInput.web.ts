@@ -23,7 +23,7 @@ function turnWheel({ camera }: Chart, event: WheelEvent, element: HTMLElement): 
   else camera.zoomAt(x, Math.exp(-step));
 }
 
-/** The wheel, the keys and the cursor, which gesture-handler leaves to the browser. */
+/** What a desktop has besides presses and drags: the wheel, the keys and a hovering cursor. */
 export function useDesktopInput(frame: RefObject<View | null>, chart: Chart): void {
   useEffect(() => {
     const element = frame.current as unknown as HTMLElement;
@@ -34,6 +34,10 @@ export function useDesktopInput(frame: RefObject<View | null>, chart: Chart): vo
       event.preventDefault();
       turnWheel(chart, event, element);
     };
+    const onHover = (event: PointerEvent) => {
+      if (event.pointerType === 'touch' || event.buttons !== 0) return;
+      chart.controls.hover(event.type === 'pointerleave' ? null : { x: event.offsetX, y: event.offsetY });
+    };
     const onKey = (event: KeyboardEvent) => {
       const press = { key: event.key, shift: event.shiftKey, command: event.ctrlKey || event.metaKey };
       const act = event.altKey ? undefined : actionOfKey(chart, press);
@@ -42,6 +46,8 @@ export function useDesktopInput(frame: RefObject<View | null>, chart: Chart): vo
     };
     element.addEventListener('wheel', onWheel, options);
     element.addEventListener('keydown', onKey, options);
+    element.addEventListener('pointermove', onHover, options);
+    element.addEventListener('pointerleave', onHover, options);
 
     const unsubscribes = [
       chart.controls.store.subscribe(({ cursor }) => element.style.setProperty('cursor', cursor)),

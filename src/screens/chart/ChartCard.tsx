@@ -3,8 +3,8 @@ import ChartCandlestick from 'lucide-react-native/icons/chart-candlestick';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Timeframe } from '../../../domain/market';
-import { Card, EmptyState, Notice } from '../../components/ui';
-import { space, useTheme } from '../../theme';
+import { Card, EmptyState, Notice, usePageInsets } from '../../components/ui';
+import { space, useBreakpoint, useTheme } from '../../theme';
 import { ChartFailure, ChartLoading } from './ChartStates';
 import { ChartToolbar } from './ChartToolbar';
 import type { DrawingBook } from './drawingBook';
@@ -23,6 +23,8 @@ interface ChartCardProps {
 export function ChartCard({ source, timeframe, book }: ChartCardProps) {
   const { t } = useTranslation(['chart', 'common']);
   const { colors } = useTheme();
+  const { wide } = useBreakpoint();
+  const { gutter } = usePageInsets();
   const { series, error, retry } = useCandles(source, timeframe, useIsFocused());
   const drawings = useDrawings(book, source.symbol.digits);
 
@@ -45,7 +47,7 @@ export function ChartCard({ source, timeframe, book }: ChartCardProps) {
           action={{ label: t('common:retry'), onPress: drawings.retry }}
         />
       )}
-      <Card padding="none" style={styles.card}>
+      <Card padding="none" style={[styles.card, !wide && { marginHorizontal: space.xs - gutter }]}>
         <View style={[styles.tools, { borderColor: colors.line }]}>
           <ChartToolbar sketch={drawings.sketch} canUndo={drawings.canUndo} />
         </View>
@@ -56,6 +58,7 @@ export function ChartCard({ source, timeframe, book }: ChartCardProps) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, minHeight: 300 },
+  // A chart needs the page's margins more than the page does.
+  card: { flexGrow: 1, minHeight: 300, marginBottom: -space.md },
   tools: { paddingHorizontal: 6, paddingVertical: space.xxs, borderBottomWidth: 1 },
 });

@@ -56,7 +56,7 @@ export function ChartScreen({ route, navigation }: TabScreenProps<'Chart'>) {
     <Page
       width="full"
       title={t('title')}
-      subtitle={[fitsOneRow && source?.symbol.description, account.label].filter(Boolean).join(' · ')}
+      subtitle={fitsOneRow ? source?.symbol.description || symbol : undefined}
       pinned={!fitsOneRow && timeframes}
       actions={
         <>

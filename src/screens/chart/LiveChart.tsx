@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { useStore } from 'zustand';
 import { CandleChart } from '../../components/chart/CandleChart';
-import { widthOfLabel } from '../../components/chart/layers/marks';
+import { widthOfLabel } from '../../components/chart/layers/labels';
 import { createChart } from '../../components/chart/model/chart';
 import { needsOlderBars } from '../../components/chart/model/lookBack';
 import type { Series } from '../../components/chart/model/series';
@@ -36,7 +36,7 @@ export function LiveChart({ source, series, sketch }: LiveChartProps) {
   const { olderFailed } = useOlderCandles(source, series, wantsOlder);
   useTradeMarks(chart, source);
   const lines = usePriceLines(source, series);
-  const feedLost = useAccount(source.accountId, ({ protection }) => protection === 'blind') ?? false;
+  const account = useAccount(source.accountId, ({ label, protection }) => ({ label, protection }));
   const axisWidth = widthOfLabel(useFormat().price(series.bars.at(-1)?.high, digits));
   const label = t('plotLabel', { symbol: name, timeframe: series.timeframe });
 
@@ -49,9 +49,13 @@ export function LiveChart({ source, series, sketch }: LiveChartProps) {
         axisWidth={axisWidth}
         label={Platform.OS === 'web' ? `${label}. ${t('plotKeys')}` : label}
       >
-        <FloatingControls chart={chart} feedLost={feedLost} olderFailed={olderFailed} />
+        <FloatingControls
+          chart={chart}
+          feedLost={account?.protection === 'blind'}
+          olderFailed={olderFailed}
+        />
       </CandleChart>
-      <Readout chart={chart} digits={digits} />
+      <Readout chart={chart} digits={digits} account={account?.label} />
     </>
   );
 }

@@ -7,8 +7,8 @@ import { useFormat } from '../../utils/format';
 import type { ChartSource } from './useChartSource';
 
 /** What the broker holds is solid, and what Holdline holds is dashed. */
-const LOOKS: Record<PositionLevel['kind'], Pick<PriceLine, 'tone' | 'stroke'>> = {
-  guard: { tone: 'warning', stroke: 'bold' },
+const LOOKS: Record<PositionLevel['kind'], Pick<PriceLine, 'tone' | 'stroke' | 'prominent'>> = {
+  guard: { tone: 'warning', stroke: 'bold', prominent: true },
   trailing: { tone: 'warning', stroke: 'dashed' },
   entry: { tone: 'neutral', stroke: 'solid' },
   sl: { tone: 'loss', stroke: 'solid' },
@@ -48,13 +48,12 @@ export function usePriceLines({ accountId, symbol }: ChartSource, series: Series
           : undefined,
     }),
   );
-  const last = series.bars
-    .slice(-1)
-    .map(({ open, close }): PriceLine => ({
-      key: 'last',
-      price: close,
-      tone: close < open ? 'loss' : 'gain',
-      stroke: 'dotted',
-    }));
+  const last = series.bars.slice(-1).map(({ open, close }): PriceLine => ({
+    key: 'last',
+    price: close,
+    tone: close < open ? 'loss' : 'gain',
+    stroke: 'dotted',
+    prominent: true,
+  }));
   return [...last, ...levels];
 }

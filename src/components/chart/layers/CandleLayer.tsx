@@ -1,5 +1,6 @@
 import { memo } from 'react';
-import { Path } from 'react-native-svg';
+import { useWindowDimensions } from 'react-native';
+import { G, Path } from 'react-native-svg';
 import { useTheme } from '../../../theme';
 import { candlePathsOf } from '../model/candlePaths';
 import { pathOfBox } from '../model/geometry';
@@ -8,7 +9,8 @@ import type { Projection } from '../model/projection';
 
 export const CandleLayer = memo(function CandleLayer({ sheet, grid }: { sheet: Projection; grid: Grid }) {
   const { colors, tones } = useTheme();
-  const { rising, falling } = candlePathsOf(sheet);
+  const pixelRatio = useWindowDimensions().scale;
+  const { rising, falling } = candlePathsOf(sheet, pixelRatio);
   const lines = [
     ...grid.prices.map((price) => pathOfBox(0, Math.round(sheet.y(price)), sheet.width, 1)),
     ...grid.times.map(({ slot }) => pathOfBox(Math.round(sheet.x(slot)), 0, 1, sheet.height)),
@@ -16,8 +18,10 @@ export const CandleLayer = memo(function CandleLayer({ sheet, grid }: { sheet: P
   return (
     <>
       <Path d={lines.join('')} fill={colors.lineFaint} fillOpacity={0.7} />
-      <Path testID="rising-candles" d={rising} fill={tones.gain.solid} />
-      <Path testID="falling-candles" d={falling} fill={tones.loss.solid} />
+      <G transform={[{ scale: 1 / pixelRatio }]}>
+        <Path testID="rising-candles" d={rising} fill={tones.gain.solid} />
+        <Path testID="falling-candles" d={falling} fill={tones.loss.solid} />
+      </G>
     </>
   );
 });

@@ -1,13 +1,27 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useStore } from 'zustand';
 import { useTheme } from '../../../theme';
 import type { Camera } from '../model/camera';
 import type { Chart } from '../model/chart';
-import { clamp, type Point } from '../model/geometry';
+import { clamp, type Point, type Size } from '../model/geometry';
 import { slotUnder } from '../model/projection';
 import { useSlotTime } from '../useSlotTime';
-import { Label, LABEL_HEIGHT, PriceLabel, RowAt, TIME_AXIS_HEIGHT, widthOfLabel } from './marks';
+import { Label, LABEL_HEIGHT, PriceLabel, TIME_AXIS_HEIGHT, widthOfLabel } from './labels';
+import { Shifted } from './Placed';
+
+const Hair = memo(function Hair({ width, height }: Size) {
+  return (
+    <Svg width={width} height={height}>
+      <Path
+        d={width > height ? `M0 0.5H${width}` : `M0.5 0V${height}`}
+        stroke={useTheme().colors.textMuted}
+        strokeDasharray="4 4"
+      />
+    </Svg>
+  );
+});
 
 export function Crosshair({ chart, digits }: { chart: Chart; digits: number }) {
   const at = useStore(chart.controls.store, ({ crosshair }) => crosshair);
@@ -21,40 +35,35 @@ function Hairs({ camera, at, digits }: { camera: Camera; at: Point; digits: numb
   const [x, y] = [Math.round(view.x(slot)), Math.round(at.y)];
   const time = useSlotTime()(view.series, slot);
   const timeWidth = widthOfLabel(time);
-  const hair = { stroke: colors.textMuted, strokeDasharray: '4 4' };
+
   const tag = { color: colors.card, background: colors.text };
 
   return (
     <>
-      <View style={[styles.moving, { transform: [{ translateX: x }] }]}>
-        <Svg width={1} height={view.height}>
-          <Path d={`M0.5 0V${view.height}`} {...hair} />
-        </Svg>
-      </View>
-      <RowAt top={y} style={styles.moving}>
-        <Svg width={view.width} height={1}>
-          <Path d={`M0 0.5H${view.width}`} {...hair} />
-        </Svg>
-      </RowAt>
-      <RowAt top={clamp(y - LABEL_HEIGHT / 2, 0, view.height - LABEL_HEIGHT)} style={{ left: view.width }}>
-        <PriceLabel price={view.y.invert(at.y)} digits={digits} {...tag} />
-      </RowAt>
-      <RowAt top={view.height + (TIME_AXIS_HEIGHT - LABEL_HEIGHT) / 2}>
-        <Label
-          {...tag}
-          style={[
-            styles.time,
-            { width: timeWidth, left: clamp(x - timeWidth / 2, 0, view.width - timeWidth) },
-          ]}
-        >
+      <Shifted left={x} width={1}>
+        <Hair width={1} height={view.height} />
+      </Shifted>
+      <Shifted top={y}>
+        <Hair width={view.width} height={1} />
+      </Shifted>
+      <Shifted top={clamp(y - LABEL_HEIGHT / 2, 0, view.height - LABEL_HEIGHT)}>
+        <View style={{ marginLeft: view.width }}>
+          <PriceLabel price={view.y.invert(at.y)} digits={digits} {...tag} />
+        </View>
+      </Shifted>
+      <Shifted
+        left={Math.round(clamp(x - timeWidth / 2, 0, view.width - timeWidth))}
+        top={view.height + (TIME_AXIS_HEIGHT - LABEL_HEIGHT) / 2}
+        width={timeWidth}
+      >
+        <Label {...tag} style={styles.time}>
           {time}
         </Label>
-      </RowAt>
+      </Shifted>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  moving: { position: 'absolute', willChange: 'transform' },
   time: { textAlign: 'center' },
 });

@@ -1,19 +1,17 @@
-import { memo } from 'react';
-import { StyleSheet } from 'react-native';
 import { Circle, Path } from 'react-native-svg';
 import { useTheme } from '../../../theme';
-import { useFormat } from '../../../utils/format';
-import { drawingPathsOf, fibLabelsOf, type FibLabel } from '../model/drawingPaths';
+import { drawingPathsOf } from '../model/drawingPaths';
 import type { Projection } from '../model/projection';
 import { handlesOf, type Shape } from '../model/shapes';
-import { Label, LABEL_HEIGHT } from './marks';
 
-interface LayerProps {
+interface DrawingLayerProps {
   sheet: Projection;
   shapes: Shape[];
+  /** The one that shows its handles. */
+  held: Shape | undefined;
 }
 
-export function DrawingLayer({ sheet, shapes, held }: LayerProps & { held: Shape | undefined }) {
+export function DrawingLayer({ sheet, shapes, held }: DrawingLayerProps) {
   const { colors, tones } = useTheme();
   if (shapes.length === 0) return null;
   const { lines, fibLevels, fibSpines, fibBands } = drawingPathsOf(shapes, sheet);
@@ -40,28 +38,3 @@ export function DrawingLayer({ sheet, shapes, held }: LayerProps & { held: Shape
     </>
   );
 }
-
-const LevelText = memo(function LevelText({
-  ratio,
-  price,
-  digits,
-}: Pick<FibLabel, 'ratio' | 'price'> & { digits: number }) {
-  const format = useFormat();
-  return `${format.number(ratio, 3)} (${format.price(price, digits)})`;
-});
-
-export function FibLabels({
-  sheet,
-  shapes,
-  digits,
-  plotWidth,
-}: LayerProps & { digits: number; plotWidth: number }) {
-  const { tones } = useTheme();
-  return fibLabelsOf(shapes, sheet, plotWidth).map(({ key, x, y, ratio, price }) => (
-    <Label key={key} color={tones.accent.text} style={[styles.level, { left: x, top: y - LABEL_HEIGHT + 1 }]}>
-      <LevelText ratio={ratio} price={price} digits={digits} />
-    </Label>
-  ));
-}
-
-const styles = StyleSheet.create({ level: { position: 'absolute' } });

@@ -2,14 +2,15 @@ import { useStore } from 'zustand';
 import { useTheme } from '../../../theme';
 import type { Chart } from '../model/chart';
 import { stackLabels } from '../model/labelStack';
-import { LABEL_HEIGHT, PriceLabel, RowAt } from './marks';
+import { LABEL_HEIGHT, PriceLabel } from './labels';
+import { Placed } from './Placed';
 import type { PriceLine } from './PriceLines';
 import { usePriceScale } from './usePriceScale';
 
 interface AxisContent {
   ticks: number[];
   /** Most important first. A tag hides the tick that it would cover. */
-  tags: Pick<PriceLine, 'key' | 'price' | 'tone'>[];
+  tags: Pick<PriceLine, 'key' | 'price' | 'tone' | 'prominent'>[];
   digits: number;
 }
 
@@ -36,16 +37,21 @@ export function PriceLabels({
         const top = Math.round(y(price) - LABEL_HEIGHT / 2);
         return (
           isFree(top) && (
-            <RowAt key={price} top={top}>
+            <Placed key={price} top={top}>
               <PriceLabel price={price} digits={digits} color={colors.textMuted} />
-            </RowAt>
+            </Placed>
           )
         );
       })}
-      {stacked.map(({ key, top, price, tone }) => (
-        <RowAt key={key} top={top}>
-          <PriceLabel price={price} digits={digits} color={colors.onSolid} background={tones[tone].text} />
-        </RowAt>
+      {stacked.map(({ key, top, price, tone, prominent }) => (
+        <Placed key={key} top={top}>
+          <PriceLabel
+            price={price}
+            digits={digits}
+            color={prominent ? colors.onSolid : tones[tone].text}
+            background={prominent ? tones[tone].text : tones[tone].tint}
+          />
+        </Placed>
       ))}
     </>
   );

@@ -5,7 +5,8 @@ import { space, useTheme, type Tone } from '../../../theme';
 import type { Camera } from '../model/camera';
 import { clamp, nearest } from '../model/geometry';
 import { stackLabels } from '../model/labelStack';
-import { Label, LABEL_HEIGHT, RowAt } from './marks';
+import { Label, LABEL_HEIGHT } from './labels';
+import { Shifted } from './Placed';
 import { usePriceScale } from './usePriceScale';
 
 /** A line across the plot, with a tag on the price axis. */
@@ -14,6 +15,8 @@ export interface PriceLine {
   price: number;
   tone: Tone;
   stroke: 'solid' | 'dashed' | 'dotted' | 'bold';
+  /** Gets a filled tag, to stand out from the rest. */
+  prominent?: boolean;
   label?: string;
   /** Shown at the plot's edge while the line is out of sight. */
   labelBeyond?: string;
@@ -70,15 +73,15 @@ export function PriceLines({ camera, lines, width }: { camera: Camera; lines: Pr
   return (
     <>
       {inSight.map(({ key, y: top, tone, stroke }) => (
-        <RowAt key={key} top={Math.round(top)} style={styles.moving}>
+        <Shifted key={key} top={Math.round(top)}>
           <Rule width={width} tone={tone} stroke={stroke} />
-        </RowAt>
+        </Shifted>
       ))}
       {stackLabels([...beyond, ...inSight.filter(({ label }) => label)], LABEL_HEIGHT + 2, height).map(
         (line) => (
-          <RowAt key={line.key} top={line.top} style={styles.moving}>
+          <Shifted key={line.key} top={line.top}>
             <Name tone={line.tone} stroke={line.stroke} label={line.label} />
-          </RowAt>
+          </Shifted>
         ),
       )}
     </>
@@ -86,6 +89,5 @@ export function PriceLines({ camera, lines, width }: { camera: Camera; lines: Pr
 }
 
 const styles = StyleSheet.create({
-  moving: { willChange: 'transform' },
   name: { alignSelf: 'flex-start', marginLeft: space.sm, borderWidth: 1 },
 });

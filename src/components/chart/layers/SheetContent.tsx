@@ -5,7 +5,8 @@ import type { Chart } from '../model/chart';
 import type { Grid } from '../model/grid';
 import type { Projection } from '../model/projection';
 import { CandleLayer } from './CandleLayer';
-import { DrawingLayer, FibLabels } from './DrawingLayer';
+import { DrawingLayer } from './DrawingLayer';
+import { FibLabels } from './FibLabels';
 import { TradeLayer } from './TradeLayer';
 
 interface SheetContentProps {

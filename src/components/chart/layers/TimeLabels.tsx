@@ -2,24 +2,42 @@ import { memo, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useLanguage } from '../../../i18n';
 import { fonts, useTheme } from '../../../theme';
-import type { TimeTick, TimeUnit } from '../model/grid';
+import type { TimeTick } from '../model/grid';
 import type { Projection } from '../model/projection';
-import { Label, LABEL_HEIGHT, TIME_AXIS_HEIGHT } from './marks';
+import { Label, LABEL_HEIGHT, TIME_AXIS_HEIGHT } from './labels';
+import { Placed } from './Placed';
 
 const WIDTH = 60;
 /** A label nearer than this to an edge would be cut. */
 const EDGE = 18;
 
-function formattersIn(language: string): Record<TimeUnit, Intl.DateTimeFormat> {
+function formattersIn(language: string) {
   const of = (parts: Intl.DateTimeFormatOptions) =>
     new Intl.DateTimeFormat(language, { ...parts, timeZone: 'UTC' });
   return {
     time: of({ hour: '2-digit', minute: '2-digit', hourCycle: 'h23' }),
     day: of({ day: 'numeric' }),
+    date: of({ day: 'numeric', month: 'short' }),
     month: of({ month: 'short' }),
     year: of({ year: 'numeric' }),
   };
 }
+
+interface TimeLabelProps {
+  wallTime: number;
+  formatter: Intl.DateTimeFormat;
+  /** False where a larger unit begins, such as a day among hours. */
+  plain: boolean;
+}
+
+const TimeLabel = memo(function TimeLabel({ wallTime, formatter, plain }: TimeLabelProps) {
+  const { colors } = useTheme();
+  return (
+    <Label color={plain ? colors.textMuted : colors.text} style={[styles.label, !plain && styles.strong]}>
+      {formatter.format(wallTime)}
+    </Label>
+  );
+});
 
 export const TimeLabels = memo(function TimeLabels({
   sheet,
@@ -28,7 +46,6 @@ export const TimeLabels = memo(function TimeLabels({
   sheet: Projection;
   ticks: TimeTick[];
 }) {
-  const { colors } = useTheme();
   const language = useLanguage();
   const formatters = useMemo(() => formattersIn(language), [language]);
   const plainUnit = (['time', 'day', 'month'] as const).find((unit) =>
@@ -40,23 +57,18 @@ export const TimeLabels = memo(function TimeLabels({
     if (x < EDGE || x > sheet.width - EDGE) return null;
     const plain = unit === plainUnit;
     return (
-      <Label
-        key={slot}
-        color={plain ? colors.textMuted : colors.text}
-        style={[styles.label, !plain && styles.strong, { left: x - WIDTH / 2 }]}
-      >
-        {formatters[unit].format(wallTime)}
-      </Label>
+      <Placed key={slot} left={x - WIDTH / 2} top={(TIME_AXIS_HEIGHT - LABEL_HEIGHT) / 2} width={WIDTH}>
+        <TimeLabel
+          wallTime={wallTime}
+          formatter={formatters[unit === 'day' && !plain ? 'date' : unit]}
+          plain={plain}
+        />
+      </Placed>
     );
   });
 });
 
 const styles = StyleSheet.create({
-  label: {
-    position: 'absolute',
-    top: (TIME_AXIS_HEIGHT - LABEL_HEIGHT) / 2,
-    width: WIDTH,
-    textAlign: 'center',
-  },
+  label: { textAlign: 'center' },
   strong: { fontFamily: fonts.bold },
 });

@@ -38,29 +38,45 @@ const UNMEASURED: Size = { width: 1, height: 1 };
 export function createCamera(firstSeries: Series) {
   let series = firstSeries;
   let size = UNMEASURED;
+  let viewport = viewportAtLatest(series, USUAL_SLOT_WIDTH);
+  let glide: { speed: number; since: number } | null = null;
+  let frame: number | undefined;
   let restTimer: ReturnType<typeof setTimeout> | undefined;
-  let glideFrame = 0;
 
-  function framed(wanted: Viewport) {
-    const viewport = keptOnBars(wanted, series, size.width);
-    return { viewport, view: project(series, viewport, size) };
-  }
-
-  function drawn(wanted: Viewport): CameraState {
-    const { viewport, view } = framed(wanted);
+  function drawnTrue(): CameraState {
+    const view = project(series, viewport, size);
     return { viewport, view, sheet: sheetAround(view, { spare: true }) };
   }
 
-  const store = createStore(() => drawn(viewportAtLatest(series, USUAL_SLOT_WIDTH)));
-  const current = () => store.getState().viewport;
+  const store = createStore(drawnTrue);
+
+  function cutTo(wanted: Viewport): void {
+    viewport = keptOnBars(wanted, series, size.width);
+    store.setState(drawnTrue());
+  }
 
   function rest(): void {
     restTimer = undefined;
-    store.setState(drawn(current()));
+    if (frame === undefined) cutTo(viewport);
   }
 
+  /** However many moves arrive, the screen hears of one a frame. */
   function moveTo(wanted: Viewport): void {
-    const { viewport, view } = framed(wanted);
+    viewport = keptOnBars(wanted, series, size.width);
+    frame ??= requestAnimationFrame(showFrame);
+  }
+
+  function glideOn({ speed, since }: NonNullable<typeof glide>): void {
+    const now = performance.now();
+    const kept = Math.exp((since - now) / GLIDE_MS);
+    glide = Math.abs(speed * kept) > SLOWEST_GLIDE ? { speed: speed * kept, since: now } : null;
+    moveTo(panned(viewport, speed * GLIDE_MS * (1 - kept), 0));
+  }
+
+  function showFrame(): void {
+    frame = undefined;
+    if (glide) glideOn(glide);
+    const view = project(series, viewport, size);
     const { sheet } = store.getState();
     const spare = view.slotWidth === sheet.slotWidth;
     store.setState({ viewport, view, sheet: covers(sheet, view) ? sheet : sheetAround(view, { spare }) });
@@ -68,69 +84,58 @@ export function createCamera(firstSeries: Series) {
     restTimer = setTimeout(rest, REST_MS);
   }
 
-  const stopGliding = () => cancelAnimationFrame(glideFrame);
-  const panBy = ({ x, y }: Point) => moveTo(panned(current(), x, y / size.height));
-
-  function glide(speed: number, since: number): void {
-    glideFrame = requestAnimationFrame(() => {
-      const now = performance.now();
-      const kept = Math.exp((since - now) / GLIDE_MS);
-      panBy({ x: speed * GLIDE_MS * (1 - kept), y: 0 });
-      if (Math.abs(speed * kept) > SLOWEST_GLIDE) glide(speed * kept, now);
-    });
-  }
-
   return {
     store,
-    panBy,
-    stopGliding,
+    panBy: ({ x, y }: Point) => moveTo(panned(viewport, x, y / size.height)),
+    zoomAt: (x: number, factor: number) => moveTo(zoomed(viewport, factor, size.width - x)),
+    fitPrices: () => cutTo({ ...viewport, prices: null }),
 
     flick(pointsPerMs: number): void {
-      stopGliding();
-      if (Math.abs(pointsPerMs) > SLOWEST_FLICK) glide(pointsPerMs, performance.now());
+      if (Math.abs(pointsPerMs) < SLOWEST_FLICK) return;
+      glide = { speed: pointsPerMs, since: performance.now() };
+      moveTo(viewport);
     },
 
-    zoomAt: (x: number, factor: number) => moveTo(zoomed(current(), factor, size.width - x)),
+    stopGliding(): void {
+      glide = null;
+    },
 
     stretchPrices(factor: number): void {
-      const spanOf = ({ prices }: Projection) => prices[1] - prices[0];
-      const { view } = store.getState();
-      const toFit = spanOf(framed({ ...current(), prices: null }).view) / spanOf(view);
+      const fitted = project(series, { ...viewport, prices: null }, size).prices;
+      const prices = viewport.prices ?? fitted;
+      const toFit = (fitted[1] - fitted[0]) / (prices[1] - prices[0]);
       const allowed = clamp(factor, toFit / MOST_PRICE_ZOOM, toFit * MOST_PRICE_ZOOM);
-      moveTo({ ...current(), prices: stretched(view.prices, allowed) });
+      moveTo({ ...viewport, prices: stretched(prices, allowed) });
     },
 
-    fitPrices: () => store.setState(drawn({ ...current(), prices: null })),
-
     jumpToLatest(): void {
-      stopGliding();
-      store.setState(drawn(viewportAtLatest(series, current().slotWidth)));
+      glide = null;
+      cutTo(viewportAtLatest(series, viewport.slotWidth));
     },
 
     /** A new bar pushes the view along only while the newest is in sight. */
     show(next: Series): void {
       if (next === series) return;
-      const arrived = showsLatest(current(), series) ? lastSlotOf(next) - lastSlotOf(series) : 0;
+      const arrived = showsLatest(viewport, series) ? lastSlotOf(next) - lastSlotOf(series) : 0;
       const fillsBlank =
         next.firstSlot < series.firstSlot && store.getState().sheet.fromSlot < series.firstSlot;
-      const wanted = { ...current(), rightSlot: current().rightSlot + arrived };
       series = next;
       // While the view moves, a tick waits for the next redraw instead of costing a frame.
       const canWait = restTimer !== undefined && arrived === 0 && !fillsBlank;
-      store.setState(canWait ? framed(wanted) : drawn(wanted));
+      if (!canWait) cutTo({ ...viewport, rightSlot: viewport.rightSlot + arrived });
     },
 
     resize(next: Size): void {
       if (next.width === size.width && next.height === size.height) return;
       const isFirstLayout = size === UNMEASURED;
       size = next;
-      store.setState(drawn(isFirstLayout ? viewportAtLatest(series, USUAL_SLOT_WIDTH) : current()));
+      cutTo(isFirstLayout ? viewportAtLatest(series, USUAL_SLOT_WIDTH) : viewport);
     },
 
     stop(): void {
-      stopGliding();
+      if (frame !== undefined) cancelAnimationFrame(frame);
       clearTimeout(restTimer);
-      restTimer = undefined;
+      [glide, frame, restTimer] = [null, undefined, undefined];
     },
   };
 }

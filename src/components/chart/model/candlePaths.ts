@@ -4,21 +4,27 @@ import { barIn } from './series';
 
 const BODY_SHARE = 0.8;
 
-/** All candles as two filled paths, on whole points so that their edges are sharp. */
-export function candlePathsOf({ series, fromSlot, toSlot, slotWidth, x, y }: Projection) {
-  // A body is an odd number of points wide, which puts the wick in its middle.
-  const halfBody = Math.max(0, Math.floor((slotWidth * BODY_SHARE - 1) / 2));
+/** All candles as two filled paths. They are measured in the screen's own pixels, so their edges are sharp. */
+export function candlePathsOf({ series, fromSlot, toSlot, slotWidth, x, y }: Projection, pixelRatio: number) {
+  const wickWidth = Math.max(1, Math.floor(pixelRatio));
+  const overhang = Math.floor((slotWidth * pixelRatio * BODY_SHARE - wickWidth) / 2);
+
+  function box(left: number, width: number, high: number, low: number): string {
+    const top = Math.round(y(high) * pixelRatio);
+    return pathOfBox(left, top, width, Math.max(wickWidth, Math.round(y(low) * pixelRatio) - top));
+  }
+
   const paths = { rising: '', falling: '' };
   for (let slot = Math.max(fromSlot, series.firstSlot); slot <= toSlot; slot++) {
     const bar = barIn(series, slot);
     if (!bar) break;
-    const middle = Math.round(x(slot));
-    const box = (half: number, high: number, low: number) => {
-      const top = Math.round(y(high));
-      return pathOfBox(middle - half, top, 2 * half + 1, Math.max(1, Math.round(y(low)) - top));
-    };
-    const body = halfBody ? box(halfBody, Math.max(bar.open, bar.close), Math.min(bar.open, bar.close)) : '';
-    paths[bar.close >= bar.open ? 'rising' : 'falling'] += box(0, bar.high, bar.low) + body;
+    const { open, high, low, close } = bar;
+    const left = Math.round(x(slot) * pixelRatio);
+    const body =
+      overhang > 0
+        ? box(left - overhang, wickWidth + 2 * overhang, Math.max(open, close), Math.min(open, close))
+        : '';
+    paths[close >= open ? 'rising' : 'falling'] += box(left, wickWidth, high, low) + body;
   }
   return paths;
 }

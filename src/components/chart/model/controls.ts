@@ -1,11 +1,11 @@
 import { createStore } from 'zustand/vanilla';
 import type { Trade } from '../../../../domain/trade';
 import type { Camera } from './camera';
-import { clamp, type Point } from './geometry';
+import { clamp, distanceBetween, type Point } from './geometry';
 import type { Sketch } from './sketch';
 import { tradeAt, type TradeMark } from './tradeMarks';
 
-export type Device = 'finger' | 'mouse';
+type Device = 'finger' | 'mouse';
 type Cursor = 'crosshair' | 'pointer' | 'grabbing' | 'ns-resize' | 'ew-resize';
 
 interface PointerState {
@@ -23,9 +23,25 @@ interface Drag {
   sketching?: boolean;
 }
 
+interface Touch {
+  device: Device;
+  fingers: number;
+  start: Point;
+  last: Point;
+  movedAt: number;
+  /** Missing for as long as the touch may still be a tap. */
+  drag?: Drag;
+}
+
+/** A press that moves less than this is a tap. */
+const SLOP: Record<Device, number> = { finger: 8, mouse: 3 };
+const HOLD_MS = 350;
+/** How far from a line or marker a press still hits it. */
 const REACH: Record<Device, number> = { finger: 22, mouse: 7 };
 /** Dragging an axis this far scales it by e. */
 const AXIS_DRAG = 200;
+/** On the web, the speed reported at a release is that of the last move, however long ago. */
+const RESTED_MS = 100;
 
 /** Turns what a finger or mouse does into moves of the camera, edits of the sketch and the crosshair. */
 export function createControls(camera: Camera, sketch: Sketch) {
@@ -36,9 +52,8 @@ export function createControls(camera: Camera, sketch: Sketch) {
     trade: null,
   }));
   const view = () => camera.store.getState().view;
-  let touch: { start: Point; last: Point; device: Device; fingers: number; drag?: Drag } | null = null;
-  /** Lifting a finger that was held still is not a tap. */
-  let wasHeld = false;
+  let touch: Touch | null = null;
+  let holdTimer: ReturnType<typeof setTimeout> | undefined;
 
   const inPlot = ({ x, y }: Point): Point => ({
     x: clamp(x, 0, view().width),
@@ -98,23 +113,45 @@ export function createControls(camera: Camera, sketch: Sketch) {
     store.setState({ crosshair: at, cursor: target ? 'pointer' : 'crosshair' });
   }
 
+  function tap(at: Point, device: Device): void {
+    if (areaAt(at) !== 'plot') return;
+    const { tool, selectedId } = sketch.store.getState();
+    if (tool) return sketch.place(at, view());
+    const before = store.getState();
+    const trade = markedAt(at, device);
+    const shape = trade ? undefined : sketch.grip(at, view(), REACH[device])?.shape;
+    sketch.select(shape?.id ?? null);
+    store.setState({ trade });
+    const changedSomething = trade ?? shape ?? selectedId ?? before.trade ?? before.crosshair;
+    if (device === 'finger') pointAt(changedSomething ? null : at);
+  }
+
+  /** A finger that rests brings up the crosshair, and then carries it. */
+  function hold(): void {
+    if (!touch || touch.drag || areaAt(touch.start) !== 'plot' || sketch.store.getState().tool) return;
+    touch.drag = startEditing(touch.start, touch.device) ?? { move: pointAt };
+    pointAt(touch.start);
+  }
+
+  function endTouch(): Touch | null {
+    const ended = touch;
+    touch = null;
+    clearTimeout(holdTimer);
+    if (ended?.drag?.sketching) pointAt(null);
+    return ended;
+  }
+
   return {
     store,
     hover,
+    tap,
+    pinch: (factor: number) => camera.zoomAt(Math.min(touch?.last.x ?? Infinity, view().width), factor),
 
     press(at: Point, device: Device): void {
       camera.stopGliding();
-      wasHeld = false;
-      touch = { start: at, last: at, device, fingers: 1 };
-    },
-
-    /** A finger that rests brings up the crosshair, and then carries it. */
-    hold(): void {
-      if (!touch || touch.drag || touch.device !== 'finger' || areaAt(touch.start) !== 'plot') return;
-      if (sketch.store.getState().tool) return;
-      wasHeld = true;
-      touch.drag = startEditing(touch.start, touch.device) ?? { move: pointAt };
-      pointAt(touch.start);
+      endTouch();
+      touch = { start: at, last: at, device, fingers: 1, movedAt: 0 };
+      if (device === 'finger') holdTimer = setTimeout(hold, HOLD_MS);
     },
 
     /** `at` is the middle of the fingers, which jumps when one comes or goes. */
@@ -124,36 +161,26 @@ export function createControls(camera: Camera, sketch: Sketch) {
         if (touch.drag?.sketching) sketch.letGo();
         touch = { ...touch, last: at, fingers, drag: startPan() };
       }
+      if (!touch.drag && distanceBetween(touch.start, at) < SLOP[touch.device]) return;
       touch.drag ??= startDrag(touch.start, touch.device);
       touch.drag.move(at, { x: at.x - touch.last.x, y: at.y - touch.last.y });
       if (touch.drag.sketching) pointAt(at);
       touch.last = at;
+      touch.movedAt = performance.now();
     },
 
-    /** Without a speed, the touch was taken away rather than finished. */
-    release(pointsPerMs: number | null): void {
-      const ended = touch;
-      touch = null;
-      if (!ended?.drag) return;
-      if (pointsPerMs !== null) ended.drag.end?.(ended.last, pointsPerMs);
-      else if (ended.drag.sketching) sketch.letGo();
-      if (ended.device === 'mouse') hover(ended.last);
-      else if (ended.drag.sketching) pointAt(null);
+    release(pointsPerMs: number): void {
+      const ended = endTouch();
+      if (!ended) return;
+      const { start, last, device, drag, movedAt } = ended;
+      if (drag) drag.end?.(last, performance.now() - movedAt > RESTED_MS ? 0 : pointsPerMs);
+      else tap(start, device);
+      if (device === 'mouse') hover(last);
     },
 
-    pinch: (factor: number) => camera.zoomAt(Math.min(touch?.last.x ?? Infinity, view().width), factor),
-
-    tap(at: Point, device: Device): void {
-      if ((wasHeld && device === 'finger') || areaAt(at) !== 'plot') return;
-      const { tool, selectedId } = sketch.store.getState();
-      if (tool) return sketch.place(at, view());
-      const before = store.getState();
-      const trade = markedAt(at, device);
-      const shape = trade ? undefined : sketch.grip(at, view(), REACH[device])?.shape;
-      sketch.select(shape?.id ?? null);
-      store.setState({ trade });
-      const changedSomething = trade ?? shape ?? selectedId ?? before.trade ?? before.crosshair;
-      if (device === 'finger') pointAt(changedSomething ? null : at);
+    /** The system took the touch away. */
+    lose(): void {
+      if (endTouch()?.drag?.sketching) sketch.letGo();
     },
   };
 }

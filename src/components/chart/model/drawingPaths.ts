@@ -2,9 +2,9 @@ import { clamp, pathOfBox, pathOfSegments } from './geometry';
 import type { Projection } from './projection';
 import { fibOf, levelLine, spineOf, type Shape } from './shapes';
 
-const LABEL_WIDTH = 112;
+export const FIB_LABEL = { width: 124, height: 14 };
+/** Clear of a handle. */
 const LABEL_INSET = 10;
-const LABEL_GAP = 12;
 /** The zone that most traders watch, which is shaded. */
 const SHADED_RATIOS = [0.382, 0.618];
 /** Which labels a squeezed retracement keeps. */
@@ -39,24 +39,26 @@ export function drawingPathsOf(shapes: Shape[], sheet: Projection) {
   };
 }
 
-export interface FibLabel {
+interface FibLabel {
   key: string;
   ratio: number;
   price: number;
-  x: number;
-  y: number;
+  left: number;
+  top: number;
 }
 
-/** Labels stand at a retracement's left end, or at the plot's left edge once that end is out of sight. */
+/** Labels end just left of a retracement, and move onto it where the plot's edge would cut them. */
 export function fibLabelsOf(shapes: Shape[], sheet: Projection, plotWidth: number): FibLabel[] {
   const plotLeft = (sheet.width - plotWidth) / 2;
   return fibsOn(shapes, sheet).flatMap(({ shape, left, right, levels }) => {
-    const x = Math.round(Math.max(left, Math.min(plotLeft, right - LABEL_WIDTH))) + LABEL_INSET;
+    const end = Math.round(Math.max(left - LABEL_INSET, Math.min(plotLeft + FIB_LABEL.width, right)));
     const labels: FibLabel[] = [];
     levels.sort((a, b) => RATIOS_BY_RANK.indexOf(a.ratio) - RATIOS_BY_RANK.indexOf(b.ratio));
     for (const { ratio, price, y } of levels) {
-      if (y < 0 || y > sheet.height || labels.some((label) => Math.abs(label.y - y) < LABEL_GAP)) continue;
-      labels.push({ key: `${shape.id} ${ratio}`, ratio, price, x, y: Math.round(y) });
+      const top = Math.round(y - FIB_LABEL.height / 2);
+      const isTaken = labels.some((label) => Math.abs(label.top - top) < FIB_LABEL.height - 2);
+      if (y < 0 || y > sheet.height || isTaken) continue;
+      labels.push({ key: `${shape.id} ${ratio}`, ratio, price, left: end - FIB_LABEL.width, top });
     }
     return labels;
   });

@@ -5,7 +5,7 @@ import { barIn } from './series';
 
 /** Smallest first. */
 const TIME_UNITS = ['time', 'day', 'month', 'year'] as const;
-export type TimeUnit = (typeof TIME_UNITS)[number];
+type TimeUnit = (typeof TIME_UNITS)[number];
 
 export interface TimeTick {
   slot: number;

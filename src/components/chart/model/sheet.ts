@@ -12,11 +12,14 @@ const SPARE_HEIGHT = 0.3;
 /** Past this, stretched labels start to show. */
 const MOST_STRETCH = 1.3;
 
+/** Eight points are whole pixels at every usual screen density, so a sheet at rest is not blurred. */
+const inWholePixels = (points: number): number => Math.round(points / 8) * 8;
+
 /** A zoom redraws on every frame, so it asks for no spare room. */
 export function sheetAround(view: Projection, { spare }: { spare: boolean }): Projection {
   if (!spare) return view;
-  const spareWidth = Math.round(view.width * SPARE_WIDTH);
-  const height = view.height + 2 * Math.round(view.height * SPARE_HEIGHT);
+  const spareWidth = inWholePixels(view.width * SPARE_WIDTH);
+  const height = view.height + 2 * inWholePixels(view.height * SPARE_HEIGHT);
   return project(
     view.series,
     {

@@ -7,8 +7,8 @@ import { barsBetween, lastSlotOf, slotAt, type Series } from './series';
 
 /** How one closed trade is framed: the candles to ask for, and the view that holds all of it. */
 
-const MOST_BARS_IN_TRADE = 60;
-const BARS_EACH_SIDE = 12;
+const MOST_BARS_IN_TRADE = 40;
+const BARS_EACH_SIDE = 10;
 
 function lifeOf({ openTime, closeTime, legs }: Trade) {
   return { from: Date.parse(openTime ?? legs[0]?.time ?? closeTime), to: Date.parse(closeTime) };

@@ -1,5 +1,5 @@
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, Text, View, type StyleProp, type TextStyle, type ViewStyle } from 'react-native';
+import { StyleSheet, Text, type StyleProp, type TextStyle } from 'react-native';
 import { fonts, space } from '../../../theme';
 import { useFormat } from '../../../utils/format';
 
@@ -47,14 +47,8 @@ export const PriceLabel = memo(function PriceLabel({
   );
 });
 
-/** A full-width row that is placed by transform, so that moving it lays nothing out. */
-export function RowAt({ top, style, children }: { top: number; style?: ViewStyle; children: ReactNode }) {
-  return <View style={[styles.row, style, { transform: [{ translateY: top }] }]}>{children}</View>;
-}
-
 const styles = StyleSheet.create({
   label: { fontFamily: fonts.medium, fontSize: 11, lineHeight: LABEL_HEIGHT, fontVariant: ['tabular-nums'] },
   tag: { fontFamily: fonts.bold, paddingHorizontal: 6, borderRadius: space.xs, overflow: 'hidden' },
   price: { paddingLeft: 6, paddingRight: 0, marginRight: space.xxs },
-  row: { position: 'absolute', top: 0, left: 0, right: 0 },
 });

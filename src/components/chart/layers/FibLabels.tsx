@@ -1,0 +1,42 @@
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+import { space, useTheme, withAlpha } from '../../../theme';
+import { useFormat } from '../../../utils/format';
+import { FIB_LABEL, fibLabelsOf } from '../model/drawingPaths';
+import type { Projection } from '../model/projection';
+import type { Shape } from '../model/shapes';
+import { Label } from './labels';
+import { Placed } from './Placed';
+
+const LevelLabel = memo(function LevelLabel({
+  ratio,
+  price,
+  digits,
+}: Record<'ratio' | 'price' | 'digits', number>) {
+  const { colors, tones } = useTheme();
+  const format = useFormat();
+  return (
+    <Label color={tones.accent.text} style={[styles.label, { backgroundColor: withAlpha(colors.card, 0.8) }]}>
+      {`${format.number(ratio, 3)} (${format.price(price, digits)})`}
+    </Label>
+  );
+});
+
+interface FibLabelsProps {
+  sheet: Projection;
+  shapes: Shape[];
+  digits: number;
+  plotWidth: number;
+}
+
+export function FibLabels({ sheet, shapes, digits, plotWidth }: FibLabelsProps) {
+  return fibLabelsOf(shapes, sheet, plotWidth).map(({ key, left, top, ratio, price }) => (
+    <Placed key={key} left={left} top={top} width={FIB_LABEL.width}>
+      <LevelLabel ratio={ratio} price={price} digits={digits} />
+    </Placed>
+  ));
+}
+
+const styles = StyleSheet.create({
+  label: { alignSelf: 'flex-end', lineHeight: FIB_LABEL.height, paddingHorizontal: space.xxs },
+});

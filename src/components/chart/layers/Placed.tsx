@@ -1,0 +1,1 @@
+export { Placed, Shifted } from './Placed.native';

@@ -1,0 +1,20 @@
+import type { PlacedProps, ShiftedProps } from './Placed.native';
+
+/** Plain elements: a frame moves dozens of these, and a web `View` costs several times as much to render. */
+
+const BOX = { position: 'absolute', display: 'flex', flexDirection: 'column' } as const;
+
+export function Placed({ left = 0, top = 0, width, children }: PlacedProps) {
+  return <div style={{ ...BOX, left, top, width: width ?? '100%' }}>{children}</div>;
+}
+
+export function Shifted({ left = 0, top = 0, width, stretch = 1, children }: ShiftedProps) {
+  const transform = `matrix(1, 0, 0, ${stretch}, ${left}, ${top})`;
+  return (
+    <div
+      style={{ ...BOX, width: width ?? '100%', transformOrigin: '0 0', willChange: 'transform', transform }}
+    >
+      {children}
+    </div>
+  );
+}
