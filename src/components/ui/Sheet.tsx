@@ -2,7 +2,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
-import Animated, { type CSSAnimationProperties } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout, radius, space, useBreakpoint, useTheme } from '../../theme';
 import { Concealable } from './Concealable';
@@ -21,11 +21,11 @@ export interface SheetProps {
   children?: ReactNode;
 }
 
-const FADE_IN: CSSAnimationProperties = { animationName: { from: { opacity: 0 } }, animationDuration: 180 };
-const RISE: CSSAnimationProperties = {
+const FADE_IN = { animationName: { from: { opacity: 0 } }, animationDuration: '180ms' as const };
+const RISE = {
   animationName: { from: { opacity: 0, transform: [{ translateY: 24 }] } },
-  animationDuration: 180,
-  animationTimingFunction: 'ease-out',
+  animationDuration: '180ms' as const,
+  animationTimingFunction: 'ease-out' as const,
 };
 
 /** A bottom sheet on a phone, and a dialog on anything wider. */

@@ -1,5 +1,6 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { Button, DateField, LimitMeter, PickerField, Text, TimeField, toast, ToastHost } from '..';
 import { press, type } from '../../../../test/gestures';
 import { CrashBoundary } from '../../CrashBoundary';
@@ -44,6 +45,19 @@ test.each([
   expect(onChange).not.toHaveBeenCalled();
   await press('Done');
   expect(onChange).toHaveBeenCalledWith(expected);
+});
+
+test("Android's own dialog opens at the field's time, and answers it", async () => {
+  const os = jest.replaceProperty(Platform, 'OS', 'android');
+  const onChange = jest.fn();
+  render(<TimeField label="Reset" value="17:00" onChange={onChange} />);
+  await press('Reset');
+  os.restore();
+
+  const [{ value, onValueChange }] = jest.mocked(DateTimePickerAndroid.open).mock.lastCall;
+  expect([value.getHours(), value.getMinutes()]).toEqual([17, 0]);
+  act(() => onValueChange({}, new Date(2027, 0, 8, 9, 5)));
+  expect(onChange).toHaveBeenCalledWith('09:05');
 });
 
 test.each([
