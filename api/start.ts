@@ -47,6 +47,7 @@ export async function startApi(settings: ApiSettings): Promise<{ url: string; st
     settings.metricsPort === undefined
       ? null
       : await serveMetrics(metrics.registry, settings.metricsHost, settings.metricsPort);
+  if (metricsServer) log.info({ metricsUrl: metricsServer.url }, 'Serving metrics');
   const app = await buildApp(context);
   const url = await app.listen({ host: settings.host, port: settings.port });
 

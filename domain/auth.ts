@@ -32,8 +32,8 @@ export type SignedIn = z.infer<typeof signedInSchema>;
 export const signUpSchema = z.object({ email, password: newPassword, language: language.optional() });
 
 export const signInSchema = z
-  .object({ email, password: password.optional(), code: code.optional() })
-  .refine((body) => body.password !== undefined || body.code !== undefined, {
+  .object({ email, password: password.nullish(), code: code.nullish() })
+  .refine((body) => Boolean(body.password ?? body.code), {
     path: ['password'],
     message: problem('required'),
   });

@@ -43,6 +43,14 @@ test.concurrent('heartbeats come until the token expires', async () => {
   expect(await socket.closed).toBe(SIGNED_OUT);
 });
 
+test.concurrent('an account that changes hands with no word from anyone is read afresh', async () => {
+  const trader = await api.signUp();
+  const { id } = await addAccount(api.db, { userId: trader.user.id, status: 'disconnected' });
+  const socket = await trader.socket(id);
+  await api.query(`update accounts set epoch = epoch + 1, label = 'Moved' where id = $1`, [id]);
+  expect(await socket.next(({ account }) => account?.label === 'Moved')).toMatchObject({ type: 'snapshot' });
+});
+
 test.concurrent('another copy of the API carries on through a database outage', async () => {
   const alone = await startApiAlone();
   const proxy = await startDatabaseProxy(alone.databaseUrl);

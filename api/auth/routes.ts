@@ -40,8 +40,8 @@ export const authRoutes: Routes = async (app, context) => {
   app.post(
     '/auth/sign-in',
     { ...entrance, schema: { ...signsIn, summary: 'Sign in with a password or a code', body: signInSchema } },
-    async ({ body: { email, password = '', code } }) => {
-      if (code === undefined) return signInWithPassword(context, email, password);
+    async ({ body: { email, password, code } }) => {
+      if (!code) return signInWithPassword(context, email, password ?? '');
       const signedIn = await signInWithCode(context, email, code);
       if (!signedIn) throw new ApiError('wrong_code', { status: 401 });
       return signedIn;

@@ -1,8 +1,11 @@
+import { existsSync } from 'node:fs';
 import path from 'node:path';
 import type { FastifyHelmetOptions } from '@fastify/helmet';
 import fastifyStatic from '@fastify/static';
 import type { FastifyPluginAsync } from 'fastify';
 import { ApiError } from './errors';
+
+const PAGE = 'index.html';
 
 /** The export puts a hash of the content into the names of bundles and assets. */
 const FINGERPRINT = /[.-][0-9a-f]{32}[.@]/;
@@ -19,8 +22,13 @@ export const securityHeaders: FastifyHelmetOptions = {
 };
 
 export const webApp: FastifyPluginAsync<{ root: string }> = async (app, { root }) => {
+  // A server for phones alone needs no web build.
+  const isBuilt = existsSync(path.join(root, PAGE));
+  if (!isBuilt) app.log.info({ root }, 'There is no web build to serve');
+
   await app.register(fastifyStatic, {
     root,
+    suppressWarning: true,
     dotfiles: 'ignore',
     cacheControl: false,
     setHeaders(reply, file) {
@@ -33,7 +41,7 @@ export const webApp: FastifyPluginAsync<{ root: string }> = async (app, { root }
   app.setNotFoundHandler((request, reply) => {
     const [pathname = ''] = request.url.split('?');
     const isScreen = ['GET', 'HEAD'].includes(request.method) && path.extname(pathname) === '';
-    if (!isScreen) throw new ApiError('not_found');
-    return reply.sendFile('index.html');
+    if (!isScreen || !isBuilt) throw new ApiError('not_found');
+    return reply.sendFile(PAGE);
   });
 };

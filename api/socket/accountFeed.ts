@@ -33,6 +33,10 @@ export class AccountFeed {
     void this.run();
   }
 
+  get epoch(): number {
+    return this.account.epoch;
+  }
+
   add(peer: Peer): void {
     this.peers.add(peer);
     if (this.snapshot) peer.send(this.snapshot);

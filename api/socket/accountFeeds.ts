@@ -1,3 +1,5 @@
+import { sql } from 'drizzle-orm';
+import { accounts } from '../../db/schema/accounts';
 import type { OwnedAccount } from '../accounts/store';
 import { AccountFeed } from './accountFeed';
 import type { Peer } from './peer';
@@ -22,6 +24,16 @@ export class AccountFeeds {
 
   refresh(accountId: string): void {
     this.feeds.get(accountId)?.refresh();
+  }
+
+  /** An engine that is cut off from the database goes on streaming an account that another has taken over. */
+  async refreshMoved(): Promise<void> {
+    if (this.feeds.size === 0) return;
+    const rows = await this.services.db
+      .select({ id: accounts.id, epoch: accounts.epoch })
+      .from(accounts)
+      .where(sql`${accounts.id} = any(${sql.param([...this.feeds.keys()])})`);
+    for (const { id, epoch } of rows) if (this.feeds.get(id)?.epoch !== epoch) this.refresh(id);
   }
 
   refreshAll(): void {

@@ -62,6 +62,7 @@ export class SocketHub implements NoticeListener {
     const restMs = SOCKET_HEARTBEAT_MS;
     return [
       { name: 'send heartbeats', restMs, run: async () => this.peers.forEach((peer) => peer.beat()) },
+      { name: 'follow moved accounts', restMs, run: () => this.feeds.refreshMoved() },
       { name: 'close expired sockets', restMs, run: () => this.closeSignedOut([...this.peers]) },
     ];
   }

@@ -1,5 +1,6 @@
 import { DateTime } from 'luxon';
 import type { Language } from '../auth';
+import { dec } from '../decimal';
 import { formatMoney, formatNumber } from '../format';
 import type { CodedEvent, EventCode } from './catalogue';
 import en from './locales/en.json';
@@ -23,7 +24,7 @@ type Locale = typeof en;
 const LOCALES: Record<Language, Locale & { events: Record<EventCode, Sentences> }> = { en, 'pt-BR': ptBR };
 
 const MONEY_PARAMS = ['pnl', 'limit', 'target', 'equity', 'closeAt', 'floor', 'room'];
-const NUMBER_PARAMS = ['volume', 'price', 'requests', 'cap'];
+const NUMBER_PARAMS = ['price', 'requests', 'cap'];
 const TIME_PARAMS = ['until', 'resetsAt'];
 
 /** Puts each value in place of its `{{name}}`. */
@@ -48,6 +49,10 @@ function wordDuration(ms: number, language: Language): string {
   return minutes < 60 ? `${minutes} min` : `${Math.floor(minutes / 60)} h ${minutes % 60} min`;
 }
 
+/** With two decimals or more, as MetaTrader shows them. */
+const wordLots = (volume: string, language: Language): string =>
+  formatNumber(volume, language, { decimals: Math.max(2, dec(volume).decimalPlaces() ?? 0) });
+
 function wordAnswer(retcode: number | null, locale: Locale): string {
   if (retcode === null) return locale.answer.none;
   const meanings: Partial<Record<string, string>> = locale.retcode;
@@ -60,6 +65,7 @@ function figuresOf({ params }: CodedEvent, reader: Reader): Record<string, strin
     if (MONEY_PARAMS.includes(name)) {
       return formatMoney(value, currency, reader.language, { signed: name === 'pnl' });
     }
+    if (name === 'volume') return wordLots(value, reader.language);
     if (NUMBER_PARAMS.includes(name)) return formatNumber(value, reader.language);
     return TIME_PARAMS.includes(name) ? wordTime(value, reader) : value;
   };

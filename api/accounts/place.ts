@@ -1,0 +1,60 @@
+import { eq } from 'drizzle-orm';
+import type { z } from 'zod';
+import { accounts } from '../../db/schema/accounts';
+import { users } from '../../db/schema/users';
+import type { connectSchema } from '../../domain/account';
+import type { ApiContext } from '../context';
+import { ApiError } from '../http/errors';
+import { ownedAccount, ownedAccounts, type OwnedAccount } from './store';
+
+export type ConnectRequest = z.output<typeof connectSchema>;
+
+/** It never got as far as the broker's account, so it has no rules, locks or history. */
+const isMereAttempt = (account: OwnedAccount) => account.status === 'failed' && account.currency === null;
+
+function rowToReuse(owned: OwnedAccount[], { server, login, label }: ConnectRequest) {
+  const onServer = (account: OwnedAccount) => account.server.toLowerCase() === server.toLowerCase();
+  const attempts = owned.filter(isMereAttempt);
+  return (
+    // The same account comes back with its locks, so connecting it anew is no way round them.
+    owned.find((account) => account.status !== 'connected' && onServer(account) && account.login === login) ??
+    // The server was mistyped, or else the login.
+    attempts.find((account) => account.login === login) ??
+    attempts.find((account) => onServer(account) && account.label === label)
+  );
+}
+
+/** Finds or makes the row that a connect request is about. */
+export function placeAccount({ db, settings }: ApiContext, userId: string, request: ConnectRequest) {
+  const { server, login, label, kind, startBalance } = request;
+  const fresh = {
+    server,
+    login,
+    label,
+    kind,
+    startBalance,
+    status: 'connecting',
+    failureReason: null,
+  } as const;
+
+  return db.transaction(async (tx) => {
+    // One at a time for a user, so that two requests neither pass the limit nor make two rows.
+    await tx.select({ id: users.id }).from(users).where(eq(users.id, userId)).for('no key update');
+    const owned = await ownedAccounts(tx, userId);
+    const earlier = rowToReuse(owned, request);
+    const id = earlier?.id ?? crypto.randomUUID();
+
+    if (earlier) {
+      const kept = { server, label, kind, startBalance: startBalance ?? earlier.startBalance };
+      await tx
+        .update(accounts)
+        .set(isMereAttempt(earlier) ? fresh : kept)
+        .where(eq(accounts.id, id));
+    } else if (owned.length < settings.maxAccountsPerUser) {
+      await tx.insert(accounts).values({ id, userId, ...fresh });
+    } else {
+      throw new ApiError('too_many_accounts');
+    }
+    return { account: await ownedAccount(tx, userId, id), isNew: !earlier };
+  });
+}
