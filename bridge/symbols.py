@@ -1,7 +1,7 @@
 """The terms of held symbols, and what a move in each pays."""
 
 from types import ModuleType
-from typing import Any, Iterable
+from typing import Any
 
 from .calls import checked
 from .wire import SYMBOL_TERMS, Record, plain
@@ -16,7 +16,8 @@ class SymbolTracker:
         self._mt5 = mt5
         self._reported: dict[str, list[Any]] = {}
 
-    def changes(self, held: Iterable[str], recheck: bool) -> list[Record]:
+    def changes(self, held: set[str], recheck: bool) -> list[Record]:
+        self._reported = {name: terms for name, terms in self._reported.items() if name in held}
         changed = []
         for name in held:
             if name in self._reported and not recheck:

@@ -2,6 +2,7 @@
 
 import json
 import sys
+from math import isfinite
 from typing import Any
 
 Record = dict[str, Any]
@@ -38,7 +39,10 @@ def plain(value: Any) -> Any:
 def _plain_field(name: str, value: Any) -> Any:
     if name in WIDE_FIELDS:
         return str(value)
-    return value if isinstance(value, (int, float, str)) else plain(value)
+    if isinstance(value, float):
+        # JSON has no infinity, and one in a field that nobody reads would spoil the whole line.
+        return value if isfinite(value) else None
+    return value if isinstance(value, (int, str)) else plain(value)
 
 
 def send(**message: Any) -> None:

@@ -46,7 +46,7 @@ async function main(): Promise<boolean> {
   const settings = { ...engineSettings, terminalsDir: path.join(engineSettings.terminalsDir, 'doctor') };
   const programs = installedPrograms(settings);
   if (values.trade) programs.bridge.push('--may-open');
-  const log = createLog('doctor', 'error');
+  const log = createLog('doctor', 'warn');
 
   return examine({
     terminals: createTerminalHost(settings, log, programs),

@@ -10,6 +10,20 @@ import { bestPairFor, isNamedAfter } from './worth';
 /** Watched until the broker's clock is known, as a flat account has no ticks. Bitcoin ticks at weekends too. */
 const CLOCK_PAIRS = ['EURUSD', 'BTCUSD'];
 
+const MAX_ADVANCE_MS = 60_000;
+
+interface LastTick {
+  brokerTime: number;
+  readAt: number;
+  mid: number;
+}
+
+/** After a longer gap on either clock, the newer quote may itself have been frozen for a while. */
+const hasJustAdvanced = (last: LastTick | undefined, brokerTime: number, now: number) =>
+  last !== undefined &&
+  brokerTime > last.brokerTime &&
+  Math.max(brokerTime - last.brokerTime, now - last.readAt) <= MAX_ADVANCE_MS;
+
 /** What outlives one watcher process. */
 export interface FeedContext {
   login: BrokerLogin;
@@ -33,7 +47,7 @@ export class Feed {
   private readonly context: FeedContext;
   private readonly source: FeedSource;
   private readonly held: HeldSymbols;
-  private readonly lastTicks = new Map<string, WireTick>();
+  private readonly lastTicks = new Map<string, LastTick>();
   /** Null while the account's state is unknown. */
   private state: AccountState | null = null;
   private readableSince = 0;
@@ -45,10 +59,7 @@ export class Feed {
     this.source = source;
     this.held = new HeldSymbols({
       findPairs: (pairs) => source.findPairs(pairs),
-      midOf: (symbol) => {
-        const tick = this.lastTicks.get(symbol);
-        return tick && (tick[2] + tick[3]) / 2;
-      },
+      midOf: (symbol) => this.lastTicks.get(symbol)?.mid,
       onConversionFound: (symbol) => {
         if (this.lastTicks.has(symbol)) this.emitSymbols(this.held.convertedBy(symbol));
         this.updateWatchList();
@@ -123,20 +134,19 @@ export class Feed {
     if (!this.state || !newest) return;
     const { clock } = this.context;
     const now = Date.now();
-    if (newest[1] > (this.lastTicks.get(newest[0])?.[1] ?? Infinity)) this.readClock(newest[1], now);
+    if (hasJustAdvanced(this.lastTicks.get(newest[0]), newest[1], now)) this.readClock(newest[1], now);
 
     // Allowing for how far the feed's clock is behind ours keeps a live tick from passing for backlog.
     const backlogBefore = this.readableSince - Math.max(0, now - clock.liveToUtc(newest[1], now));
     const ticks: Tick[] = [];
-    for (const wireTick of wire) {
-      const [symbol, brokerTime, bid, ask] = wireTick;
+    for (const [symbol, brokerTime, bid, ask] of wire) {
       const tick = { symbol, time: clock.liveToUtc(brokerTime, now), bid: denoised(bid), ask: denoised(ask) };
       if (!isUsableQuote(tick)) {
         ticks.push(tick);
         continue;
       }
       const isFirst = !this.lastTicks.has(symbol);
-      this.lastTicks.set(symbol, wireTick);
+      this.lastTicks.set(symbol, { brokerTime, readAt: now, mid: (bid + ask) / 2 });
       if (isFirst) this.emitSymbols(this.held.convertedBy(symbol));
       if (tick.time >= (isFirst ? this.readableSince : backlogBefore)) ticks.push(tick);
     }

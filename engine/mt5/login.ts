@@ -57,6 +57,7 @@ export async function loginFailureOf(
   terminal: Terminal,
   { server }: BrokerLogin,
 ): Promise<LoginFailure | null> {
+  if (await terminal.failedInOutage?.().catch(() => false)) return 'timeout';
   const refusedBy = await terminal.serverOfFailedLogin().catch(() => null);
   if (refusedBy !== null) return sameServer(refusedBy, server) ? 'invalid_credentials' : 'unknown_server';
   const code = errorCodeOf(error);

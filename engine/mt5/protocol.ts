@@ -88,6 +88,8 @@ export interface Terminal {
   startBridge(): BridgePipe;
   /** The server that the journal's last failed login names, if any. */
   serverOfFailedLogin(): Promise<string | null>;
+  /** Whether the journal puts the last failed login down to an outage, which the package also calls a refusal. */
+  failedInOutage?(): Promise<boolean>;
   /** Called after the login, when the start-up file that holds the password can go. */
   loggedIn(): Promise<void>;
   stop(): Promise<void>;

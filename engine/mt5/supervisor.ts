@@ -9,6 +9,8 @@ const NEW_TERMINAL_LOGIN_MS = 50_000;
 const LATER_LOGIN_MS = 15_000;
 /** A terminal's first login can take three minutes, and a restart would begin it again. */
 const NEW_TERMINAL_TRIES = 4;
+/** Two minutes of logins that succeed and show nothing. */
+const BLIND_TRIES = 24;
 const FIRST_SENDER_MS = 20_000;
 /** Each try at an unknown server is a failed login at somebody else's. */
 const UNKNOWN_SERVER_RETRY_MS = 300_000;
@@ -31,6 +33,7 @@ export class Supervisor {
   private terminal: Terminal | null = null;
   private hasLoggedIn = false;
   private failedTries = 0;
+  private blindTries = 0;
   private stopped = false;
   private endPause = () => {};
 
@@ -63,10 +66,10 @@ export class Supervisor {
     await this.stopTerminal();
   }
 
-  private async watchOnce(): Promise<void> {
+  private async watchOnce(): Promise<LoginFailure | null> {
     const { context, senders, log } = this.options;
     const terminal = await this.runningTerminal();
-    if (this.stopped) return;
+    if (this.stopped) return null;
     const watcher = (this.watcher = new Watcher(terminal.startBridge(), context));
     await logIn(
       watcher.bridge,
@@ -87,6 +90,13 @@ export class Supervisor {
     ]);
     await watcher.start();
     await watcher.ended;
+    this.blindTries = watcher.hasSeenAccount ? 0 : this.blindTries + 1;
+    if (this.stopped || watcher.hasSeenAccount) return null;
+
+    // The package may report a login that the terminal has long lost.
+    const failure = await loginFailureOf(null, terminal, context.login);
+    if (this.blindTries >= BLIND_TRIES) await this.stopTerminal();
+    return failure;
   }
 
   private async recover(error: unknown): Promise<LoginFailure | null> {
@@ -112,7 +122,7 @@ export class Supervisor {
     const { terminal } = this;
     this.terminal = null;
     this.hasLoggedIn = false;
-    this.failedTries = 0;
+    this.failedTries = this.blindTries = 0;
     for (const attachment of this.attachments) attachment.detach();
     await terminal
       ?.stop()

@@ -18,6 +18,7 @@ export interface WatcherContext extends FeedContext {
 export class Watcher {
   readonly bridge: Bridge;
   readonly ended: Promise<void>;
+  hasSeenAccount = false;
   private readonly feed: Feed;
   private phase: 'logging_in' | 'watching' | 'ended' = 'logging_in';
   private silence: NodeJS.Timeout | undefined;
@@ -32,6 +33,7 @@ export class Watcher {
           .catch((error) => this.bridge.end(String(error)));
       },
       onReadable: () => {
+        this.hasSeenAccount = true;
         clearTimeout(this.unreadable);
         this.unreadable = undefined;
       },

@@ -5,7 +5,7 @@ import type { Logger } from 'pino';
 import { SettingsError } from '../../server/settings';
 import type { BridgePipe, Terminal, TerminalHost } from '../mt5/protocol';
 import { filesOf, prepareFolder, removePath } from './folder';
-import { serverOfFailedLogin } from './journal';
+import { readFailedLogin } from './journal';
 import { launch, stopStrayTerminal, terminate, type Child, type Command } from './processes';
 import type { TerminalSettings } from './settings';
 
@@ -60,7 +60,8 @@ function runTerminal(folder: string, programs: Programs, log: Logger): Terminal 
     path: files.program,
     isRunning: () => running,
     startBridge,
-    serverOfFailedLogin: () => serverOfFailedLogin(files.logs),
+    serverOfFailedLogin: async () => (await readFailedLogin(files.logs))?.server ?? null,
+    failedInOutage: async () => (await readFailedLogin(files.logs))?.inOutage ?? false,
     loggedIn: () => removePath(files.startUp),
     async stop() {
       running = false;

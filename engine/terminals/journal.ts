@@ -6,8 +6,10 @@ const LOGIN_LINE = /authorized on |authorization on (.+?) failed(.*)/g;
 /** A broker's outage must not read as a changed password, after which we stop trying. */
 const OUTAGE = /connection|network|timeout|not available|busy|common error/i;
 
-/** The server that refused the terminal's latest login, or null if none did. */
-export async function serverOfFailedLogin(logsDir: string): Promise<string | null> {
+/** Null unless the terminal's latest login failed. */
+export async function readFailedLogin(
+  logsDir: string,
+): Promise<{ server: string; inOutage: boolean } | null> {
   const names = await readdir(logsDir).catch(() => []);
   const newest = names
     .filter((name) => /^\d{8}\.log$/.test(name))
@@ -16,5 +18,5 @@ export async function serverOfFailedLogin(logsDir: string): Promise<string | nul
   if (!newest) return null;
   const journal = decodeTerminalText(await readFile(path.join(logsDir, newest)));
   const [, server, reason = ''] = [...journal.matchAll(LOGIN_LINE)].at(-1) ?? [];
-  return server && !OUTAGE.test(reason) ? server : null;
+  return server ? { server, inOutage: OUTAGE.test(reason) } : null;
 }

@@ -71,6 +71,17 @@ describe("the broker's clock", () => {
     expect(rig.savedClocks).toEqual([]);
   });
 
+  test('is not fooled by symbols that are watched again an hour after their market closed', async () => {
+    const rig = await startRig();
+    const closedAt = Date.now() + 2 * HOUR;
+    for (const time of [closedAt - 1_000, closedAt]) {
+      for (const symbol of ['XAUUSD', 'NAS100'])
+        rig.watcher().push('ticks', { ticks: [[symbol, time, 1, 1]] });
+      jest.setSystemTime(Date.now() + HOUR);
+    }
+    expect(rig.savedClocks).toEqual([]);
+  });
+
   test('re-dates positions and deals when its first guess proves wrong', async () => {
     const onUtc = (key, value) => {
       if (key === 'ticks')

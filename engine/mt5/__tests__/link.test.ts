@@ -60,6 +60,24 @@ describe('logging in', () => {
     expect(rig.processes.filter(logsIn)).toHaveLength(2);
   });
 
+  test('a refusal that the journal puts down to an outage is no changed password', async () => {
+    const rig = await startRig({ rewrite: (key, value) => (key === 'code' ? -6 : value) });
+    rig.terminals[0].failedInOutage = async () => true;
+    await rig.act('faults', { offline: true });
+    await pass(6_000);
+    await rig.act('faults', {});
+    await pass(5_000);
+    expect(rig.isUp()).toBe(true);
+  });
+
+  test('a changed password is found in the journal when the package reports a login', async () => {
+    const rig = await startRig();
+    rig.terminals[0].serverOfFailedLogin = async () => 'holdline-sim';
+    await rig.act('faults', { unreadable: true });
+    await pass(11_000);
+    expect(rig.events.at(-1)).toEqual({ type: 'lost', reason: 'password_changed' });
+  });
+
   test('trading that is blocked for Python alone is a block', async () => {
     const rig = await startRig({ rewrite: (key, value) => key === 'tradeapi_disabled' || value });
     expect(rig.snapshot().tradeBlock).toBe('algo_trading_off');
@@ -96,6 +114,15 @@ describe('recovery', () => {
     rig.hangNewProcesses = false;
     await pass(10_000);
     expect([rig.isUp(), ...rig.terminals.map(({ running }) => running)]).toEqual([true, false, true]);
+  });
+
+  test('a terminal that logs in but stays unreadable is restarted after minutes, not seconds', async () => {
+    const rig = await startRig();
+    await rig.act('faults', { unreadable: true });
+    await pass(100_000);
+    expect(rig.terminals).toHaveLength(1);
+    await pass(30_000);
+    expect(rig.terminals).toHaveLength(2);
   });
 
   test('senders that die are replaced without an alarm', async () => {

@@ -89,7 +89,7 @@ test('a missing Python ends the pipe, and a terminal that exits takes its bridge
   expect(terminal.isRunning()).toBe(false);
 });
 
-test('the journal names the server of a refusal, but not after an outage, a login or a restart', async () => {
+test('the journal explains a failed login, until a login or a restart', async () => {
   const { terminal, file, id } = await start();
   const after = (...entries) => {
     writeUtf16(
@@ -99,9 +99,11 @@ test('the journal names the server of a refusal, but not after an outage, a logi
     return terminal.serverOfFailedLogin();
   };
   const refusal = 'authorization on Acme Markets-Live 2 failed (Invalid account)';
-  expect(await after('authorization on FTMO-Demo failed (Service is not available)')).toBeNull();
+  expect(await after('authorization on FTMO-Demo failed (Service is not available)')).toBe('FTMO-Demo');
+  expect(await terminal.failedInOutage()).toBe(true);
   expect(await after(refusal, 'authorized on FTMO-Demo through Access Server 1')).toBeNull();
   expect(await after(refusal)).toBe('Acme Markets-Live 2');
+  expect(await terminal.failedInOutage()).toBe(false);
 
   await terminal.stop();
   expect(await (await start({}, id)).terminal.serverOfFailedLogin()).toBeNull();
