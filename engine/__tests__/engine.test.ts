@@ -7,6 +7,7 @@ import { events } from '../../db/schema/guarding';
 import { simulatedTerminals } from '../../dev/broker/terminalHost';
 import { eventually, readUntil } from '../../dev/clients/eventually';
 import { Service } from '../../dev/stack/service';
+import { planInputSchema } from '../../domain/plans/schema';
 import { rulesInputSchema } from '../../domain/rules';
 import { clientsOf } from '../../e2e/support/clients';
 import { createTestDatabase } from '../../test/database';
@@ -100,6 +101,22 @@ async function expectGuarding({ sim }) {
 }
 
 describe('connecting', () => {
+  test.concurrent(
+    'of two connections made while the broker had trading disabled, one stays once it is enabled',
+    async () => {
+      const sim = await openAtBroker();
+      await sim.faults({ tradingDisabled: true });
+      const both = await Promise.all([accountFor(sim), accountFor(sim)]);
+      for (const { connect } of both) expect(await connect(sim.password)).toMatchObject({ ok: true });
+
+      await sim.faults({});
+      await eventually(async () => {
+        const rows = await Promise.all(both.map(({ stored }) => stored()));
+        expect(rows.map(({ failureReason }) => failureReason).sort()).toEqual(['already_connected', null]);
+      });
+    },
+  );
+
   test.concurrent(
     'a password changed at the broker ends the retries, and a new one brings the rules back',
     async () => {
@@ -251,6 +268,36 @@ describe('faults', () => {
       expect(await faulty.eventCodes()).toEqual(['protection_lost', 'protection_restored']),
     );
     await expectGuarding(faulty);
+  });
+
+  test('after a suspension it limits losses, but closes nothing in part until its epochs are confirmed', async () => {
+    const [planned, losing] = await Promise.all([guarded(), guarded()]);
+    const [{ id: positionId }] = (await planned.live()).positions;
+    const levels = [{ kind: 'tp', trigger: 10, triggerUnit: 'pips', closePct: 50 }];
+    const draft = planInputSchema.parse({
+      ...planned.ref,
+      symbol: 'EURUSD',
+      side: 'buy',
+      positionId,
+      levels,
+    });
+    expect(await engine.createPlan.mutate({ ...planned.ref, draft })).toMatchObject({
+      value: { status: 'attached' },
+    });
+
+    proxy.silence();
+    const { now } = Date;
+    const wallClock = jest.spyOn(Date, 'now').mockImplementation(() => now() + 9_000);
+    try {
+      await planned.sim.tick('EURUSD', 1.101);
+      await planned.until(({ equity }) => Number(equity) === 10_100);
+      await expectGuarding(losing);
+      expect((await planned.sim.state()).requests).toEqual([]);
+    } finally {
+      wallClock.mockRestore();
+      proxy.restore();
+    }
+    await planned.sim.until(({ positions }) => positions[0].volume === 0.5);
   });
 
   test('without PostgreSQL an edit is refused and changes nothing, while a flatten goes through', async () => {

@@ -55,8 +55,7 @@ export class Connections {
     this.cancelLogin(ref);
     return this.changeOwned(ref, async ({ id }) => {
       const runner = this.roster.runner(id);
-      const refusal = runner?.step({ type: 'disconnect' })?.refusal;
-      if (refusal) return refusal;
+      runner?.step({ type: 'disconnect' });
       if (runner) await this.roster.stop(runner);
       const marked = await lanes.accounts(() => markDisconnected(db, lease.claimant, id));
       return marked ? succeed(null) : refuse('not_owner');
@@ -108,7 +107,7 @@ export class Connections {
   }
 
   private async start(account: StoredAccount, typedPassword?: string): Promise<Outcome<AccountRunner>> {
-    const { db, lanes, lease, keyring, settings, terminals } = this.context;
+    const { db, lanes, lease, keyring, settings } = this.context;
     const running = await this.currentRunner(account);
     const password = typedPassword ?? this.storedPassword(account);
     if (!password) return refuse('password_needed');
@@ -142,12 +141,17 @@ export class Connections {
       runner = this.roster.run({ claim: freshClaim, userId: account.userId, stored, session }, canTrade);
       return succeed(runner);
     } finally {
-      if (!runner)
-        await session.link
-          .close()
-          .then(() => terminals.remove(session.terminalId))
-          .catch(() => undefined);
+      if (!runner) await this.discard(session);
       this.logins.delete(account.id);
+    }
+  }
+
+  private async discard({ link, terminalId }: BrokerSession): Promise<void> {
+    try {
+      await link.close();
+      await this.context.terminals.remove(terminalId);
+    } catch (error) {
+      this.context.log.warn({ err: error, terminalId }, "Left a terminal's folder for the next sweep");
     }
   }
 

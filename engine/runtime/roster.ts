@@ -6,6 +6,9 @@ import { AccountRunner, type RunnerEnd, type RunnerOptions } from './runner';
 import { BrokerSession } from './session';
 import { waitWhile, within } from './waiting';
 
+/** Watchers get the last events if those commit this soon. They must not see a stopped account as protected. */
+const LAST_UPDATES_MS = 250;
+/** How long an engine that is stopping waits for PostgreSQL. One that stays waits out any outage. */
 const LAST_SAVE_MS = 5_000;
 const LAST_ORDERS_MS = 5_000;
 /** An account that fails this soon after starting will fail again, and each restart is a login at the broker. */
@@ -18,7 +21,8 @@ export class Roster {
   private readonly changes = new Map<string, Promise<unknown>>();
   private readonly resting = new Set<string>();
   /** Let in with a password that could only watch. */
-  private readonly watchers = new Set<AccountRunner>();
+  private readonly watchOnly = new Set<AccountRunner>();
+  private isLeaving = false;
 
   constructor(private readonly context: EngineContext) {}
 
@@ -62,7 +66,7 @@ export class Roster {
       this.onEnd(runner, reason),
     );
     this.runners.set(options.claim.accountId, runner);
-    if (!admittedToTrade) this.watchers.add(runner);
+    if (!admittedToTrade) this.watchOnly.add(runner);
     runner.start();
     return runner;
   }
@@ -96,24 +100,23 @@ export class Roster {
     });
   }
 
-  /** Stops at once, stores what is left, and closes the terminal. Call it inside `change`, or hand it to it. */
+  /** Stops at once, closes the terminal and stores what is left. The account's `change` must last until it ends. */
   async stop(runner: AccountRunner): Promise<void> {
-    const { accountId } = runner.claim;
+    const { claim, recorder, publisher, session, log } = runner;
     runner.halt();
-    this.watchers.delete(runner);
-    if (this.runners.get(accountId) === runner) this.runners.delete(accountId);
-    runner.recorder.add({});
-    const closed = runner.session.link.close().catch((error) => {
-      this.context.log.error({ err: error, accountId }, 'Could not close a terminal');
-    });
-    if ((await within(LAST_SAVE_MS, runner.recorder.stored())) === undefined) {
-      this.context.log.error(
-        { accountId, steps: runner.recorder.unstoredSteps },
-        'Stopped with steps not stored',
-      );
-    }
-    runner.recorder.abandon();
-    runner.publisher.close();
+    this.watchOnly.delete(runner);
+    if (this.runners.get(claim.accountId) === runner) this.runners.delete(claim.accountId);
+    recorder.add({});
+    const closed = session.link
+      .close()
+      .catch((error) => log.error({ err: error }, 'Could not close a terminal'));
+
+    let stored = await within(LAST_UPDATES_MS, recorder.stored());
+    publisher.close();
+    do stored ??= await within(LAST_SAVE_MS, recorder.stored());
+    while (stored === undefined && !this.isLeaving && !recorder.isStuck);
+    if (stored === undefined) log.error({ steps: recorder.unstoredSteps }, 'Stopped with steps not stored');
+    recorder.abandon();
     await closed;
   }
 
@@ -126,6 +129,7 @@ export class Roster {
   }
 
   async handOverAll(): Promise<void> {
+    this.isLeaving = true;
     while (this.runners.size > 0 || this.changes.size > 0) {
       for (const runner of this.all()) this.handOver(runner);
       await Promise.all(this.changes.values());
@@ -135,13 +139,13 @@ export class Roster {
   /** A disabled account looks like an investor login, so one may turn out able to trade after all. */
   admitNewTraders(): void {
     const { db, lanes, keyring } = this.context;
-    for (const runner of this.watchers) {
+    for (const runner of this.watchOnly) {
       const { claim, session } = runner;
       if (!session.canTrade || this.changes.has(claim.accountId)) continue;
       this.changeUnattended(claim.accountId, async () => {
         const credential = keyring.seal(claim.accountId, session.password);
         if (await lanes.accounts(() => admit(db, claim, credential, true)))
-          return void this.watchers.delete(runner);
+          return void this.watchOnly.delete(runner);
         await this.stop(runner);
         await lanes.accounts(() => markFailed(db, claim, 'already_connected'));
       });

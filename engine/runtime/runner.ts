@@ -32,6 +32,7 @@ export class AccountRunner {
   readonly claim: Claim;
   readonly userId: string;
   readonly session: BrokerSession;
+  readonly log: Logger;
   readonly guard: Guard;
   readonly recorder: Recorder;
   readonly publisher: Publisher;
@@ -39,7 +40,6 @@ export class AccountRunner {
   readonly startedAt = Date.now();
   ordersInFlight = 0;
   isRunning = true;
-  private readonly log: Logger;
   private readonly bookkeeper: Bookkeeper;
   private readonly alarm = new Alarm(() => this.step({ type: 'clock' }));
   private charts: MarketData | undefined;
