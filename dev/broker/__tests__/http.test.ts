@@ -1,4 +1,5 @@
 import { gzipSync } from 'node:zlib';
+import { eventually } from '../../clients/eventually';
 import { createHttpServer } from '../server/http';
 import { desk, NOON } from './desk';
 
@@ -43,6 +44,20 @@ test('faults replace the earlier ones, and an empty body clears them', async () 
   expect(account.faults.retcode).toBeUndefined();
   await post('/accounts/1/faults', '');
   expect(account.faults.fillRatio).toBe(1);
+});
+
+test('a close fills in the middle of a long batch, and a later batch waits its turn', async () => {
+  const { post, bids, clock, open, send, closing } = served();
+  const ticket = open('NAS100', 'buy', 1);
+  const prices = Array.from({ length: 120 }, (_, index) => 21_000 - index);
+  const batches = [prices, [20_000]].map((batch) =>
+    post('/accounts/1/ticks', { symbol: 'NAS100', ticks: batch.map((bid) => ({ bid, ask: bid })) }),
+  );
+  await eventually(() => bids('NAS100').length > 0);
+  expect(send(closing(ticket)).price).toBe(20_951);
+  clock.advance(1);
+  await Promise.all(batches);
+  expect(bids('NAS100')).toEqual([...prices, 20_000]);
 });
 
 test('a tick file plays at its own pace, times the speed', async () => {

@@ -109,14 +109,13 @@ function endBatch(account: Account): void {
 
 /** Applies ticks in order, all stamped now. A symbol that is given ticks stops following the market. */
 export function applyTicks(account: Account, ticks: TickInput[]): void {
-  const instruments = ticks.map(({ symbol }) => account.instrument(symbol));
   const { time } = account;
-  ticks.forEach(({ bid, ask }, index) => {
-    const instrument = instruments[index]!;
+  for (const { symbol, bid, ask } of ticks) {
+    const instrument = account.instrument(symbol);
     instrument.market = null;
     instrument.tape.record(time, bid, ask);
     applyQuote(account, instrument, { time, bid, ask });
-  });
+  }
   endBatch(account);
 }
 

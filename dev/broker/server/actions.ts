@@ -5,8 +5,9 @@ import * as backOffice from '../core/backOffice';
 import { brokerTimeOf, MINUTE, startOf } from '../core/clock';
 import { BY_HAND, Reason, type Deal } from '../core/records';
 import { faultsSchema, fields, number, text, ticket } from '../core/setup';
-import { applyTicks, movePrice } from '../core/ticks';
+import { movePrice } from '../core/ticks';
 import * as trader from '../core/trader';
+import { playTicks } from './pacing';
 
 /** A call under `POST /accounts/:login`. `target` is the ticket in its path. */
 type AccountAction = (
@@ -73,7 +74,7 @@ export const ACCOUNT_ACTIONS: Record<string, AccountAction> = {
       ticks: z.array(z.object({ symbol: symbol.optional(), bid: number, ask: number })).max(MAX_TICKS_A_CALL),
     },
     (account, body) =>
-      applyTicks(
+      playTicks(
         account,
         body.ticks.map((tick) => ({ symbol: tick.symbol ?? body.symbol, bid: tick.bid, ask: tick.ask })),
       ),
