@@ -1,8 +1,8 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { createStore } from 'zustand';
-import { accountLiveSchema, type Account, type AccountLive, type HistoryImport } from '../../domain/account';
+import { accountLiveSchema, type Account } from '../../domain/account';
 
-const LIVE_FIELDS = accountLiveSchema.keyof().options;
+const STREAMED_FIELDS = [...accountLiveSchema.keyof().options, 'historyImport'] as const;
 
 interface AccountsState {
   /** Null until the list is known. */
@@ -17,8 +17,7 @@ interface AccountsState {
   remove(id: string): void;
 
   putSnapshot(account: Account): void;
-  putLive(id: string, live: AccountLive): void;
-  putImport(id: string, historyImport: HistoryImport): void;
+  putStreamed(id: string, changes: Partial<Account>): void;
   endStreams(): void;
 }
 
@@ -29,7 +28,7 @@ export const createAccountsStore = () =>
     function reconciled(answer: Account, askedAt: number): Account {
       const known = get().byId[answer.id];
       const overtaken = known && (get().streamedAt[answer.id] ?? 0) > askedAt;
-      const streamed = overtaken && Object.fromEntries(LIVE_FIELDS.map((field) => [field, known[field]]));
+      const streamed = overtaken && Object.fromEntries(STREAMED_FIELDS.map((field) => [field, known[field]]));
       return replaceEqualDeep(known, { ...answer, ...streamed });
     }
 
@@ -68,11 +67,10 @@ export const createAccountsStore = () =>
 
       putSnapshot: (account) => set({ byId: changed(account.id, account), streamedAt: heardOf(account.id) }),
 
-      putLive(id, live) {
-        if (id in get().streamedAt) set({ byId: changed(id, live), streamedAt: heardOf(id) });
+      putStreamed(id, changes) {
+        if (id in get().streamedAt) set({ byId: changed(id, changes), streamedAt: heardOf(id) });
       },
 
-      putImport: (id, historyImport) => set({ byId: changed(id, { historyImport }) }),
       endStreams: () => set({ streamedAt: {} }),
     };
   });

@@ -97,7 +97,7 @@ export const AccountCard = memo(function AccountCard({ accountId }: { accountId:
 });
 
 const styles = StyleSheet.create({
-  card: { gap: space.lg },
+  card: { gap: space.lg, marginBottom: space.lg },
   summary: { gap: space.lg, borderRadius: radius.well, outlineOffset: space.sm },
   label: { flexShrink: 1 },
 });

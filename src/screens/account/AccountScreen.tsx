@@ -1,7 +1,7 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { AccountsPending, useAccountCaption } from '../../components/account';
 import { EmptyState, Page, Segmented } from '../../components/ui';
 import { useAccount, useAccountsLoaded, useRefresh, useStaleness } from '../../hooks/data';
@@ -26,7 +26,7 @@ function Panels({ accountId, tab }: { accountId: string; tab: AccountTab }) {
   return ACCOUNT_TABS.filter((name) => name === tab || (name === 'rules' && rulesOpened)).map((name) => {
     const Panel = PANELS[name];
     return (
-      <View key={name} style={name === tab ? styles.shown : styles.hidden}>
+      <View key={name} aria-hidden={name !== tab} style={name === tab ? styles.shown : styles.hidden}>
         <Panel accountId={accountId} />
       </View>
     );
@@ -85,4 +85,8 @@ export function AccountScreen({ route, navigation }: StackScreenProps<'Account'>
   );
 }
 
-const styles = StyleSheet.create({ shown: { flex: 1 }, hidden: { display: 'none' } });
+const styles = StyleSheet.create({
+  shown: { flex: 1 },
+  // A phone mounts nothing under `display: none`, not even the sheet that asks about unsaved rules.
+  hidden: Platform.select({ web: { display: 'none' }, default: { height: 0, overflow: 'hidden' } }),
+});

@@ -1,16 +1,50 @@
 import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
 import Plus from 'lucide-react-native/icons/plus';
 import ShieldPlus from 'lucide-react-native/icons/shield-plus';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { AccountsPending } from '../../components/account';
 import { AccountCard } from '../../components/dashboard';
-import { EmptyState, FloatingAction, Page, Text } from '../../components/ui';
+import { EmptyState, FloatingAction, Page, Text, usePageScrollProps, type Action } from '../../components/ui';
 import { useAccountIds, useAccountsLoaded, useProtectedCount, useRefresh } from '../../hooks/data';
+import { space } from '../../theme';
+
+/** Only the cards in view are mounted, so a tick on any other account draws nothing. */
+function AccountList({ connect }: { connect: Action }) {
+  const { t } = useTranslation('dashboard');
+  const loaded = useAccountsLoaded();
+  return (
+    <FlashList
+      {...usePageScrollProps()}
+      data={useAccountIds()}
+      keyExtractor={(id) => id}
+      // The key keeps a card's open sheet from being recycled to another account.
+      renderItem={({ item }) => <AccountCard key={item} accountId={item} />}
+      ListEmptyComponent={
+        loaded ? (
+          <EmptyState
+            icon={ShieldPlus}
+            title={t('empty.title')}
+            message={t('empty.message')}
+            action={connect}
+          />
+        ) : (
+          <AccountsPending />
+        )
+      }
+      ListFooterComponent={
+        <Text variant="caption" align="center" style={styles.note}>
+          {t('riskNote')}
+        </Text>
+      }
+    />
+  );
+}
 
 export function DashboardScreen() {
   const { t } = useTranslation('dashboard');
   const navigation = useNavigation();
-  const loaded = useAccountsLoaded();
   const ids = useAccountIds();
   const protectedCount = useProtectedCount();
   const connect = { icon: Plus, label: t('connect'), onPress: () => navigation.navigate('Connect') };
@@ -24,26 +58,13 @@ export function DashboardScreen() {
           ? t('summary', { protectedCount, count: ids.length })
           : t('subtitle')
       }
+      scroll={false}
       onRefresh={useRefresh()}
       floating={hasAccounts && <FloatingAction {...connect} />}
     >
-      {!loaded && <AccountsPending />}
-      {loaded && !hasAccounts && (
-        <EmptyState
-          icon={ShieldPlus}
-          title={t('empty.title')}
-          message={t('empty.message')}
-          action={connect}
-        />
-      )}
-      {ids.map((id) => (
-        <AccountCard key={id} accountId={id} />
-      ))}
-      {loaded && (
-        <Text variant="caption" align="center">
-          {t('riskNote')}
-        </Text>
-      )}
+      <AccountList connect={connect} />
     </Page>
   );
 }
+
+const styles = StyleSheet.create({ note: { padding: space.lg } });

@@ -51,7 +51,8 @@ export function FeedList({ accountId }: { accountId: string | undefined }) {
     <FlashList
       {...scrollProps}
       data={rows}
-      keyExtractor={(row) => row.key}
+      // The list holds its first visible row in place. With a fixed key at the top, a new day shows too.
+      keyExtractor={(row, index) => (index === 0 ? 'top' : row.key)}
       getItemType={(row) => row.kind}
       renderItem={({ item }) =>
         item.kind === 'event' ? (

@@ -11,7 +11,7 @@ export function createInbox(stores: Stores, { events }: Resources, reader: Reade
   const accounts = stores.accounts.getState();
   const rules = stores.rules.getState();
   const plans = stores.plans.getState();
-  const liveQueue = createLiveQueue(accounts.putLive);
+  const liveQueue = createLiveQueue(accounts.putStreamed);
   const listeners = new Set<Listener>();
 
   function fileSnapshot(snapshot: Extract<ServerMessage, { type: 'snapshot' }>) {
@@ -35,7 +35,7 @@ export function createInbox(stores: Stores, { events }: Resources, reader: Reade
       case 'live':
         return liveQueue.add(message.accountId, message.live);
       case 'import':
-        return accounts.putImport(message.accountId, message.historyImport);
+        return accounts.putStreamed(message.accountId, { historyImport: message.historyImport });
       case 'rules':
         return rules.put(message.accountId, message.rules);
       case 'plan':
