@@ -39,6 +39,7 @@ function OpenPositions({ accountId }: { accountId: string }) {
     if (equity === null) return undefined;
     return {
       count: positions.length,
+      closing: positions.filter(({ closing }) => closing).length,
       symbols: [...new Set(positions.map(({ symbol }) => symbol))].join(' · '),
     };
   });
@@ -51,6 +52,11 @@ function OpenPositions({ accountId }: { accountId: string }) {
         {open.count > 0 && (
           <Text variant="caption" numberOfLines={1}>
             {open.symbols}
+          </Text>
+        )}
+        {open.closing > 0 && (
+          <Text variant="caption" weight="semibold" tone="warning">
+            {t('positions.closing', { count: open.closing })}
           </Text>
         )}
       </Stack>

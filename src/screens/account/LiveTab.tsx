@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import {
   AccountControls,
   AccountFigures,
@@ -58,13 +57,12 @@ function NoPositions({ accountId }: { accountId: string }) {
 export function LiveTab({ accountId }: { accountId: string }) {
   const positionIds = useAccount(accountId, ({ positions }) => positions.map(({ id }) => id));
   return (
-    <FlashList
+    <FlatList
       {...usePageScrollProps()}
       data={positionIds}
       keyExtractor={(id) => id}
       renderItem={({ item }) => <PositionCard accountId={accountId} positionId={item} />}
-      // A lock that appears at the top has to come into view, not be scrolled past.
-      maintainVisibleContentPosition={{ disabled: true }}
+      windowSize={3}
       ListHeaderComponent={<Overview accountId={accountId} />}
       ListEmptyComponent={<NoPositions accountId={accountId} />}
       ListFooterComponent={

@@ -1,26 +1,29 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import Plus from 'lucide-react-native/icons/plus';
 import ShieldPlus from 'lucide-react-native/icons/shield-plus';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import { AccountsPending } from '../../components/account';
 import { AccountCard } from '../../components/dashboard';
 import { EmptyState, FloatingAction, Page, Text, usePageScrollProps, type Action } from '../../components/ui';
 import { useAccountIds, useAccountsLoaded, useProtectedCount, useRefresh } from '../../hooks/data';
 import { space } from '../../theme';
 
-/** Only the cards in view are mounted, so a tick on any other account draws nothing. */
+/**
+ * Only the cards near the view are mounted, so a tick on any other account draws nothing. FlashList would
+ * recycle them, which shuffles the order for keyboards and screen readers.
+ */
 function AccountList({ connect }: { connect: Action }) {
   const { t } = useTranslation('dashboard');
   const loaded = useAccountsLoaded();
   return (
-    <FlashList
+    <FlatList
       {...usePageScrollProps()}
       data={useAccountIds()}
       keyExtractor={(id) => id}
-      // The key keeps a card's open sheet from being recycled to another account.
-      renderItem={({ item }) => <AccountCard key={item} accountId={item} />}
+      initialNumToRender={3}
+      windowSize={3}
+      renderItem={({ item }) => <AccountCard accountId={item} />}
       ListEmptyComponent={
         loaded ? (
           <EmptyState

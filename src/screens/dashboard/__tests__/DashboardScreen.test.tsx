@@ -34,6 +34,11 @@ test('a card says that the account is protected, and what it can still lose', as
   expect(screen.getByRole('tab', { name: 'Live' })).toBeSelected();
 });
 
+test('a close that has not gone through shows on the card', async () => {
+  await showing({ positions: [fakePosition({ closing: 'daily_loss' })] });
+  expect(screen.getByText('1 close is waiting on the broker')).toBeVisible();
+});
+
 test('a tick redraws the figures of its own account only', async () => {
   const fake = await renderApp(
     '/',
