@@ -14,8 +14,11 @@ function temporaryFolder(): string {
   return folder;
 }
 
-const { MT5_TERMINALS_DIR, SIM_LINK_PORT } = process.env;
-const settings = standInSettings(MT5_TERMINALS_DIR ?? temporaryFolder());
+const settings = standInSettings(process.env.MT5_TERMINALS_DIR ?? temporaryFolder());
 runEngine(
-  createTerminalHost(settings, createLog('terminals', 'warn'), standInPrograms(Number(SIM_LINK_PORT))),
+  createTerminalHost(
+    settings,
+    createLog('terminals', 'warn'),
+    standInPrograms(Number(process.env.SIM_LINK_PORT)),
+  ),
 );
