@@ -11,8 +11,11 @@ export interface Claim {
   epoch: number;
 }
 
-/** The account has been deleted, or has passed to another engine. */
-export class ClaimLost extends Error {}
+export class ClaimLost extends Error {
+  constructor() {
+    super('The account has been deleted, or has passed to another engine');
+  }
+}
 
 export interface Claimant {
   engineId: string;

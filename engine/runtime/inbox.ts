@@ -1,6 +1,6 @@
 import type { FeedEvent, Tick } from '../broker';
 
-const TICKS_PER_SLICE = 100;
+const TICKS_PER_SLICE = 50;
 /** Past this we catch up at once. That stalls our reading of the pipe, and so slows the sender. */
 const MOST_WAITING_SLICES = 2_000;
 

@@ -81,7 +81,12 @@ export class Recorder {
         return work(tx);
       });
     };
-    return lanes.history(() => this.oneAtATime(attempt));
+    return lanes
+      .history(() => this.oneAtATime(attempt))
+      .catch((error) => {
+        if (error instanceof ClaimLost) this.giveUp(error);
+        throw error;
+      });
   }
 
   abandon(): void {
