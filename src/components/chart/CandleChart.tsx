@@ -1,4 +1,4 @@
-import { memo, useLayoutEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { memo, useLayoutEffect, useMemo, useRef, useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
@@ -6,6 +6,7 @@ import { useTheme } from '../../theme';
 import { chartGestures } from './gestures';
 import { Crosshair } from './layers/Crosshair';
 import { TIME_AXIS_HEIGHT } from './layers/labels';
+import { Clipped, Shifted } from './layers/Placed';
 import { PriceAxis } from './layers/PriceAxis';
 import { PriceLines, type PriceLine } from './layers/PriceLines';
 import { SheetContent } from './layers/SheetContent';
@@ -20,22 +21,24 @@ interface LayersProps {
   chart: Chart;
   digits: number;
   lines: PriceLine[];
+  axisWidth: number;
 }
 
 interface CandleChartProps extends LayersProps {
   label: string;
-  axisWidth: number;
   /** Controls that float over the plot. */
   children: ReactNode;
 }
 
 /** The chart that a trader moves and draws on. It fills the room that it is given. */
-export function CandleChart({ label, axisWidth, children, ...layers }: CandleChartProps) {
-  const { chart } = layers;
+export function CandleChart({ label, children, ...layers }: CandleChartProps) {
+  const { chart, axisWidth } = layers;
   const { tones } = useTheme();
   const frame = useRef<View>(null);
+  const surface = useRef<View>(null);
+  const floating = useRef<View>(null);
   const [room, setRoom] = useState<Size | null>(null);
-  const gestures = useMemo(() => chartGestures(chart.controls), [chart]);
+
   const plot = useMemo(
     () =>
       room && {
@@ -45,20 +48,10 @@ export function CandleChart({ label, axisWidth, children, ...layers }: CandleCha
     [room, axisWidth],
   );
 
-  useDesktopInput(frame, chart);
+  useDesktopInput(chart, { frame, surface, floating });
   useLayoutEffect(() => {
     if (plot) chart.camera.resize(plot);
   }, [chart, plot]);
-
-  // Redrawing the detector would configure each gesture again.
-  const surface = useMemo(
-    () => (
-      <GestureDetector gesture={gestures}>
-        <View collapsable={false} style={styles.fill} />
-      </GestureDetector>
-    ),
-    [gestures],
-  );
 
   return (
     <View style={styles.fill}>
@@ -73,14 +66,24 @@ export function CandleChart({ label, axisWidth, children, ...layers }: CandleCha
         style={[styles.fill, styles.frame, { outlineColor: tones.accent.solid }]}
       >
         {plot && <Layers {...layers} plot={plot} />}
-        {surface}
+        <Surface chart={chart} ref={surface} />
       </View>
-      {plot && <View style={[styles.floating, plot]}>{children}</View>}
+      <View ref={floating} style={[styles.floating, { right: axisWidth }]}>
+        {children}
+      </View>
     </View>
   );
 }
 
-const Layers = memo(function Layers({ chart, digits, lines, plot }: LayersProps & { plot: Size }) {
+const Surface = memo(function Surface({ chart, ref }: { chart: Chart; ref: Ref<View> }) {
+  return (
+    <GestureDetector gesture={chartGestures(chart.controls)}>
+      <View ref={ref} collapsable={false} style={styles.fill} />
+    </GestureDetector>
+  );
+});
+
+const Layers = memo(function Layers({ chart, digits, lines, axisWidth, plot }: LayersProps & { plot: Size }) {
   const { camera } = chart;
   const { colors } = useTheme();
   const sheet = useStore(camera.store, (state) => state.sheet);
@@ -91,30 +94,30 @@ const Layers = memo(function Layers({ chart, digits, lines, plot }: LayersProps 
       <View
         style={[styles.edges, { width: plot.width + 1, height: plot.height + 1, borderColor: colors.line }]}
       />
-      <View style={[styles.window, plot]}>
+      <Clipped {...plot}>
         <Sliding camera={camera}>
           <SheetContent chart={chart} sheet={sheet} grid={grid} plotWidth={plot.width} />
         </Sliding>
         <PriceLines camera={camera} lines={lines} width={plot.width} />
+      </Clipped>
+      <View aria-hidden testID="time-axis">
+        <Clipped top={plot.height} width={plot.width} height={TIME_AXIS_HEIGHT}>
+          <Sliding camera={camera} sidewaysOnly>
+            <TimeLabels sheet={sheet} ticks={grid.times} />
+          </Sliding>
+        </Clipped>
       </View>
-      <View
-        aria-hidden
-        testID="time-axis"
-        style={[styles.window, styles.times, { top: plot.height, width: plot.width }]}
-      >
-        <Sliding camera={camera} sidewaysOnly>
-          <TimeLabels sheet={sheet} ticks={grid.times} />
-        </Sliding>
+      <View aria-hidden testID="price-axis">
+        <Clipped left={plot.width} width={axisWidth} height={plot.height}>
+          <Shifted>
+            <PriceAxis chart={chart} ticks={grid.prices} tags={lines} digits={digits} />
+          </Shifted>
+        </Clipped>
       </View>
-      <View
-        aria-hidden
-        testID="price-axis"
-        style={[styles.window, styles.prices, { left: plot.width, height: plot.height }]}
-      >
-        <PriceAxis chart={chart} ticks={grid.prices} tags={lines} digits={digits} />
-      </View>
-      <View aria-hidden style={StyleSheet.absoluteFill}>
-        <Crosshair chart={chart} digits={digits} />
+      <View aria-hidden>
+        <Clipped width={plot.width + axisWidth} height={plot.height + TIME_AXIS_HEIGHT}>
+          <Crosshair chart={chart} digits={digits} />
+        </Clipped>
       </View>
     </View>
   );
@@ -123,10 +126,8 @@ const Layers = memo(function Layers({ chart, digits, lines, plot }: LayersProps 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   frame: { outlineOffset: -2, userSelect: 'none' },
-  layers: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'none' },
+  layers: { position: 'absolute', inset: 0, pointerEvents: 'none' },
   edges: { position: 'absolute', borderRightWidth: 1, borderBottomWidth: 1 },
-  window: { position: 'absolute', overflow: 'hidden' },
-  times: { height: TIME_AXIS_HEIGHT },
-  prices: { right: 0, willChange: 'transform' },
-  floating: { position: 'absolute', pointerEvents: 'box-none' },
+
+  floating: { position: 'absolute', left: 0, top: 0, bottom: TIME_AXIS_HEIGHT, pointerEvents: 'box-none' },
 });

@@ -14,7 +14,11 @@ export function chartGestures(controls: Controls) {
     .onBegin(({ x, y, pointerType }) =>
       controls.press({ x, y }, pointerType === PointerType.MOUSE ? 'mouse' : 'finger'),
     )
-    .onUpdate(({ x, y, numberOfPointers }) => controls.move({ x, y }, numberOfPointers))
+    .onChange(({ x, y, changeX, changeY, numberOfPointers }) =>
+      numberOfPointers > 1
+        ? controls.moveFingers({ x, y }, { x: changeX, y: changeY })
+        : controls.move({ x, y }),
+    )
     .onFinalize(({ state, velocityX }) =>
       state === State.CANCELLED ? controls.lose() : controls.release(velocityX / 1000),
     );

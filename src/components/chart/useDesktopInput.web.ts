@@ -3,6 +3,7 @@ import type { View } from 'react-native';
 import type { Chart } from './model/chart';
 import { clamp } from './model/geometry';
 import { actionOfKey } from './model/keys';
+import type { ChartElements } from './useDesktopInput.native';
 
 /** Wheel travel that zooms by e. A trackpad's pinch comes as a wheel with Control, in far smaller steps. */
 const WHEEL_TRAVEL = 700;
@@ -10,7 +11,8 @@ const PINCH_TRAVEL = 100;
 const LARGEST_STEP = 0.5;
 const POINTS_A_LINE = 32;
 
-function turnWheel({ camera }: Chart, event: WheelEvent, element: HTMLElement): void {
+function turnWheel({ camera }: Chart, event: WheelEvent): void {
+  event.preventDefault();
   const unit = event.deltaMode === WheelEvent.DOM_DELTA_PIXEL ? 1 : POINTS_A_LINE;
   const [across, down] = [event.deltaX * unit, event.deltaY * unit];
   camera.stopGliding();
@@ -18,45 +20,51 @@ function turnWheel({ camera }: Chart, event: WheelEvent, element: HTMLElement): 
     return camera.panBy({ x: -(across || down), y: 0 });
 
   const step = clamp(down / (event.ctrlKey ? PINCH_TRAVEL : WHEEL_TRAVEL), -LARGEST_STEP, LARGEST_STEP);
-  const x = event.clientX - element.getBoundingClientRect().left;
+  const x = event.offsetX;
   if (x > camera.store.getState().view.width) camera.stretchPrices(Math.exp(step));
   else camera.zoomAt(x, Math.exp(-step));
 }
 
+function pressKey(chart: Chart, event: KeyboardEvent): void {
+  const press = { key: event.key, shift: event.shiftKey, command: event.ctrlKey || event.metaKey };
+  const act = event.altKey ? undefined : actionOfKey(chart, press);
+  if (!act) return;
+  event.preventDefault();
+  act();
+}
+
+function hover({ controls }: Chart, event: PointerEvent): void {
+  if (event.pointerType === 'touch' || event.buttons !== 0) return;
+  controls.hover(event.type === 'pointerleave' ? null : { x: event.offsetX, y: event.offsetY });
+}
+
+const elementOf = (view: RefObject<View | null>) => view.current as unknown as HTMLElement;
+
 /** What a desktop has besides presses and drags: the wheel, the keys and a hovering cursor. */
-export function useDesktopInput(frame: RefObject<View | null>, chart: Chart): void {
+export function useDesktopInput(chart: Chart, { frame, surface, floating }: ChartElements): void {
   useEffect(() => {
-    const element = frame.current as unknown as HTMLElement;
+    const [keys, pointer] = [elementOf(frame), elementOf(surface)];
     const listening = new AbortController();
     const options = { signal: listening.signal, passive: false };
+    const takeKeys = () => keys.focus({ preventScroll: true });
 
-    const onWheel = (event: WheelEvent) => {
-      event.preventDefault();
-      turnWheel(chart, event, element);
-    };
-    const onHover = (event: PointerEvent) => {
-      if (event.pointerType === 'touch' || event.buttons !== 0) return;
-      chart.controls.hover(event.type === 'pointerleave' ? null : { x: event.offsetX, y: event.offsetY });
-    };
-    const onKey = (event: KeyboardEvent) => {
-      const press = { key: event.key, shift: event.shiftKey, command: event.ctrlKey || event.metaKey };
-      const act = event.altKey ? undefined : actionOfKey(chart, press);
-      if (act) event.preventDefault();
-      act?.();
-    };
-    element.addEventListener('wheel', onWheel, options);
-    element.addEventListener('keydown', onKey, options);
-    element.addEventListener('pointermove', onHover, options);
-    element.addEventListener('pointerleave', onHover, options);
+    keys.addEventListener('keydown', (event) => pressKey(chart, event), options);
+    pointer.addEventListener('wheel', (event) => turnWheel(chart, event), options);
+    pointer.addEventListener('pointermove', (event) => hover(chart, event), options);
+    pointer.addEventListener('pointerleave', (event) => hover(chart, event), options);
+    // A floating button goes away once pressed, and would take the focus with it.
+    const keepFocus = () => setTimeout(() => document.activeElement === document.body && takeKeys());
+    elementOf(floating).addEventListener('click', keepFocus, options);
+    elementOf(floating).addEventListener('keyup', keepFocus, options);
 
     const unsubscribes = [
-      chart.controls.store.subscribe(({ cursor }) => element.style.setProperty('cursor', cursor)),
-      // Choosing a tool hands the keys to the chart, where Enter draws and Escape gives up.
-      chart.sketch.store.subscribe(({ tool }, before) => tool && tool !== before.tool && element.focus()),
+      chart.controls.store.subscribe(({ cursor }) => pointer.style.setProperty('cursor', cursor)),
+      // With a tool chosen, Enter draws and Escape gives up.
+      chart.sketch.store.subscribe(({ tool }, before) => tool && tool !== before.tool && takeKeys()),
     ];
     return () => {
       listening.abort();
       unsubscribes.forEach((unsubscribe) => unsubscribe());
     };
-  }, [frame, chart]);
+  }, [chart, frame, surface, floating]);
 }

@@ -1,11 +1,11 @@
 import { useEffect, useLayoutEffect } from 'react';
 import { useStore } from 'zustand';
-import type { Page } from '../../../domain/envelopes';
-import type { Trade } from '../../../domain/trade';
+
 import type { Chart } from '../../components/chart/model/chart';
 import { timeOfSlot } from '../../components/chart/model/series';
 import { tradeMarkOf } from '../../components/chart/model/tradeMarks';
 import { usePagedQuery, useServices, useSocketMessage } from '../../hooks/data';
+import { createTradeService } from '../../services/tradeService';
 import { useChartSettings } from './chartSettings';
 import type { ChartSource } from './useChartSource';
 
@@ -18,8 +18,7 @@ export function useTradeMarks({ camera, controls }: Chart, { accountId, symbol }
   const filter = { accountId, symbol: symbol.name };
   const { items, error, loadMore, refetch } = usePagedQuery({
     queryKey: ['chartTrades', filter],
-    readPage: (cursor, signal) =>
-      http.get<Page<Trade>>('/trades', { ...filter, cursor, limit: 200 }, { signal }),
+    readPage: (cursor, signal) => createTradeService(http).list(filter, cursor, signal),
   });
   useSocketMessage('trades_changed', (message) => message.accountId === accountId && refetch());
 

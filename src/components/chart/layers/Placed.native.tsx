@@ -14,6 +14,11 @@ export interface ShiftedProps extends PlacedProps {
   stretch?: number;
 }
 
+export interface ClippedProps extends PlacedProps {
+  width: number;
+  height: number;
+}
+
 export function Placed({ left = 0, top = 0, width, children }: PlacedProps) {
   return <View style={[styles.box, { left, top, width: width ?? '100%' }]}>{children}</View>;
 }
@@ -24,4 +29,11 @@ export function Shifted({ left = 0, top = 0, width, stretch = 1, children }: Shi
   return <View style={[styles.box, { width: width ?? '100%', transform }]}>{children}</View>;
 }
 
-const styles = StyleSheet.create({ box: { position: 'absolute', transformOrigin: 'left top' } });
+export function Clipped({ left = 0, top = 0, width, height, children }: ClippedProps) {
+  return <View style={[styles.box, styles.clipped, { left, top, width, height }]}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  clipped: { overflow: 'hidden' },
+  box: { position: 'absolute', transformOrigin: 'left top' },
+});

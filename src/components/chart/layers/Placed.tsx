@@ -1,1 +1,1 @@
-export { Placed, Shifted } from './Placed.native';
+export { Clipped, Placed, Shifted } from './Placed.native';

@@ -1,4 +1,4 @@
-import type { PlacedProps, ShiftedProps } from './Placed.native';
+import type { ClippedProps, PlacedProps, ShiftedProps } from './Placed.native';
 
 /** Plain elements: a frame moves dozens of these, and a web `View` costs several times as much to render. */
 
@@ -17,4 +17,9 @@ export function Shifted({ left = 0, top = 0, width, stretch = 1, children }: Shi
       {children}
     </div>
   );
+}
+
+/** With `overflow: hidden` it could scroll, and the browser would paint it again whenever its content slid. */
+export function Clipped({ left = 0, top = 0, width, height, children }: ClippedProps) {
+  return <div style={{ position: 'absolute', contain: 'strict', left, top, width, height }}>{children}</div>;
 }

@@ -25,7 +25,7 @@ interface Drag {
 
 interface Touch {
   device: Device;
-  fingers: number;
+  pinching: boolean;
   start: Point;
   last: Point;
   movedAt: number;
@@ -150,17 +150,21 @@ export function createControls(camera: Camera, sketch: Sketch) {
     press(at: Point, device: Device): void {
       camera.stopGliding();
       endTouch();
-      touch = { start: at, last: at, device, fingers: 1, movedAt: 0 };
+      touch = { start: at, last: at, device, pinching: false, movedAt: 0 };
       if (device === 'finger') holdTimer = setTimeout(hold, HOLD_MS);
     },
 
-    /** `at` is the middle of the fingers, which jumps when one comes or goes. */
-    move(at: Point, fingers: number): void {
+    /** A second finger turns whatever was going on into a pan, which a pinch zooms around. */
+    moveFingers(middle: Point, step: Point): void {
       if (!touch) return;
-      if (fingers !== touch.fingers) {
-        if (touch.drag?.sketching) sketch.letGo();
-        touch = { ...touch, last: at, fingers, drag: startPan() };
-      }
+      if (touch.drag?.sketching) sketch.letGo();
+      touch = { ...touch, last: middle, pinching: true, drag: touch.pinching ? touch.drag : startPan() };
+      camera.panBy(step);
+    },
+
+    move(at: Point): void {
+      if (!touch) return;
+      if (touch.pinching) touch = { ...touch, last: at, pinching: false };
       if (!touch.drag && distanceBetween(touch.start, at) < SLOP[touch.device]) return;
       touch.drag ??= startDrag(touch.start, touch.device);
       touch.drag.move(at, { x: at.x - touch.last.x, y: at.y - touch.last.y });
@@ -175,7 +179,7 @@ export function createControls(camera: Camera, sketch: Sketch) {
       const { start, last, device, drag, movedAt } = ended;
       if (drag) drag.end?.(last, performance.now() - movedAt > RESTED_MS ? 0 : pointsPerMs);
       else tap(start, device);
-      if (device === 'mouse') hover(last);
+      store.setState({ cursor: 'crosshair' });
     },
 
     /** The system took the touch away. */
