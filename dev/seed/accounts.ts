@@ -1,8 +1,11 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { Account, ConnectInput } from '../../domain/account';
 import { presetOf, rulesOfPreset } from '../../domain/firm/presets';
 import type { PlanInput } from '../../domain/plans/schema';
 import type { RulesInput } from '../../domain/rules';
+import { TICK_PERIOD } from '../broker/prices/marketShape';
 import type { BrokerAccount } from '../clients/brokerAccount';
+import { eventually } from '../clients/eventually';
 import type { HttpClient } from '../clients/http';
 import type { Habits } from './history';
 
@@ -51,12 +54,16 @@ async function openPositionsWithPlan({ api, sim, until }: Stage) {
 
 /** Gold falls against a position until Holdline itself closes it. */
 async function loseTheDay({ sim, until }: Stage) {
-  const [lots, ouncesALot] = [1, 100];
+  const [lots, ouncesALot, overshoot] = [1, 100, 25];
   await sim.open('XAUUSD', 'buy', lots);
-  const { lossLimits } = await until(({ positions }) => positions.length > 0);
-  const drop = Number(lossLimits[0]?.room) / (lots * ouncesALot) + 1;
-  await sim.post('/move', { symbol: 'XAUUSD', by: -drop, seconds: 2 });
-  return until(({ lockState, positions }) => lockState === 'paused_daily' && positions.length === 0);
+  await until(({ positions }) => positions.length > 0);
+  return eventually(async () => {
+    const { lossLimits, positions } = await until(({ protection }) => protection === 'protected');
+    if (positions.length === 0) return true;
+    const drop = (Number(lossLimits[0]?.room) + overshoot) / (lots * ouncesALot);
+    await sim.post('/move', { symbol: 'XAUUSD', by: -drop });
+    return sleep(1.5 * TICK_PERIOD, false);
+  });
 }
 
 export const DEMO_ACCOUNTS: DemoAccount[] = [

@@ -12,6 +12,7 @@ interface Fixtures {
 }
 
 export const test = base.extend<Fixtures>({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
   stack: ({}, provide) => provide(clientsOf(JSON.parse(process.env.SHARED_STACK!))),
   baseURL: ({ stack }, provide) => provide(stack.apiUrl),
   trader: async ({ stack }, provide) => provide(await stack.signUp()),

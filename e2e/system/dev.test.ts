@@ -143,4 +143,6 @@ test('killed outright, it leaves no server behind, and a second start has lost n
   expect(await sim.state()).toMatchObject({ balance, positions, deals });
   await sim.tick('EURUSD', 1.0993);
   expect((await sim.until((now) => now.positions.length === 0)).balance).toBe(9900);
+  const candles = await eventually(() => account.trader.get('/candles?symbol=EURUSD&tf=M1'));
+  expect(Number(candles.items[0].open)).toBe(1.1);
 });

@@ -1,3 +1,5 @@
+import type { Bar as Candle } from '../../../engine/broker';
+
 /** Times in this folder are the broker's clock, in milliseconds. */
 
 export interface Quote {
@@ -6,15 +8,9 @@ export interface Quote {
   ask: number;
 }
 
-/** Of the bid. `spread` is in price. */
-export interface Bar {
-  time: number;
-  open: number;
-  high: number;
-  low: number;
-  close: number;
+/** Of the bid. */
+export interface Bar extends Candle {
   ticks: number;
-  spread: number;
 }
 
 export interface PriceHistory {

@@ -5,7 +5,7 @@ import type { Session } from '../core/broker';
 import { DAY, HOUR, MINUTE } from '../core/clock';
 import { checkRequest, tradeRequestSchema } from '../core/orderSend';
 import { ticket } from '../core/setup';
-import { callFailed, invalidParams, notFound } from './lastError';
+import { callFailed, notFound } from './lastError';
 import * as views from './views';
 
 /** The package's functions that only read. Each takes its arguments in the documented form and no other. */
