@@ -2,7 +2,7 @@ import { dec } from '../../domain/decimal';
 import { directionOf } from '../../domain/market';
 import { durationOf, type Trade } from '../../domain/trade';
 import type { Format } from './format';
-import { wordPips, type TradeText } from './tradeWording';
+import { wordPips, wordSize, type TradeText } from './tradeWording';
 
 export interface CardFigure {
   label: string;
@@ -54,7 +54,6 @@ export function cardFactsOf(
   const [headline = t('card.closed'), ...lesser] = results.filter((result) => typeof result === 'string');
   const leading = dec(hideAmounts ? (pips ?? pnl) : pnl);
 
-  const side = t(`common:side.${trade.side}`);
   const known = (...figures: [string, string | null | undefined | false][]) =>
     figures.flatMap(([label, value]) => (value ? { label, value } : []));
   const [worst, best] = known(
@@ -65,7 +64,7 @@ export function cardFactsOf(
   return {
     outcome: leading.isZero() ? 'neutral' : leading.gt(0) ? 'gain' : 'loss',
     symbol: trade.symbol,
-    side: hideAmounts ? side : `${side} · ${t('lots', { lots: format.lots(trade.volume) })}`,
+    side: hideAmounts ? t(`common:side.${trade.side}`) : wordSize(trade, t, format),
     date: format.date(trade.closeTime),
     headline,
     subline: lesser.join(' · '),

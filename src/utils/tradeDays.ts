@@ -10,7 +10,7 @@ export type HistoryRow =
   | { kind: 'trade'; key: string; trade: Trade };
 
 const netsOf = (trades: Trade[]): Net[] =>
-  [...new Set(trades.map((trade) => trade.currency))].map((currency) => ({
+  [...new Set(trades.map((trade) => trade.currency))].sort().map((currency) => ({
     currency,
     netPnl: sumOf(trades, (trade) => (trade.currency === currency ? trade.pnl : 0)).toString(),
   }));

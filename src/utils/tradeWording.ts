@@ -14,6 +14,9 @@ export function wordClose({ reason, level }: Pick<TradeLeg, 'reason' | 'level'>,
 
 export const wordPips = (pips: string, t: TradeText): string => t('pips', { pips });
 
+export const wordSize = ({ side, volume }: Trade, t: TradeText, format: Format): string =>
+  `${t(`common:side.${side}`)} · ${t('lots', { lots: format.lots(volume) })}`;
+
 /** One plain sentence on what the trade could have made, and did not. */
 export function wordLeftBehind(trade: Trade, t: TradeText, format: Format): string {
   const { pips, mfePips, leftBehindPips, leftBehindAmount, currency } = trade;

@@ -28,7 +28,8 @@ interface HistoryFiltersProps {
 export function HistoryFilters({ filter, onChange, accounts = [] }: HistoryFiltersProps) {
   const { t } = useTranslation('history');
   const format = useFormat();
-  const roomForIcons = useBreakpoint().wide || accounts.length < 2;
+  const { narrow, wide } = useBreakpoint();
+  const roomForIcons = wide || (!narrow && accounts.length < 2);
   const [open, setOpen] = useState<FilterName>();
   const close = () => setOpen(undefined);
 

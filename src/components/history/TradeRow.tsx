@@ -5,10 +5,11 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Trade } from '../../../domain/trade';
-import { space, toneOfAmount } from '../../theme';
+import { space, toneOfAmount, useBreakpoint } from '../../theme';
 import { useFormat } from '../../utils/format';
 import { Card, IconTile, Text } from '../ui';
 
+const EN_SPACE = '\u2002';
 const SideTile = memo(IconTile);
 
 interface TradeRowProps {
@@ -21,6 +22,7 @@ export const TradeRow = memo(function TradeRow({ trade, accountLabel }: TradeRow
   const { t } = useTranslation(['history', 'common']);
   const navigation = useNavigation();
   const format = useFormat();
+  const { narrow } = useBreakpoint();
   const tone = toneOfAmount(trade.pnl);
   const details = [
     format.time(trade.closeTime),
@@ -35,11 +37,11 @@ export const TradeRow = memo(function TradeRow({ trade, accountLabel }: TradeRow
       style={styles.row}
       onPress={() => navigation.navigate('Trade', { accountId: trade.accountId, tradeId: trade.id })}
     >
-      <SideTile icon={trade.side === 'buy' ? ArrowUpRight : ArrowDownRight} tone={tone} />
+      {!narrow && <SideTile icon={trade.side === 'buy' ? ArrowUpRight : ArrowDownRight} tone={tone} />}
       <View style={styles.what}>
         <Text variant="strong" numberOfLines={1}>
           {trade.symbol}
-          <Text variant="caption">{`  ${t(`common:side.${trade.side}`)} ${format.lots(trade.volume)}`}</Text>
+          <Text variant="caption">{`${EN_SPACE}${t(`common:side.${trade.side}`)} ${format.lots(trade.volume)}`}</Text>
         </Text>
         <Text variant="detail" numberOfLines={1}>
           {details.filter(Boolean).join(' · ')}

@@ -11,6 +11,7 @@ export function ExcursionCard({ trade }: { trade: Trade }) {
   const { colors, tones } = useTheme();
   const format = useFormat();
   const { mfePips, maePips, capturedPct } = trade;
+  const kept = capturedPct && t('kept', { share: format.percent(capturedPct) });
 
   const end = (kind: 'mae' | 'mfe', tone: 'loss' | 'gain', align: 'left' | 'right') => {
     const [pips, amount] = [trade[`${kind}Pips`], trade[`${kind}Amount`]];
@@ -22,13 +23,13 @@ export function ExcursionCard({ trade }: { trade: Trade }) {
         <Text variant="subheading" align={align} tone={pips === null ? 'main' : tone} numeric>
           {pips === null ? t('common:unknown') : wordPips(format.pips(pips), t)}
         </Text>
-        {amount !== null && (
-          <Text variant="detail" align={align} numeric>
-            {format.money(amount, trade.currency)}
-            {kind === 'mfe' &&
-              capturedPct !== null &&
-              ` · ${t('kept', { share: format.percent(capturedPct) })}`}
-          </Text>
+        {[amount && format.money(amount, trade.currency), kind === 'mfe' && kept].map(
+          (note) =>
+            note && (
+              <Text key={note} variant="detail" align={align} numeric>
+                {note}
+              </Text>
+            ),
         )}
       </Stack>
     );

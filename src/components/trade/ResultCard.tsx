@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { durationOf, type Trade } from '../../../domain/trade';
 import { toneOfAmount, useBreakpoint } from '../../theme';
 import { useFormat } from '../../utils/format';
-import { wordClose, wordPips } from '../../utils/tradeWording';
+import { wordClose, wordPips, wordSize } from '../../utils/tradeWording';
 import { Badge, Figure, HeroCard, Row, Stack, Text, Well } from '../ui';
 
 export function ResultCard({ trade }: { trade: Trade }) {
@@ -33,18 +33,16 @@ export function ResultCard({ trade }: { trade: Trade }) {
 
   return (
     <HeroCard tone={tone}>
-      <Stack gap="lg">
+      <Stack>
+        <Row wrap>
+          <Text variant="heading" headingLevel={2} style={styles.grown}>
+            {trade.symbol}
+          </Text>
+          {trade.origin === 'expert' && <Badge icon={Bot} label={t('byExpert')} />}
+          <Badge tone="accent" label={wordSize(trade, t, format)} />
+        </Row>
         <Stack gap="none">
-          <Row wrap justify="space-between">
-            <Text variant="label">{t('net')}</Text>
-            <Row gap="xs">
-              {trade.origin === 'expert' && <Badge icon={Bot} label={t('byExpert')} />}
-              <Badge
-                tone="accent"
-                label={`${t(`common:side.${trade.side}`)} · ${t('lots', { lots: format.lots(trade.volume) })}`}
-              />
-            </Row>
-          </Row>
+          <Text variant="label">{t('net')}</Text>
           <Text variant={narrow ? 'title' : 'hero'} tone={tone} numeric>
             {format.signedMoney(trade.pnl, trade.currency)}
           </Text>
@@ -60,7 +58,7 @@ export function ResultCard({ trade }: { trade: Trade }) {
               key={figure.label}
               role="group"
               aria-label={figure.label}
-              style={[styles.well, { flexBasis: wide ? '20%' : '45%' }]}
+              style={[styles.grown, { flexBasis: wide ? '20%' : '45%' }]}
             >
               <Figure {...figure} />
             </Well>
@@ -71,4 +69,4 @@ export function ResultCard({ trade }: { trade: Trade }) {
   );
 }
 
-const styles = StyleSheet.create({ well: { flexGrow: 1 } });
+const styles = StyleSheet.create({ grown: { flexGrow: 1 } });

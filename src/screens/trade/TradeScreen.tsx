@@ -8,7 +8,7 @@ import {
   TradeLegs,
   TradeUnavailable,
 } from '../../components/trade';
-import { Button, Card, Page } from '../../components/ui';
+import { Button, Card, Page, PageScroll } from '../../components/ui';
 import { useAccount } from '../../hooks/data';
 import { useTrade } from '../../hooks/history/useTrades';
 import type { StackScreenProps } from '../../navigation/routes';
@@ -29,8 +29,9 @@ export function TradeScreen({ navigation, route: { params } }: StackScreenProps<
   return (
     <Page
       title={t('title')}
-      subtitle={[trade.symbol, label, `#${trade.positionId}`].filter(Boolean).join(' · ')}
+      subtitle={[label, `#${trade.positionId}`].filter(Boolean).join(' · ')}
       back
+      scroll={false}
       footer={
         <Button
           label={t('shareCard')}
@@ -39,13 +40,16 @@ export function TradeScreen({ navigation, route: { params } }: StackScreenProps<
         />
       }
     >
-      <ResultCard trade={trade} />
-      <ExcursionCard trade={trade} />
-      <Card>
-        <TradeChart trade={trade} />
-      </Card>
-      <ExecutionFigures trade={trade} />
-      {trade.legs.length > 1 && <TradeLegs trade={trade} />}
+      {/* Nothing in it takes focus, so it must itself, or a keyboard could not scroll it. */}
+      <PageScroll tabIndex={0}>
+        <ResultCard trade={trade} />
+        <ExcursionCard trade={trade} />
+        <Card>
+          <TradeChart trade={trade} />
+        </Card>
+        <ExecutionFigures trade={trade} />
+        {trade.legs.length > 1 && <TradeLegs trade={trade} />}
+      </PageScroll>
     </Page>
   );
 }

@@ -46,12 +46,12 @@ export function CardStudio({ trade }: { trade: Trade }) {
       base64: await takeBase64(draw),
     }));
 
+  const shareButton = (
+    <Button label={t('card.share')} icon={Share2} busy={busy} onPress={() => void shareImage()} />
+  );
+
   return (
-    <Page
-      title={t('card.title')}
-      back
-      footer={<Button label={t('card.share')} icon={Share2} busy={busy} onPress={shareImage} />}
-    >
+    <Page title={t('card.title')} back footer={!wide && shareButton}>
       <Stack gap={wide ? 'xxl' : 'lg'} style={wide && styles.sideBySide}>
         <View
           accessible
@@ -77,6 +77,7 @@ export function CardStudio({ trade }: { trade: Trade }) {
               onChange={setHideAmounts}
             />
           </RowGroup>
+          {wide && shareButton}
           <Text variant="caption" align="center">
             {t('card.privacy')}
           </Text>
