@@ -4,7 +4,7 @@ import { SettingsError } from '../../server/settings';
 import { eventually } from '../clients/eventually';
 
 /** Time for the last run to finish stopping. */
-const PATIENCE_MS = 3_000;
+const PATIENCE_MS = 10_000;
 
 /** Rejects if the port is taken; for 0, picks one. */
 export async function freePort(port: number): Promise<number> {
