@@ -6,7 +6,14 @@ import type { Chore } from './repeat';
 /** A job that throws is tried again, at growing intervals, for about three days. */
 export type Jobs = { [Name in JobName]?: (payload: JobPayloads[Name]) => Promise<void> };
 
-const JOBS_AT_ONCE = 5;
+const WORKER_OPTIONS = {
+  concurrentJobs: 5,
+  // One poll for all the workers, which would otherwise keep a connection each.
+  localQueue: { size: 5 },
+  // A stop waits only for results that are batched. Others could be lost, and their alerts sent again.
+  completeJobBatchDelay: 0,
+  failJobBatchDelay: 0,
+};
 
 /** A chore, because the runner gives up if a database outage stops it from finishing a job. */
 export function runningJobs(name: string, jobs: Jobs, { db, log, metrics }: ApiContext): Chore {
@@ -25,7 +32,7 @@ export function runningJobs(name: string, jobs: Jobs, { db, log, metrics }: ApiC
     const runner = await run({
       pgPool: db.$client,
       taskList: Object.fromEntries(tasks),
-      concurrency: JOBS_AT_ONCE,
+      preset: { worker: WORKER_OPTIONS },
       parsedCronItems: [],
       noHandleSignals: true,
       logger: new Logger(() => (_level, message) => log.debug(message)),

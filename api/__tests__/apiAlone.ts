@@ -53,6 +53,7 @@ export async function startApiAlone(env = {}) {
     push,
     mailTo,
     addApi,
+    stopFirstApi: () => running.shift().stop(),
     signUp: clientsOf({ apiUrl: url }).signUp,
     query: async (text, values) => (await db.$client.query(text, values)).rows,
 

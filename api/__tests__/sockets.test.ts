@@ -80,6 +80,10 @@ test.concurrent('another copy of the API carries on through a database outage', 
       await traderAt(alone.url, tablet.token).put('/drawings', { symbol: 'EURUSD', drawings: [line] });
       return kept.messages.some(({ type }) => type === 'drawings_changed');
     });
+
+    await alone.stopFirstApi();
+    await tablet.post('/auth/code', { email: trader.email });
+    await eventually(async () => expect(await alone.mailTo(trader.email)).toHaveLength(1));
   } finally {
     proxy.restore();
     await alone.stop();

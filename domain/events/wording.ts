@@ -43,10 +43,10 @@ export const wordTime = (iso: string, { language, timezone }: Reader): string =>
   });
 
 function wordDuration(ms: number, language: Language): string {
-  if (ms < 1_000) return `${Math.ceil(ms)} ms`;
-  if (ms < 60_000) return `${formatNumber(Math.round(ms / 100) / 10, language)} s`;
+  if (ms < 1_000) return `${Math.ceil(ms)}\u00a0ms`;
+  if (ms < 60_000) return `${formatNumber(Math.round(ms / 100) / 10, language)}\u00a0s`;
   const minutes = Math.round(ms / 60_000);
-  return minutes < 60 ? `${minutes} min` : `${Math.floor(minutes / 60)} h ${minutes % 60} min`;
+  return minutes < 60 ? `${minutes}\u00a0min` : `${Math.floor(minutes / 60)}\u00a0h ${minutes % 60}\u00a0min`;
 }
 
 /** With two decimals or more, as MetaTrader shows them. */

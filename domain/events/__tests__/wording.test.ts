@@ -114,7 +114,7 @@ test.each([
   [150_000, '3 min'],
   [7_500_000, '2 h 5 min'],
 ])('%d ms reads %s', (tookMs, text) => {
-  expect(word('flat', { reason: 'manual', tookMs }).body).toContain(`after ${text}.`);
+  expect(word('flat', { reason: 'manual', tookMs }).body.replace(/\s/g, ' ')).toContain(`after ${text}.`);
 });
 
 test("a broker's symbol name stays as it is", () => {

@@ -10,6 +10,8 @@ import { createTestDatabase } from '../../../test/database';
 
 const PRODUCT = ['package.json', 'api', 'db', 'domain', 'engine', 'server'];
 
+const NPM_ENV = { PATH: process.env.PATH, HOME: process.env.HOME, npm_config_update_notifier: 'false' };
+
 const newSecret = () => randomBytes(32).toString('base64url');
 
 /** The servers as an operator builds and starts them, in a copy of the project that has no dev/. */
@@ -46,8 +48,7 @@ export async function deploy() {
 
   const running = new Set();
   function npmRun(script, changes = {}) {
-    const { PATH, HOME } = process.env;
-    const env = { PATH, HOME, npm_config_update_notifier: 'false', ...settings, ...changes };
+    const env = { ...NPM_ENV, ...settings, ...changes };
     // In a process group of its own, so that a signal reaches the server behind npm.
     const child = spawn('npm', ['run', '--silent', script], { cwd: folder, env, detached: true });
     let output = '';
