@@ -4,7 +4,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useLayoutEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { CrashBoundary } from './src/components/CrashBoundary';
+import { CrashBoundary, CrashReportsContext } from './src/components/CrashBoundary';
 import { ToastHost } from './src/components/ui';
 import { ServicesProvider } from './src/contexts/ServicesContext';
 import { useUser } from './src/hooks/data';
@@ -40,17 +40,19 @@ export function App({ services, crashReports }: AppProps) {
     <GestureHandlerRootView>
       <SafeAreaProvider style={{ backgroundColor: theme.colors.page }}>
         <StatusBar style={theme.scheme === 'dark' ? 'light' : 'dark'} />
-        <CrashBoundary onError={crashReports?.report}>
-          <ServicesProvider services={services}>
-            <DeviceUpkeep crashReports={crashReports} />
-            {ready && (
-              <AppLock>
-                <AppNavigation />
-                <ToastHost />
-              </AppLock>
-            )}
-          </ServicesProvider>
-        </CrashBoundary>
+        <CrashReportsContext value={crashReports}>
+          <CrashBoundary>
+            <ServicesProvider services={services}>
+              <DeviceUpkeep crashReports={crashReports} />
+              {ready && (
+                <AppLock>
+                  <AppNavigation />
+                  <ToastHost />
+                </AppLock>
+              )}
+            </ServicesProvider>
+          </CrashBoundary>
+        </CrashReportsContext>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

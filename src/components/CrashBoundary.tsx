@@ -1,14 +1,15 @@
-import { Component, type ReactNode } from 'react';
+import { Component, createContext, type ReactNode } from 'react';
 import { i18n } from '../i18n';
+import type { CrashReports } from '../services/crashReports';
 import { Gate } from './brand';
 import { Button } from './ui';
 
-interface CrashBoundaryProps {
-  onError?: (error: Error) => void;
-  children: ReactNode;
-}
+export const CrashReportsContext = createContext<CrashReports | undefined>(undefined);
 
-export class CrashBoundary extends Component<CrashBoundaryProps, { crashed: boolean }> {
+/** Each screen has its own, so that a fault in one leaves the others, and Flatten, within reach. */
+export class CrashBoundary extends Component<{ children: ReactNode }, { crashed: boolean }> {
+  static contextType = CrashReportsContext;
+
   state = { crashed: false };
 
   static getDerivedStateFromError() {
@@ -16,7 +17,7 @@ export class CrashBoundary extends Component<CrashBoundaryProps, { crashed: bool
   }
 
   componentDidCatch(error: Error) {
-    this.props.onError?.(error);
+    (this.context as CrashReports | undefined)?.report(error);
   }
 
   render() {

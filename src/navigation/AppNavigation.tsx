@@ -1,8 +1,9 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { Fragment, useMemo } from 'react';
+import { useMemo } from 'react';
 import { APP_NAME } from '../components/brand';
 import { StaleBanner } from '../components/connection/StaleBanner';
+import { CrashBoundary } from '../components/CrashBoundary';
 import { PageChromeContext } from '../components/ui';
 import { useSignedIn } from '../hooks/data';
 import { AccountScreen } from '../screens/account/AccountScreen';
@@ -51,7 +52,7 @@ export function AppNavigation() {
         <Stack.Navigator
           screenOptions={{ headerShown: false }}
           screenLayout={({ route, children }) => (
-            <Fragment key={accountIdOf(route.params)}>{children}</Fragment>
+            <CrashBoundary key={accountIdOf(route.params)}>{children}</CrashBoundary>
           )}
         >
           {signedIn ? (

@@ -3,6 +3,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { use, useMemo, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { BrandBar } from '../components/brand';
+import { CrashBoundary } from '../components/CrashBoundary';
 import { PageChromeContext } from '../components/ui';
 import { ChartScreen } from '../screens/chart/ChartScreen';
 import { DashboardScreen } from '../screens/dashboard/DashboardScreen';
@@ -38,7 +39,9 @@ function TabScene({ children }: { children: ReactNode }) {
   const chrome = useMemo(() => ({ banner, header: <BrandBar />, tabBarRoom: TAB_BAR_ROOM }), [banner]);
   return (
     <View style={[styles.scene, Platform.OS === 'web' && !focused && styles.behind]}>
-      <PageChromeContext value={chrome}>{children}</PageChromeContext>
+      <PageChromeContext value={chrome}>
+        <CrashBoundary>{children}</CrashBoundary>
+      </PageChromeContext>
     </View>
   );
 }

@@ -65,7 +65,7 @@ export function Field({
           aria-disabled={disabled}
           accessibilityHint={error ?? hint}
           editable={!disabled}
-          placeholderTextColor={colors.textFaint}
+          placeholderTextColor={colors.textMuted}
           cursorColor={tones.accent.solid}
           maxFontSizeMultiplier={2}
           {...(secret && { secureTextEntry: !revealed, autoCapitalize: 'none', autoCorrect: false })}

@@ -7,8 +7,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout, radius, space, useBreakpoint, useTheme } from '../../theme';
 import { Concealable } from './Concealable';
 import { IconButton } from './IconButton';
+import { SectionHeading } from './SectionHeading';
 import { Row, Stack } from './Stack';
-import { Text } from './Text';
 
 export interface SheetProps {
   visible: boolean;
@@ -66,11 +66,8 @@ function OpenSheet({ onClose, title, subtitle, pinned, footer, children }: Sheet
           >
             {!wide && <View style={[styles.handle, { backgroundColor: colors.lineFirm }]} />}
             <Row style={styles.header}>
-              <Stack gap="xxs" grow>
-                <Text variant="heading" headingLevel={2}>
-                  {title}
-                </Text>
-                {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+              <Stack grow>
+                <SectionHeading title={title} subtitle={subtitle} />
               </Stack>
               <IconButton icon={X} label={t('close')} onPress={onClose} />
             </Row>
@@ -78,7 +75,7 @@ function OpenSheet({ onClose, title, subtitle, pinned, footer, children }: Sheet
             <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
               {children}
             </ScrollView>
-            {footer && <Stack style={styles.footer}>{footer}</Stack>}
+            {footer && <Stack style={[styles.footer, { borderColor: colors.lineFaint }]}>{footer}</Stack>}
           </Animated.View>
         </KeyboardAvoidingView>
       </Concealable>
@@ -101,5 +98,5 @@ const styles = StyleSheet.create({
   header: { paddingVertical: space.sm, paddingLeft: space.xl, paddingRight: space.lg },
   pinned: { paddingHorizontal: space.xl, paddingBottom: space.sm },
   body: { gap: space.lg, paddingTop: space.xs, paddingHorizontal: space.xl, paddingBottom: space.xl },
-  footer: { paddingTop: space.xs, paddingHorizontal: space.xl, paddingBottom: space.xl },
+  footer: { borderTopWidth: 1, paddingTop: space.lg, paddingHorizontal: space.xl, paddingBottom: space.xl },
 });

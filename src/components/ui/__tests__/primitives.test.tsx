@@ -3,7 +3,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { Button, DateField, LimitMeter, PickerField, Text, TimeField, toast, ToastHost } from '..';
 import { press, type } from '../../../../test/gestures';
-import { CrashBoundary } from '../../CrashBoundary';
+import { CrashBoundary, CrashReportsContext } from '../../CrashBoundary';
 
 test('a busy button cannot be pressed again', async () => {
   const onPress = jest.fn();
@@ -85,18 +85,20 @@ test('a toast replaces the one before it, and has its own time on screen', () =>
 
 test('a crash is reported, and the app can be tried again', async () => {
   jest.spyOn(console, 'error').mockImplementation(() => {});
-  const onError = jest.fn();
+  const report = jest.fn();
   let fault: Error | null = new Error('Broken');
   function Fragile() {
     if (fault) throw fault;
     return <Text>Working</Text>;
   }
   render(
-    <CrashBoundary onError={onError}>
-      <Fragile />
-    </CrashBoundary>,
+    <CrashReportsContext value={{ report }}>
+      <CrashBoundary>
+        <Fragile />
+      </CrashBoundary>
+    </CrashReportsContext>,
   );
-  expect(onError).toHaveBeenCalledWith(fault);
+  expect(report).toHaveBeenCalledWith(fault);
 
   fault = null;
   await press('Try again');
