@@ -62,7 +62,7 @@ export function LiveTab({ accountId }: { accountId: string }) {
       data={positionIds}
       keyExtractor={(id) => id}
       renderItem={({ item }) => <PositionCard accountId={accountId} positionId={item} />}
-      windowSize={3}
+      windowSize={5}
       ListHeaderComponent={<Overview accountId={accountId} />}
       ListEmptyComponent={<NoPositions accountId={accountId} />}
       ListFooterComponent={

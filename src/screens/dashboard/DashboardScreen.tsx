@@ -22,7 +22,7 @@ function AccountList({ connect }: { connect: Action }) {
       data={useAccountIds()}
       keyExtractor={(id) => id}
       initialNumToRender={3}
-      windowSize={3}
+      windowSize={5}
       renderItem={({ item }) => <AccountCard accountId={item} />}
       ListEmptyComponent={
         loaded ? (
