@@ -5,16 +5,18 @@ import { accounts } from '../db/schema/accounts';
 import { exitPlans } from '../db/schema/guarding';
 import { pageOf } from '../domain/envelopes';
 import { choiceInput, id, optionalInput } from '../domain/fields';
-import { exitPlanSchema, PLAN_STATUSES, planInputSchema, type ExitPlan } from '../domain/plans/schema';
+import {
+  exitPlanSchema,
+  OPEN_STATUSES,
+  PLAN_STATUSES,
+  planInputSchema,
+  type ExitPlan,
+} from '../domain/plans/schema';
 import { accountScope, ownedAccount } from './accounts/store';
 import type { Routes } from './context';
 import { ApiError } from './http/errors';
 import { cursorTime, readCursor, toPage } from './http/paging';
 import { accountListQuery, idParams } from './http/schemas';
-
-const OPEN_STATUSES: ExitPlan['status'][] = ['pending', 'attached'];
-
-export const isOpenPlan = (plan: ExitPlan): boolean => OPEN_STATUSES.includes(plan.status);
 
 const selectPlans = (db: Queryable, ...conditions: (SQL | undefined)[]) =>
   db

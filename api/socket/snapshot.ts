@@ -1,9 +1,10 @@
 import type { Queryable } from '../../db/client';
 import type { AccountLive } from '../../domain/account';
+import { isOpenPlan } from '../../domain/plans/schema';
 import type { AccountUpdate, ServerMessage } from '../../domain/socket';
 import type { OwnedAccount } from '../accounts/store';
 import { toAccount } from '../accounts/view';
-import { isOpenPlan, openPlans } from '../plans';
+import { openPlans } from '../plans';
 import { currentRules } from '../rules';
 
 export type Snapshot = Extract<ServerMessage, { type: 'snapshot' }>;

@@ -65,7 +65,10 @@ export const exitPlanSchema = planDraftSchema.extend({
 });
 export type ExitPlan = z.infer<typeof exitPlanSchema>;
 
-const levelFieldsSchema = z
+export const OPEN_STATUSES: ExitPlan['status'][] = ['pending', 'attached'];
+export const isOpenPlan = (plan: ExitPlan): boolean => OPEN_STATUSES.includes(plan.status);
+
+export const levelInputSchema = z
   .object({
     kind: choiceInput(LEVEL_KINDS),
     trigger: decimalInput('price', (value) => (value.isZero() ? 'not_positive' : null)),
@@ -93,7 +96,7 @@ export const planInputSchema = z
     trailDistancePips: optionalInput(priceInput),
     trailActivationPips: optionalInput(priceInput),
     levels: z
-      .array(levelFieldsSchema)
+      .array(levelInputSchema)
       .max(4 * MAX_LEVELS_OF_A_KIND, problem('too_many_levels'))
       .default([]),
   })
