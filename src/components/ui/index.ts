@@ -23,6 +23,7 @@ export { PageScroll, usePageInsets, usePageScrollProps } from './PageScroll';
 export { useDocumentTitle } from './PageTitle';
 export { PickerField } from './PickerField';
 export { PickerSheet, type PickerOption } from './PickerSheet';
+export { ReorderList } from './ReorderList';
 export { SectionHeading } from './SectionHeading';
 export { Segmented } from './Segmented';
 export { Sheet } from './Sheet';
