@@ -1,0 +1,3 @@
+export { IdlePlansNotice } from './IdlePlansNotice';
+export { PlanCard } from './PlanCard';
+export { LEVEL_TONES, usePlanWording } from './usePlanWording';

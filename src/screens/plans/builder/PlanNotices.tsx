@@ -1,0 +1,53 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ExitPlan } from '../../../../domain/plans/schema';
+import { Notice } from '../../../components/ui';
+import { useFormat } from '../../../utils/format';
+import { formOf } from './planForm';
+import type { PlanEditor } from './usePlanEditor';
+
+/** An untouched form follows its plan. One that has been typed in is only replaced when the trader asks. */
+export function PlanChangeNotice({ editor, plan }: { editor: PlanEditor; plan: ExitPlan }) {
+  const { t } = useTranslation('plans');
+  const format = useFormat();
+  const { form, edited, busy } = editor;
+  const { isDirty } = form.formState;
+  const version = JSON.stringify(formOf(plan, format));
+  const [loaded, setLoaded] = useState(version);
+  const outdated = loaded !== version && !busy;
+
+  function reload() {
+    form.reset(formOf(plan, format));
+    setLoaded(version);
+  }
+  const follow = useEffectEvent(reload);
+  useEffect(() => {
+    if (outdated && !isDirty) follow();
+  }, [outdated, isDirty]);
+
+  if (!edited) return <Notice tone="warning" message={t('builder.finished')} />;
+  if (!outdated || !isDirty) return null;
+  return (
+    <Notice
+      tone="warning"
+      message={t('builder.changed')}
+      action={{ label: t('builder.reload'), onPress: reload }}
+    />
+  );
+}
+
+export function QueueNotice({
+  editor: { otherPlans, values, positionId, edited, busy },
+}: {
+  editor: PlanEditor;
+}) {
+  const { t } = useTranslation('plans');
+  const goesFirst = ({ status, symbol, side, createdAt }: ExitPlan) =>
+    status === 'pending' &&
+    symbol === values.symbol &&
+    side === values.side &&
+    (!edited || createdAt < edited.createdAt);
+  // While a save is on its way, the socket may already have brought this very plan.
+  if (busy || positionId !== null || !otherPlans.some(goesFirst)) return null;
+  return <Notice message={t('builder.queued')} />;
+}

@@ -1,0 +1,77 @@
+import { startTransition, useState } from 'react';
+import { dec, floorToStep } from '../../../../domain/decimal';
+import { optionalInput, priceInput } from '../../../../domain/fields';
+import type { Quote } from '../../../../domain/market';
+import { ladderOf, type LadderTrade } from '../../../../domain/plans/ladder';
+import type { VolumeRules } from '../../../../domain/plans/levels';
+import { useAccount, useQuotes } from '../../../hooks/data';
+import { problemsAt } from './planForm';
+import type { PlanEditor } from './usePlanEditor';
+
+const entryInput = optionalInput(priceInput);
+
+const isTradable = (lots: string, { volumeMin, volumeStep }: VolumeRules) =>
+  dec(lots).gte(volumeMin) && floorToStep(dec(lots), volumeStep).eq(lots);
+
+/** The trade that a plan with no position is shown on: typed lots, at a typed price or the market's. */
+function useSupposedTrade({ accountId, values, position, symbol: { data: symbol } }: PlanEditor) {
+  const [lotsText, setLotsText] = useState('1');
+  const [typedEntry, setTypedEntry] = useState({ symbol: '', text: '' });
+  const [quote, setQuote] = useState<Quote>();
+  useQuotes(accountId, position ? undefined : symbol?.name, (next) => startTransition(() => setQuote(next)));
+
+  const market = (quote?.symbol === symbol?.name ? quote : symbol)?.[values.side === 'buy' ? 'ask' : 'bid'];
+  const entryText = typedEntry.symbol === values.symbol ? typedEntry.text : '';
+  const lots = priceInput.safeParse(lotsText);
+  const entry = entryInput.safeParse(entryText);
+  const offStep = Boolean(symbol && lots.data && !isTradable(lots.data, symbol));
+  const price = entry.success ? (entry.data ?? market) : null;
+
+  return {
+    trade:
+      price && lots.data && !offStep
+        ? { entry: dec(price), current: dec(price), base: dec(lots.data), held: dec(lots.data) }
+        : null,
+    lots: { text: lotsText, setText: setLotsText, problem: lots.error?.issues[0]?.message, offStep },
+    entry: {
+      text: entryText,
+      setText: (text: string) => setTypedEntry({ symbol: values.symbol, text }),
+      problem: entry.error?.issues[0]?.message,
+      market,
+    },
+  };
+}
+
+export function usePlanPreview(editor: PlanEditor) {
+  const { accountId, values, levels, attached, position, prices, pipSize } = editor;
+  const { side } = values;
+  const symbol = editor.symbol.data;
+  const currency = useAccount(accountId, (account) => account.currency);
+  const { trade: supposedTrade, ...supposed } = useSupposedTrade(editor);
+
+  const sized =
+    position && prices
+      ? { ...prices, base: dec(attached?.volume ?? position.volume), held: dec(position.volume) }
+      : supposedTrade;
+  if (!sized || !symbol || !pipSize) return { supposed, currency, worked: null };
+
+  const trade: LadderTrade = {
+    ...sized,
+    trailStop: attached && position?.trailingStop ? dec(position.trailingStop) : null,
+    breakEvenActive: attached?.breakEvenActive ?? false,
+  };
+  const wrongAtEntry = problemsAt({ entry: trade.entry, pipSize }, side, levels);
+  const trailPips = (text: string) => (values.trailing ? (priceInput.safeParse(text).data ?? null) : null);
+  const plan = {
+    side,
+    pipSize,
+    levels: levels.filter(({ kind, row }) => !wrongAtEntry[`${kind}.${row}.trigger`]),
+    trailDistancePips: trailPips(values.trailDistancePips),
+    trailActivationPips: trailPips(values.trailActivationPips),
+  };
+  const ladder = ladderOf(plan, trade, symbol);
+  return { supposed, currency, worked: { ladder, trade, wrongAtEntry, digits: symbol.digits } };
+}
+
+export type PlanPreview = ReturnType<typeof usePlanPreview>;
+export type WorkedPreview = NonNullable<PlanPreview['worked']>;
