@@ -21,7 +21,8 @@ export type StackParams = {
   ResetPassword: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Connect: { accountId?: string } | undefined;
-  Account: { accountId: string; tab: AccountTab };
+  /** `programme` is the preset that an account without rules starts from. */
+  Account: { accountId: string; tab: AccountTab; programme?: string };
   PlanBuilder: { accountId: string; planId?: string; copyOf?: string; positionId?: string };
   Trade: { accountId: string; tradeId: string };
   TradeCard: { accountId: string; tradeId: string };

@@ -1,0 +1,4 @@
+export { FloorWells } from './FigureWells';
+export { FirmPolicy } from './FirmPolicy';
+export { ProgrammeField } from './ProgrammeField';
+export { SourceLink } from './SourceLink';
