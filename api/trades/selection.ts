@@ -1,4 +1,4 @@
-import { and, eq, gt, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gt, min, sql, sum, type SQL } from 'drizzle-orm';
 import type { Database } from '../../db/client';
 import { trades, tradeSums } from '../../db/schema/ledger';
 import { PERIOD_HOURS } from '../../db/tradeSums';
@@ -49,13 +49,15 @@ export const within = (
 export function runsOf(db: Database, selection: Selection) {
   const { accountId, origin, symbol } = tradeSums;
   const runs = db
-    .selectDistinctOn(selection.symbol ? [accountId, origin, symbol] : [accountId, origin], {
+    .select({
       accountId,
       origin,
-      symbol,
+      symbol: min(symbol).as('run_symbol'),
+      size: sum(tradeSums.trades).as('run_size'),
     })
     .from(tradeSums)
     .where(longestSums(selection))
+    .groupBy(accountId, origin, ...(selection.symbol ? [symbol] : []))
     .as('runs');
   const inRun = and(
     eq(trades.accountId, runs.accountId),

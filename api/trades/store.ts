@@ -1,4 +1,5 @@
-import { and, desc, eq, sql, sum } from 'drizzle-orm';
+import { and, desc, getTableColumns, sql, sum } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
 import { z } from 'zod';
 import type { Database } from '../../db/client';
 import { trades, tradeSums } from '../../db/schema/ledger';
@@ -11,13 +12,22 @@ import { longestSums, runsOf, within, type Selection } from './selection';
 export const tradeId = z.string().regex(/^\d{1,20}(-\d{1,20})?$/);
 const cursorKey = z.tuple([cursorTime, tradeId, id]);
 
-const toTrade = ({ lookupsLeft, ...row }: typeof trades.$inferSelect, currency: string): Trade => ({
-  ...row,
-  currency,
-  openTime: row.openTime?.toISOString() ?? null,
-  closeTime: row.closeTime.toISOString(),
-  forensicsPending: lookupsLeft > 0,
-});
+type Row = Omit<Trade, 'currency' | 'forensicsPending'> & { lookupsLeft: number };
+
+/** PostgreSQL names the fields itself, since Drizzle's mapping of each cell would double a page's time. */
+const FIELDS = sql.raw(
+  Object.keys(getTableColumns(trades))
+    .map((field) => `trades.${toSnakeCase(field)} as "${field}"`)
+    .join(', '),
+);
+
+const toTrade = ({ lookupsLeft, ...row }: Row, currency: string): Trade =>
+  Object.assign(row, {
+    currency,
+    openTime: row.openTime && new Date(row.openTime).toISOString(),
+    closeTime: new Date(row.closeTime).toISOString(),
+    forensicsPending: lookupsLeft > 0,
+  });
 
 /** Newest first. */
 export async function readTradePage(
@@ -28,28 +38,17 @@ export async function readTradePage(
 ): Promise<Page<Trade>> {
   const after = readCursor(cursor, cursorKey);
   const { runs, inRun } = runsOf(db, selection);
-  const head = db
-    .select()
-    .from(trades)
-    .where(
-      and(
-        inRun,
-        within(trades.closeTime, selection.period),
-        after ? sql`${trades.closeTime} <= ${after[0]}` : undefined,
-        after ? sql`(${trades.closeTime}, ${trades.id}, ${trades.accountId}) < ${after}` : undefined,
-      ),
-    )
-    .orderBy(desc(trades.closeTime), desc(trades.id))
-    .limit(limit + 1)
-    .as('head');
-  const rows = await db
-    .select()
-    .from(runs)
-    .crossJoinLateral(head)
-    .orderBy(desc(head.closeTime), desc(head.id), desc(head.accountId))
-    .limit(limit + 1);
+  const afterCursor = after
+    ? sql`close_time <= ${after[0]} and (close_time, id, trades.account_id) < ${after}`
+    : undefined;
+  const { rows } = await db.execute<Row>(sql`
+    select ${FIELDS} from ${runs}, lateral (
+      select * from ${trades} where ${and(inRun, within(trades.closeTime, selection.period), afterCursor)}
+      order by close_time desc, id desc limit ${limit + 1}
+    ) as trades
+    order by trades.close_time desc, trades.id desc, trades.account_id desc limit ${limit + 1}`);
 
-  const found = rows.flatMap(({ head: row }) => {
+  const found = rows.flatMap((row) => {
     const account = selection.accounts.get(row.accountId);
     return account ? toTrade(row, account.currency) : [];
   });
@@ -61,10 +60,10 @@ export async function readTrade(
   account: { id: string; currency: string | null },
   wantedId: string,
 ): Promise<Trade | null> {
-  const [row] = await db
-    .select()
-    .from(trades)
-    .where(and(eq(trades.accountId, account.id), eq(trades.id, wantedId)));
+  const { rows } = await db.execute<Row>(
+    sql`select ${FIELDS} from ${trades} where account_id = ${account.id} and id = ${wantedId}`,
+  );
+  const [row] = rows;
   return row && account.currency ? toTrade(row, account.currency) : null;
 }
 

@@ -1,4 +1,4 @@
-import { sql, type SQL } from 'drizzle-orm';
+import { sql, sum, type SQL } from 'drizzle-orm';
 import type { Database } from '../../db/client';
 import { accounts } from '../../db/schema/accounts';
 import { trades, tradeSums } from '../../db/schema/ledger';
@@ -11,6 +11,8 @@ import { matchingSums, runsOf, within, type Selection } from './selection';
 const HOUR_MS = 3_600_000;
 const FEWEST_CURVE_STEPS = 30;
 const MOST_CURVE_STEPS = 120;
+/** This many are quick to read one by one, which gives the truest curve. */
+const FEW_TRADES = 250;
 
 /** Whole summed periods of `hours`, or with null a remainder that is read trade by trade. */
 type Piece = Period & { hours: number | null };
@@ -30,8 +32,8 @@ function piecesOf({ start, end }: Period, [hours, ...shorter]: number[]): Piece[
   ];
 }
 
-/** From the selection's first close to its last. */
-async function tradedPeriod(db: Database, selection: Selection): Promise<Period | null> {
+/** From the selection's first close to its last, and how many trades that holds at most. */
+async function tradedPeriod(db: Database, selection: Selection) {
   const { runs, inRun } = runsOf(db, selection);
   const closeTime = (extreme: 'min' | 'max') => sql<Date | null>`${sql.raw(extreme)}((
     select ${sql.raw(extreme)}(close_time) from ${trades}
@@ -40,9 +42,12 @@ async function tradedPeriod(db: Database, selection: Selection): Promise<Period 
     .select({
       first: closeTime('min').mapWith(trades.closeTime),
       last: closeTime('max').mapWith(trades.closeTime),
+      mostTrades: sum(runs.size).mapWith(Number),
     })
     .from(runs);
-  return found?.first && found.last ? { start: found.first.getTime(), end: found.last.getTime() + 1 } : null;
+  return found?.first && found.last
+    ? { start: found.first.getTime(), end: found.last.getTime() + 1, mostTrades: found.mostTrades }
+    : null;
 }
 
 function selectPiece(db: Database, selection: Selection, piece: Piece): SQL {
@@ -94,8 +99,12 @@ export async function summariseTrades(db: Database, selection: Selection): Promi
   const traded = await tradedPeriod(db, selection);
   if (!traded) return [];
   const lengthMs = traded.end - traded.start;
-  const fineEnough = PERIOD_HOURS.filter((hours) => hours * HOUR_MS * FEWEST_CURVE_STEPS <= lengthMs);
-  const pieces = piecesOf(traded, fineEnough).map((piece) => selectPiece(db, selection, piece));
+  const fineEnough = PERIOD_HOURS.filter(
+    (hours) => hours === 1 || hours * HOUR_MS * FEWEST_CURVE_STEPS <= lengthMs,
+  );
+  const pieces = piecesOf(traded, traded.mostTrades > FEW_TRADES ? fineEnough : []).map((piece) =>
+    selectPiece(db, selection, piece),
+  );
 
   const { rows: steps } = await db.execute<Step>(sql`
     select currency, (extract(epoch from max(time)) * 1000)::float8 as time,

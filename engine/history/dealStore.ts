@@ -4,7 +4,8 @@ import type { Queryable, Transaction } from '../../db/client';
 import { deals } from '../../db/schema/ledger';
 import type { Deal } from '../broker';
 import { inDealOrder } from '../ledger/deals';
-import { insertMany } from './insertMany';
+import { insertMany, type RowOf } from './insertMany';
+import { mapInTurns } from './turns';
 
 /** The position identifier of a deposit, a charge and the like. */
 export const NO_POSITION = '0';
@@ -23,8 +24,11 @@ const selectDeals = (db: Queryable, accountId: string, ...conditions: SQL[]) =>
 /** Stores deals by ticket, and answers those that were new or have changed. */
 export async function storeDeals(tx: Transaction, accountId: string, given: Deal[]): Promise<Deal[]> {
   if (given.length === 0) return [];
-  const latest = new Map(given.map((deal) => [deal.ticket, { ...deal, accountId }]));
-  const written = await insertMany(tx, deals, [...latest.values()])
+  const latest = new Map(given.map((deal) => [deal.ticket, deal]));
+  const rows = await mapInTurns(latest.values(), (deal) =>
+    JSON.stringify({ ...deal, accountId } satisfies RowOf<typeof deals>),
+  );
+  const written = await insertMany(tx, deals, rows)
     .onConflictDoUpdate({
       target: [deals.ticket, deals.accountId],
       set: INCOMING_DEAL,
@@ -32,6 +36,13 @@ export async function storeDeals(tx: Transaction, accountId: string, given: Deal
     })
     .returning({ ticket: deals.ticket });
   return written.flatMap(({ ticket }) => latest.get(ticket) ?? []);
+}
+
+export function groupByPosition(given: Deal[]): Map<string, Deal[]> {
+  const byPosition = new Map(given.map((deal): [string, Deal[]] => [deal.positionId, []]));
+  byPosition.delete(NO_POSITION);
+  for (const deal of given) byPosition.get(deal.positionId)?.push(deal);
+  return byPosition;
 }
 
 /** Every deal of the positions. Those `atHand` are not read again. */
@@ -47,9 +58,7 @@ export async function loadDealsByPosition(
     sql`${deals.positionId} = any(${sql.param(positionIds)})`,
     sql`${deals.ticket} <> all(${sql.param(atHand.map((deal) => deal.ticket))})`,
   );
-  const byPosition = new Map(positionIds.map((id): [string, Deal[]] => [id, []]));
-  for (const deal of [...atHand, ...others]) byPosition.get(deal.positionId)?.push(deal);
-  return byPosition;
+  return groupByPosition([...atHand, ...others]);
 }
 
 /** The deals since `since`, with the earlier deals of their positions, oldest first. */

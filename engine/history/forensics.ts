@@ -13,7 +13,7 @@ const BATCH_TRADES = 20;
 const FRESH_MS = 3_600_000;
 /** After an older trade, rest this many times as long as it took, which leaves the terminal to the charts. */
 const REST_FACTOR = 4;
-const SHORTEST_REST_MS = 20;
+const SHORTEST_REST_MS = 50;
 const LONGEST_REST_MS = 2_000;
 
 /** Reads what `known` lacks into `found`, which keeps what it has if a later read fails. */

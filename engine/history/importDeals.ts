@@ -3,9 +3,10 @@ import { sql } from 'drizzle-orm';
 import type { Deal } from '../broker';
 import { isTradeDeal } from '../ledger/deals';
 import type { HistoryContext } from './context';
-import { loadOldestDeal, tallyStoredDeals } from './dealStore';
+import { groupByPosition, loadOldestDeal, tallyStoredDeals } from './dealStore';
 import type { Span } from './excursion';
 import { recordLedger } from './recordLedger';
+import { deriveTrades, type Rebuild } from './tradeStore';
 
 /**
  * The import keeps no cursor. It compares the broker's count of deals with ours, and narrows down to the spans
@@ -16,14 +17,16 @@ const SECOND_MS = 1_000;
 const DAY_MS = 86_400_000;
 const BEFORE_MT5 = Date.UTC(2005, 0);
 /** A slice is parsed and stored on the guards' thread, so its size is what a tick may have to wait for. */
-const SLICE_DEALS = 300;
-const MOST_PARTS = 8;
+const SLICE_DEALS = 400;
+const LARGEST_SLICE_DEALS = 500;
+const MOST_PARTS = 24;
 const FIRST_ANALYSIS_DEALS = 4_000;
 
-interface Slice {
+interface Slice extends Pick<Rebuild, 'drafts'> {
   /** Empty when they are all stored already. */
   deals: Deal[];
   count: number;
+  surplus: number;
 }
 
 /** MT5 takes whole seconds. */
@@ -36,12 +39,24 @@ function split([from, to]: Span, parts: number): Span[] {
   );
 }
 
-async function isStored({ db, accountId, broker }: HistoryContext, [from, to]: Span, count: number) {
+/** How many more deals the broker has in the span than we do. Below zero, it has archived some. */
+async function surplusOf({ db, accountId, broker }: HistoryContext, [from, to]: Span, count: number) {
   const stored = await tallyStoredDeals(db, accountId, from, to);
-  if (stored.count !== count || stored.newest === null) return false;
+  if (stored.count !== count || stored.newest === null) return count - stored.count;
   // The counts also agree if the broker has archived as many old deals as it has new ones.
   const after = wholeSecond(stored.newest) + SECOND_MS;
-  return after >= to || (await broker.countDeals(after, to)) === 0;
+  return after < to ? broker.countDeals(after, to) : 0;
+}
+
+async function readSlice({ accountId, broker, symbols, openPositionIds }: HistoryContext, span: Span) {
+  const deals = await broker.deals(...span);
+  await symbols.fetch(deals.filter(isTradeDeal).map((deal) => deal.symbol));
+  const drafts = await deriveTrades(accountId, {
+    dealsByPosition: groupByPosition(deals),
+    symbolOf: symbols.get,
+    openPositionIds: openPositionIds(),
+  });
+  return { deals, drafts };
 }
 
 /**
@@ -57,10 +72,11 @@ async function* slicesOf(
   const { broker, signal } = context;
   const [from, to] = span;
   if (count === 0) return;
-  if (!correctTimes && (await isStored(context, span, count))) {
-    yield { deals: [], count };
-  } else if (count <= SLICE_DEALS || to - from <= SECOND_MS) {
-    yield { deals: await broker.deals(from, to), count };
+  const surplus = await surplusOf(context, span, count);
+  if (surplus === 0 && !correctTimes) {
+    yield { deals: [], count, surplus };
+  } else if (count <= LARGEST_SLICE_DEALS || to - from <= SECOND_MS) {
+    yield { ...(await readSlice(context, span)), count, surplus };
   } else {
     const parts = split(span, Math.min(MOST_PARTS, Math.ceil(count / SLICE_DEALS)));
     for (const part of correctTimes ? parts.reverse() : parts) {
@@ -89,40 +105,44 @@ const refreshStatistics = ({ db }: HistoryContext) =>
       trade_sums (account_id, hours, start)`);
 
 /** Answers whether any trade changed. */
-async function store(context: HistoryContext, deals: Deal[]): Promise<boolean> {
-  const { accountId, symbols, signal } = context;
-  await symbols.fetch(deals.filter(isTradeDeal).map((deal) => deal.symbol));
-  signal.throwIfAborted();
-  return context.write((tx) =>
-    recordLedger(tx, accountId, { deals, fills: [], excursions: [] }, symbols.get, context.openPositionIds()),
+const store = (
+  { accountId, symbols, write, openPositionIds }: HistoryContext,
+  slice: Slice,
+): Promise<boolean> =>
+  write((tx) =>
+    recordLedger(tx, accountId, { ...slice, fills: [], excursions: [] }, symbols.get, openPositionIds()),
   );
-}
 
-/** Stores every deal that the broker has and we lack. Answers how many the broker has. */
-export async function importDeals(context: HistoryContext): Promise<number> {
+/** Stores every deal that the broker has and we lack. Answers how many it has, and whether any was news. */
+export async function importDeals(context: HistoryContext): Promise<{ total: number; gained: boolean }> {
   const { broker } = context;
   const ever: Span = [BEFORE_MT5, wholeSecond(Date.now()) + DAY_MS];
   const total = await broker.countDeals(...ever);
   const correctTimes = await storedTimesAreWrong(context);
 
-  // The stream reads the next slice from the broker while this one is being stored.
+  // The stream reads and derives the next slice while PostgreSQL stores this one.
   const slices: AsyncIterable<Slice> = Readable.from(slicesOf(context, ever, total, correctTimes));
   let passed = 0;
   let stored = 0;
   let analyseAt = FIRST_ANALYSIS_DEALS;
-  for await (const { deals, count } of slices) {
-    passed += count;
-    if (deals.length === 0) continue;
-    if (!(await store(context, deals))) continue;
-    context.onTradesChanged();
-    const progressPct = Math.min(99, Math.floor((100 * passed) / total));
-    context.onProgress({ state: 'running', progressPct, deals: passed });
-    stored += deals.length;
+  for await (const slice of slices) {
+    passed += slice.count;
+    const tradesChanged = slice.deals.length > 0 && (await store(context, slice));
+    if (tradesChanged) context.onTradesChanged();
+    else if (slice.surplus <= 0) continue;
+    if (passed < total) {
+      context.onProgress({
+        state: 'running',
+        progressPct: Math.floor((100 * passed) / total),
+        deals: passed,
+      });
+    }
+    stored += slice.deals.length;
     if (stored >= analyseAt) {
       await refreshStatistics(context);
       analyseAt *= 8;
     }
   }
   if (stored >= FIRST_ANALYSIS_DEALS) await refreshStatistics(context);
-  return total;
+  return { total, gained: stored > 0 };
 }

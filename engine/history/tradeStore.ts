@@ -1,4 +1,3 @@
-import { setImmediate as yieldToTicks } from 'node:timers/promises';
 import { and, desc, eq, sql } from 'drizzle-orm';
 import type { Queryable, Transaction } from '../../db/client';
 import { trades } from '../../db/schema/ledger';
@@ -7,12 +6,15 @@ import type { Deal } from '../broker';
 import { isFlat, tradesOfPosition } from '../ledger/trades';
 import { describeTrade } from './describeTrade';
 import { lifeOf } from './excursion';
-import { insertMany } from './insertMany';
-import { loadNotes } from './noteStore';
+import { insertMany, type RowOf } from './insertMany';
+import { loadNotes, Notebook } from './noteStore';
 import type { SymbolFacts } from './scale';
+import { mapInTurns } from './turns';
 
 const LOOKUP_TRIES = 3;
-const LONGEST_TURN_MS = 0.25;
+
+/** A position's trades as rows of JSON, and how many deals they were derived from. */
+type Derived = Map<string, { dealCount: number; rows: string[] }>;
 
 export interface Rebuild {
   dealsByPosition: Map<string, Deal[]>;
@@ -20,29 +22,41 @@ export interface Rebuild {
   openPositionIds: string[];
   /** By position. Any other is due to be looked up afresh. */
   lookupsLeft?: Map<string, number>;
+  /** Derived ahead from some of these deals. Each stands if its position proves to have no others, and no notes. */
+  drafts?: Derived;
+}
+
+export async function deriveTrades(
+  accountId: string,
+  rebuild: Rebuild,
+  notebook = new Notebook(),
+): Promise<Derived> {
+  function derive(positionId: string, deals: Deal[]) {
+    const draft = rebuild.drafts?.get(positionId);
+    if (draft?.dealCount === deals.length && !notebook.has(positionId)) return draft;
+
+    const siblings = tradesOfPosition(deals);
+    const lookupsLeft = rebuild.lookupsLeft?.get(positionId) ?? LOOKUP_TRIES;
+    const rows = siblings.filter(isFlat).flatMap((trade) => {
+      const mayGoOn = trade === siblings.at(-1) && !lifeOf(trade);
+      if (mayGoOn && rebuild.openPositionIds.includes(positionId)) return [];
+      const figures = describeTrade(trade, siblings, notebook.of(positionId), rebuild.symbolOf(trade.symbol));
+      return JSON.stringify(
+        Object.assign(figures, { accountId, lookupsLeft }) satisfies RowOf<typeof trades>,
+      );
+    });
+    return { dealCount: deals.length, rows };
+  }
+  return new Map(
+    await mapInTurns(rebuild.dealsByPosition, ([id, deals]) => [id, derive(id, deals)] as const),
+  );
 }
 
 /** Derives the positions' trades again from their deals and notes. Answers whether there was or is any. */
 export async function rebuildTrades(tx: Transaction, accountId: string, rebuild: Rebuild): Promise<boolean> {
   const positionIds = [...rebuild.dealsByPosition.keys()];
-  const notebook = await loadNotes(tx, accountId, positionIds);
-  const rows = [];
-  let turnStart = performance.now();
-
-  for (const [positionId, deals] of rebuild.dealsByPosition) {
-    const siblings = tradesOfPosition(deals);
-    const lookupsLeft = rebuild.lookupsLeft?.get(positionId) ?? LOOKUP_TRIES;
-    for (const trade of siblings.filter(isFlat)) {
-      const mayGoOn = trade === siblings.at(-1) && !lifeOf(trade);
-      if (mayGoOn && rebuild.openPositionIds.includes(positionId)) continue;
-      const figures = describeTrade(trade, siblings, notebook.of(positionId), rebuild.symbolOf(trade.symbol));
-      rows.push({ ...figures, accountId, lookupsLeft });
-    }
-    if (performance.now() - turnStart > LONGEST_TURN_MS) {
-      await yieldToTicks();
-      turnStart = performance.now();
-    }
-  }
+  const derived = await deriveTrades(accountId, rebuild, await loadNotes(tx, accountId, positionIds));
+  const rows = [...derived.values()].flatMap((position) => position.rows);
 
   const outdated = tx
     .delete(trades)

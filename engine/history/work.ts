@@ -33,10 +33,8 @@ export function startHistoryWork(options: HistoryWorkOptions): HistoryWork {
   let announcedAt = 0;
 
   function report(next: HistoryImport): void {
-    if (signal.aborted || (next.state === progress?.state && next.progressPct === progress.progressPct))
-      return;
     progress = next;
-    options.onProgress(next);
+    if (!signal.aborted) options.onProgress(next);
   }
 
   function announce(): void {
@@ -55,7 +53,9 @@ export function startHistoryWork(options: HistoryWorkOptions): HistoryWork {
     ...options,
     signal,
     symbols: new SymbolShelf(options.broker),
-    onProgress: report,
+    onProgress(next) {
+      if (next.progressPct !== progress?.progressPct) report(next);
+    },
     onTradesChanged: noteChange,
     write(work) {
       signal.throwIfAborted();
@@ -68,7 +68,8 @@ export function startHistoryWork(options: HistoryWorkOptions): HistoryWork {
   async function round(context: HistoryContext): Promise<void> {
     if (!progress) await options.broker.settled();
     signal.throwIfAborted();
-    report({ state: 'done', progressPct: 100, deals: await importDeals(context) });
+    const { total, gained } = await importDeals(context);
+    if (gained || progress?.state !== 'done') report({ state: 'done', progressPct: 100, deals: total });
     announce();
 
     const checkAt = Date.now() + checkAfterMs;

@@ -41,7 +41,7 @@ test('under any filter, the pages, totals and curve agree with a plain count', a
   const accountId = fc.constantFrom(...accounts.map(({ id }) => id));
   const drawn = fc.sample(
     fc.record({ accountId, symbol, origin, time: moment, cents: fc.integer({ min: -9_999, max: 9_999 }) }),
-    { seed: 7, numRuns: 300 },
+    { seed: 7, numRuns: 1_200 },
   );
   const made = accounts.flatMap(({ id }) =>
     drawn
@@ -81,7 +81,7 @@ test('under any filter, the pages, totals and curve agree with a plain count', a
       to: iso(to),
     });
 
-    const listed = await allPages(selection, 37);
+    const listed = await allPages(selection, 97);
     const keys = (trades) => trades.map((trade) => `${trade.accountId} ${trade.id}`).sort();
     expect(keys(listed)).toEqual(keys(wanted));
     expect(listed.map(({ closeTime }) => closeTime)).toEqual(

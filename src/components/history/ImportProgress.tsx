@@ -9,7 +9,9 @@ export function ImportProgress({ accountId }: { accountId: string }) {
   const { t } = useTranslation('history');
   const format = useFormat();
   const running = useAccount(accountId, ({ label, status, historyImport }) =>
-    status === 'connected' && historyImport?.state === 'running' ? { label, ...historyImport } : undefined,
+    status === 'connected' && historyImport?.state !== 'done'
+      ? { label, progressPct: historyImport?.progressPct ?? 0 }
+      : undefined,
   );
   if (!running) return null;
 

@@ -1,18 +1,22 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { dec } from '../../../domain/decimal';
 import type { TradeTotals } from '../../../domain/trade';
 import { space, toneOfAmount, useBreakpoint } from '../../theme';
 import { useFormat } from '../../utils/format';
-import { ChipRow, Figure, HeroCard, Row, Stack, Text, Well } from '../ui';
+import { ChipRow, Divider, Figure, HeroCard, Row, Stack, Text } from '../ui';
 import { PnlCurve } from './PnlCurve';
+
+const THREE_COLUMNS_FROM = 380;
 
 /** Shows one currency at a time: amounts in different ones are never added. */
 export function TotalsCard({ byCurrency }: { byCurrency: TradeTotals[] }) {
   const { t } = useTranslation(['history', 'common']);
   const format = useFormat();
   const { narrow, wide } = useBreakpoint();
+  const { width, fontScale } = useWindowDimensions();
+  const cramped = !wide && width / fontScale < THREE_COLUMNS_FROM;
   const [chosen, setChosen] = useState<string>();
   const totals = byCurrency.find(({ currency }) => currency === chosen) ?? byCurrency[0];
   if (!totals) return null;
@@ -72,17 +76,18 @@ export function TotalsCard({ byCurrency }: { byCurrency: TradeTotals[] }) {
           )}
         </Row>
         <PnlCurve key={currency} totals={totals} />
-        <Well style={[styles.figures, narrow && styles.stacked]}>
+        <Divider />
+        <View style={[styles.figures, cramped && styles.stacked]}>
           {columns.map((figures, index) => (
-            <Stack key={index} style={wide || narrow ? styles.pair : styles.yielding} grow={wide}>
+            <Stack key={index} style={wide || cramped ? styles.pair : styles.yielding} grow={wide}>
               {figures.map((figure) => (
-                <Stack key={figure.label} grow={wide || narrow}>
+                <Stack key={figure.label} grow={wide || cramped}>
                   <Figure {...figure} />
                 </Stack>
               ))}
             </Stack>
           ))}
-        </Well>
+        </View>
       </Stack>
     </HeroCard>
   );

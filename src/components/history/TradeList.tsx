@@ -12,6 +12,7 @@ import { useErrorText, useProblemText } from '../../i18n';
 import { readFailureOf } from '../../services/apiError';
 import { space } from '../../theme';
 import { useFormat } from '../../utils/format';
+import { ROW_RECYCLING } from '../../utils/rowRecycling';
 import { groupByDay } from '../../utils/tradeDays';
 import { StaleNotice } from '../connection/StaleBanner';
 import { EmptyState, LoadingView, Notice, PageScroll, Stack, usePageScrollProps } from '../ui';
@@ -98,7 +99,7 @@ function FilteredList({ filter, onClear }: { filter: TradeFilter; onClear: () =>
       tabIndex={shown.length === 0 ? 0 : undefined}
       data={shown}
       keyExtractor={(row) => row.key}
-      getItemType={(row) => (row.kind === 'day' ? row.kind : row.trade.side)}
+      {...ROW_RECYCLING}
       maintainVisibleContentPosition={{ disabled: true }}
       renderItem={({ item: row }) =>
         row.kind === 'day' ? (

@@ -10,7 +10,6 @@ import { useFormat } from '../../utils/format';
 import { Card, IconTile, Text } from '../ui';
 
 const EN_SPACE = '\u2002';
-const SideTile = memo(IconTile);
 
 interface TradeRowProps {
   trade: Trade;
@@ -37,7 +36,7 @@ export const TradeRow = memo(function TradeRow({ trade, accountLabel }: TradeRow
       style={styles.row}
       onPress={() => navigation.navigate('Trade', { accountId: trade.accountId, tradeId: trade.id })}
     >
-      {!narrow && <SideTile icon={trade.side === 'buy' ? ArrowUpRight : ArrowDownRight} tone={tone} />}
+      {!narrow && <IconTile icon={trade.side === 'buy' ? ArrowUpRight : ArrowDownRight} tone={tone} />}
       <View style={styles.what}>
         <Text variant="strong" numberOfLines={1}>
           {trade.symbol}

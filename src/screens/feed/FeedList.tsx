@@ -3,7 +3,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { StaleNotice } from '../../components/connection/StaleBanner';
 import { EventCard } from '../../components/feed';
 import { Button, EmptyState, LoadingView, PageScroll, Text, usePageScrollProps } from '../../components/ui';
@@ -12,14 +12,9 @@ import { useErrorText } from '../../i18n';
 import { readFailureOf } from '../../services/apiError';
 import { eventsKey } from '../../services/eventService';
 import { space } from '../../theme';
-import { feedRowsOf, type FeedRow } from '../../utils/feedRows';
+import { feedRowsOf } from '../../utils/feedRows';
 import { useFormat } from '../../utils/format';
-
-// In a browser, Tab follows the order of the elements, which recycling would shuffle.
-const RECYCLING =
-  Platform.OS === 'web'
-    ? { getItemType: (row: FeedRow) => row.key, maxItemsInRecyclePool: 0 }
-    : { getItemType: (row: FeedRow) => row.kind };
+import { ROW_RECYCLING } from '../../utils/rowRecycling';
 
 export function FeedList({ accountId }: { accountId: string | undefined }) {
   const { t } = useTranslation(['feed', 'common']);
@@ -59,7 +54,7 @@ export function FeedList({ accountId }: { accountId: string | undefined }) {
       data={rows}
       // The list holds its first visible row in place. With a fixed key at the top, a new day shows too.
       keyExtractor={(row, index) => (index === 0 ? 'top' : row.key)}
-      {...RECYCLING}
+      {...ROW_RECYCLING}
       renderItem={({ item }) =>
         item.kind === 'event' ? (
           <EventCard entry={item} />
