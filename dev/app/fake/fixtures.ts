@@ -109,7 +109,7 @@ export const fakeAccount = ({ id = ACCOUNT_ID, ...changes }: Partial<Account> = 
   kind: 'challenge',
   status: 'connected',
   failureReason: null,
-  historyImport: null,
+  historyImport: { state: 'done', progressPct: 100, deals: 2 },
   createdAt: '2027-01-04T08:05:00.000Z',
   currency: 'USD',
   startBalance: '10000',
