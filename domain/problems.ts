@@ -11,6 +11,7 @@ export const FIELD_PROBLEMS = {
   ambiguous_number:
     'This could mean thousands or decimals. Leave out the thousands separator, as in 1000 or 1.5.',
   percent_in_money: 'This is a percentage, but the limit is set in money.',
+  money_in_percent: 'This is an amount of money, but the limit is set as a percentage.',
   not_positive: 'Must be more than 0.',
   too_large: 'This number is too large.',
   over_100: 'Must be 100 or less.',

@@ -52,14 +52,20 @@ export type RuleSet = z.infer<typeof ruleSetSchema>;
 
 const MODE_OF = { dailyLossLimit: 'dailyLossMode', perTradeMax: 'perTradeMode' } as const;
 const LIMIT_FIELDS = ['dailyLossLimit', 'perTradeMax'] as const;
+const WRONG_UNIT = {
+  money: { sign: /%/, message: problem('percent_in_money') },
+  pct: { sign: /[$€£¥]/, message: problem('money_in_percent') },
+};
+
+const modeInput = choiceInput(LIMIT_MODES);
 
 const ruleFieldsSchema = z
   .object({
     dailyLossLimit: amountInput,
-    dailyLossMode: choiceInput(LIMIT_MODES),
+    dailyLossMode: modeInput,
     dailyProfitTarget: optionalInput(amountInput),
     perTradeMax: optionalInput(amountInput),
-    perTradeMode: optionalInput(choiceInput(LIMIT_MODES)),
+    perTradeMode: optionalInput(modeInput),
     streakCount: optionalInput(wholeInput(2, 20, 'streak_range')),
     cooldownMinutes: wholeInput(0, 1440, 'cooldown_range').default(30),
     dayResetTime: spelledInput(readClockTime, 'invalid_time').default(DEFAULT_RESET.dayResetTime),
@@ -74,35 +80,42 @@ const ruleFieldsSchema = z
       .optional()
       .describe('Refuse the save unless this is the current version; 0 for none'),
   })
-  .superRefine((rules, context) => {
-    for (const field of LIMIT_FIELDS) {
-      const [limit, mode] = [rules[field], rules[MODE_OF[field]]];
-      if (limit === null) continue;
-      if (mode === null)
-        context.addIssue({ code: 'custom', path: [MODE_OF[field]], message: problem('required') });
-      if (mode === 'pct' && dec(limit).gt(100)) {
-        context.addIssue({ code: 'custom', path: [field], message: problem('over_100') });
+  .superRefine(
+    (rules, context) => {
+      for (const field of LIMIT_FIELDS) {
+        const [limit, mode] = [rules[field], rules[MODE_OF[field]]];
+        if (limit === null || context.issues.some(({ path }) => path?.[0] === field)) continue;
+        if (mode === null)
+          context.addIssue({ code: 'custom', path: [MODE_OF[field]], message: problem('required') });
+        if (mode === 'pct' && dec(limit).gt(100)) {
+          context.addIssue({ code: 'custom', path: [field], message: problem('over_100') });
+        }
       }
-    }
-  })
+    },
+    // Also when another field is wrong, so that one answer names them all.
+    { when: () => true },
+  )
   .transform((rules) => ({ ...rules, perTradeMode: rules.perTradeMode ?? 'money' }));
 
 export type RulesInput = z.input<typeof ruleFieldsSchema>;
 
-/** Reading a number drops its `%`, so "2%" in a money field has to be caught first: it is not 2.00. */
+/** Reading a number drops its unit, so the unit is checked first: "2%" is not 2.00, nor "$100" a whole account. */
 export const rulesInputSchema = z.preprocess((input: RulesInput, context) => {
   const typed: Record<string, unknown> = { ...input };
-  const inMoney = LIMIT_FIELDS.filter((field) => {
-    const mode = typed[MODE_OF[field]];
-    return typeof mode === 'string' && /money/i.test(mode);
-  });
-  for (const field of [...inMoney, 'dailyProfitTarget']) {
-    const text = typed[field];
-    if (typeof text === 'string' && text.includes('%')) {
-      context.addIssue({ code: 'custom', path: [field], message: problem('percent_in_money') });
-    }
+  const modes = {
+    dailyLossLimit: typed.dailyLossMode,
+    perTradeMax: typed.perTradeMode,
+    dailyProfitTarget: 'money',
+  };
+  for (const [field, typedMode] of Object.entries(modes)) {
+    const [text, mode] = [typed[field], modeInput.safeParse(typedMode).data];
+    if (typeof text !== 'string' || !mode) continue;
+    const { sign, message } = WRONG_UNIT[mode];
+    if (sign.test(text)) context.addIssue({ code: 'custom', path: [field], message });
+    // A percentage written as we write it, such as "2.125", has no thousands.
+    if (mode === 'pct' && String(Number(text)) === text) typed[field] = Number(text);
   }
-  return input;
+  return typed;
 }, ruleFieldsSchema);
 
 /** A checked save, as the API hands it to the engine. */

@@ -68,6 +68,10 @@ test.each([
   [{ dailyLossLimit: 0 }, 'dailyLossLimit', 'not_positive'],
   [{ dailyLossLimit: '' }, 'dailyLossLimit', 'required'],
   [{ dailyLossLimit: '2%' }, 'dailyLossLimit', 'percent_in_money'],
+  [{ perTradeMax: 'R$ 50', perTradeMode: 'pct' }, 'perTradeMax', 'money_in_percent'],
+  [{ dailyLossLimit: '1.000', dailyLossMode: 'pct' }, 'dailyLossLimit', 'ambiguous_number'],
+  [{ dailyLossLimit: 'NaN', dailyLossMode: 'pct' }, 'dailyLossLimit', 'not_a_number'],
+  [{ dailyLossLimit: undefined, dailyLossMode: 'pct' }, 'dailyLossLimit', 'required'],
   [{ dailyLossLimit: 100.01, dailyLossMode: ' PCT' }, 'dailyLossLimit', 'over_100'],
   [{ dailyLossLimit: 'x'.repeat(41), dailyLossMode: 'pct' }, 'dailyLossLimit', 'too_long'],
   [{ perTradeMax: 1 }, 'perTradeMode', 'required'],
@@ -78,6 +82,26 @@ test.each([
 ])('rules with %j name %s as %s', (changes, field, message) => {
   const { error } = rulesInputSchema.safeParse({ dailyLossLimit: 100, dailyLossMode: 'money', ...changes });
   expect(error.issues).toMatchObject([{ path: [field], message }]);
+});
+
+test('a percentage comes back in as it went out', () => {
+  expect(rulesInputSchema.parse({ dailyLossLimit: '2.125', dailyLossMode: 'pct' }).dailyLossLimit).toBe(
+    '2.125',
+  );
+});
+
+test('every wrong rule is named at once', () => {
+  const { error } = rulesInputSchema.safeParse({
+    dailyLossLimit: 101,
+    dailyLossMode: 'pct',
+    streakCount: 1,
+    timezone: 7,
+  });
+  expect(error.issues.map(({ path }) => path[0]).sort()).toEqual([
+    'dailyLossLimit',
+    'streakCount',
+    'timezone',
+  ]);
 });
 
 test('a connection is tidied, all but its password', () => {
