@@ -32,11 +32,14 @@ export interface StackOptions extends ServiceHooks {
   env?: Environment;
   /** An entry point that hands the engine other terminals. */
   engineEntry?: string;
+  /** An entry point that adds to the simulated broker. */
+  brokerEntry?: string;
   printMail?(text: string): void;
 }
 
 /** The real API and engine with stand-ins for the broker, mail and push, each server in its own process. */
-export async function startServers({ databaseUrl, env, engineEntry, printMail, ...hooks }: StackOptions) {
+export async function startServers(options: StackOptions) {
+  const { databaseUrl, env, engineEntry, brokerEntry, printMail, ...hooks } = options;
   const [mail, push] = await Promise.all([startMailInbox({ print: printMail }), startPushService()]);
   const settings = {
     ...DEV_SETTINGS,
@@ -45,7 +48,7 @@ export async function startServers({ databaseUrl, env, engineEntry, printMail, .
     EXPO_BASE_URL: push.url,
     ...env,
   };
-  const broker = new Service('broker', 'dev/processes/broker.ts', { ...settings }, hooks);
+  const broker = new Service('broker', brokerEntry ?? 'dev/processes/broker.ts', { ...settings }, hooks);
   const product: Service[] = [];
   let engines = 0;
 

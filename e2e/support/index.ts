@@ -5,7 +5,7 @@ import { clientsOf } from './clients';
 export { eventually, readUntil } from '../../dev/clients/eventually';
 export { traderAt } from './clients';
 
-type Options = Pick<StackOptions, 'env' | 'engineEntry' | 'onOutput'> & { webDir?: string };
+type Options = Pick<StackOptions, 'env' | 'engineEntry' | 'brokerEntry' | 'onOutput'> & { webDir?: string };
 
 /** The whole system on a fresh database and free ports. */
 export async function startStack({ webDir, env, ...options }: Options = {}) {

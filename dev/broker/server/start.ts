@@ -6,7 +6,7 @@ import { createHttpServer } from './http';
 import { serveLink } from './link';
 import { openStore } from './store';
 
-const systemClock: Clock = {
+export const systemClock: Clock = {
   now: Date.now,
   precise: () => performance.now(),
   after: (ms, task) => void setTimeout(task, ms),
