@@ -12,6 +12,13 @@ export const movedInFavour = (side: Side, price: Decimal, distance: DecimalLike)
 export const isBetter = (side: Side, price: Decimal, other: DecimalLike): boolean =>
   side === 'buy' ? price.gt(other) : price.lt(other);
 
+/** An edit sends levels without ids, so this is how one is recognised. */
+export const isSameLevel = (a: LevelDraft, b: LevelDraft): boolean =>
+  a.kind === b.kind &&
+  a.triggerUnit === b.triggerUnit &&
+  dec(a.trigger).eq(b.trigger) &&
+  dec(a.closePct).eq(b.closePct);
+
 export function levelPrice(
   level: Pick<LevelDraft, 'kind' | 'trigger' | 'triggerUnit'>,
   side: Side,

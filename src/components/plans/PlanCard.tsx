@@ -34,7 +34,9 @@ export const PlanCard = memo(function PlanCard({ plan }: { plan: ExitPlan }) {
           <Text variant="strong" headingLevel={3}>
             {words.title(plan)}
           </Text>
-          {status === 'pending' && <Text variant="caption">{t('card.next')}</Text>}
+          {status === 'pending' && (
+            <Text variant="caption">{t('pip.size', { size: words.exact(plan.pipSize) })}</Text>
+          )}
           {entryPrice !== null && (
             <Text variant="caption">
               {t('filledAt', { lots: format.lots(volume), price: words.price(entryPrice, plan) })}

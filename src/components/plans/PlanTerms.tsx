@@ -3,25 +3,23 @@ import Footprints from 'lucide-react-native/icons/footprints';
 import Shield from 'lucide-react-native/icons/shield';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
-import type { ExitPlan } from '../../../domain/plans/schema';
-import { Badge, Row } from '../ui';
+import { LEVEL_KINDS, type ExitPlan, type LevelKind } from '../../../domain/plans/schema';
+import { Badge, Row, Stack } from '../ui';
 import { LEVEL_TONES, usePlanWording } from './usePlanWording';
 
-/** Everything that a plan does, with what has happened in colour. */
-export function PlanTerms({ plan }: { plan: ExitPlan }) {
+function Levels({ plan, kind }: { plan: ExitPlan; kind: LevelKind }) {
   const { t } = useTranslation('plans');
   const words = usePlanWording();
-  const { levels, trailDistancePips, trailActivationPips, breakEvenActive } = plan;
-  const breakEvenLevel = levels.find((level) => level.breakEven);
-
+  const levels = plan.levels.filter((level) => level.kind === kind);
+  if (levels.length === 0) return null;
   return (
     <Row wrap gap="xs">
       {levels.map((level) => {
-        const label = `${t(`short.${level.kind}`)} ${words.trigger(level, plan)} · ${words.share(level.closePct)}`;
+        const label = `${t(`short.${kind}`)} ${words.trigger(level, plan)} · ${words.share(level.closePct)}`;
         return level.filled ? (
           <Badge
             key={level.id}
-            tone={LEVEL_TONES[level.kind]}
+            tone={LEVEL_TONES[kind]}
             icon={Check}
             label={t('card.filled', { level: label })}
           />
@@ -29,6 +27,18 @@ export function PlanTerms({ plan }: { plan: ExitPlan }) {
           <Badge key={level.id} label={label} />
         );
       })}
+    </Row>
+  );
+}
+
+function MovingStops({ plan }: { plan: ExitPlan }) {
+  const { t } = useTranslation('plans');
+  const words = usePlanWording();
+  const { levels, trailDistancePips, trailActivationPips, breakEvenActive } = plan;
+  const breakEvenLevel = levels.find((level) => level.breakEven);
+  if (!breakEvenLevel && trailDistancePips === null) return null;
+  return (
+    <Row wrap gap="xs">
       {breakEvenActive && <Badge tone="gain" icon={ShieldCheck} label={t('card.atBreakEven')} />}
       {breakEvenLevel && !breakEvenActive && (
         <Badge
@@ -46,5 +56,17 @@ export function PlanTerms({ plan }: { plan: ExitPlan }) {
         />
       )}
     </Row>
+  );
+}
+
+/** Everything that a plan does, with what has happened in colour. */
+export function PlanTerms({ plan }: { plan: ExitPlan }) {
+  return (
+    <Stack gap="xs">
+      {LEVEL_KINDS.map((kind) => (
+        <Levels key={kind} plan={plan} kind={kind} />
+      ))}
+      <MovingStops plan={plan} />
+    </Stack>
   );
 }

@@ -35,8 +35,6 @@ interface Motion {
 
 const GAP = space.sm;
 const SLIDE = { duration: 160 };
-/** A browser follows the end of a drag with a click. */
-const CLICK_AFTER_DROP_MS = 300;
 
 function SlidingRow({ id, motion, style, ...view }: ViewProps & { id: string; motion: SharedValue<Motion> }) {
   const slide = useAnimatedStyle(() => {
@@ -65,7 +63,7 @@ export function ReorderList<Item extends { id: string }>({
   const [heights, setHeights] = useState<PointsById>({});
   // Slides are never reset, since the UI thread could do that a frame apart from the new order. Instead,
   // the render that reorders the rows also offsets each by as much as it has slid.
-  const [lastDrop, setLastDrop] = useState<{ at: number; slid: PointsById }>({ at: 0, slid: {} });
+  const [settled, setSettled] = useState<PointsById>({});
   const [liftedId, setLiftedId] = useState<string | null>(null);
   const [picking, setPicking] = useState<{ name: string; index: number } | null>(null);
   const [announcement, setAnnouncement] = useState('');
@@ -86,14 +84,13 @@ export function ReorderList<Item extends { id: string }>({
   function dragOf(id: string, from: number) {
     const slidBy = (shifts: number[]): PointsById => {
       'worklet';
-      return Object.fromEntries(
-        ids.map((own, index) => [own, (lastDrop.slid[own] ?? 0) + (shifts[index] ?? 0)]),
-      );
+      return Object.fromEntries(ids.map((own, index) => [own, (settled[own] ?? 0) + (shifts[index] ?? 0)]));
     };
     const drop = (to: number, slid: PointsById) => {
-      setLiftedId(null);
-      setLastDrop({ at: Date.now(), slid });
+      setSettled(slid);
       move(from, to);
+      // After the click that a browser sends at the end of a drag, which must not count as a press.
+      setTimeout(() => setLiftedId(null));
     };
     return Gesture.Pan()
       .enabled(!fixed)
@@ -120,7 +117,7 @@ export function ReorderList<Item extends { id: string }>({
         drag={dragOf(item.id, index)}
         disabled={fixed}
         onStep={(step) => move(index, index + step)}
-        onPress={() => Date.now() - lastDrop.at > CLICK_AFTER_DROP_MS && setPicking({ name, index })}
+        onPress={() => liftedId === null && setPicking({ name, index })}
       />
     );
   }
@@ -136,7 +133,7 @@ export function ReorderList<Item extends { id: string }>({
             onLayout={({ nativeEvent: { layout } }) =>
               setHeights((known) => ({ ...known, [item.id]: layout.height }))
             }
-            style={{ zIndex: item.id === liftedId ? 1 : 0, top: -(lastDrop.slid[item.id] ?? 0) }}
+            style={{ zIndex: item.id === liftedId ? 1 : 0, top: -(settled[item.id] ?? 0) }}
           >
             {renderItem({ item, index, grip: gripOf(item, index), lifted: item.id === liftedId })}
           </SlidingRow>

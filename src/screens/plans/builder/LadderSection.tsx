@@ -2,13 +2,25 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { SymbolSpec } from '../../../../domain/market';
 import { usePlanWording } from '../../../components/plans';
-import { Card, Field, LoadingView, Notice, Row, SectionHeading, Stack, Text } from '../../../components/ui';
+import {
+  Card,
+  Field,
+  Figure,
+  LoadingView,
+  Notice,
+  Row,
+  SectionHeading,
+  Stack,
+  Text,
+  Well,
+} from '../../../components/ui';
 import { useErrorText, useProblemText } from '../../../i18n';
 import { space } from '../../../theme';
 import { useFormat } from '../../../utils/format';
 import { NUMBER_INPUT } from './NumberField';
 import { PriceLadder } from './PriceLadder';
 import { useLadderSteps } from './useLadderSteps';
+import { useOutcomes } from './useOutcomes';
 import type { PlanEditor } from './usePlanEditor';
 import type { PlanPreview, WorkedPreview } from './usePlanPreview';
 
@@ -56,11 +68,19 @@ function WorkedLadder({ editor, preview, worked }: LadderProps & { worked: Worke
   const { t } = useTranslation('plans');
   const format = useFormat();
   const steps = useLadderSteps(worked, { currency: preview.currency, isOpen: editor.position !== undefined });
+  const outcomes = useOutcomes(worked.ladder, preview.currency);
   const { rungs, trailStartsAt, lotsWithoutStop, lotsWithoutTarget } = worked.ladder;
   if (rungs.length === 0 && !trailStartsAt) return <Prompt text={t('ladder.needsLevels')} />;
   return (
     <>
       <PriceLadder steps={steps} />
+      <Well style={styles.outcomes}>
+        {Object.values(outcomes).map((figure) => (
+          <Stack key={figure.label} accessible role="group" aria-label={`${figure.label} ${figure.value}`}>
+            <Figure {...figure} />
+          </Stack>
+        ))}
+      </Well>
       {lotsWithoutTarget.gt(0) && rungs.some(({ kind }) => kind === 'tp') && (
         <Text variant="caption">{t('ladder.withoutTarget', { lots: format.lots(lotsWithoutTarget) })}</Text>
       )}
@@ -108,4 +128,7 @@ export function LadderSection(props: LadderProps) {
   );
 }
 
-const styles = StyleSheet.create({ card: { gap: space.lg } });
+const styles = StyleSheet.create({
+  card: { gap: space.lg },
+  outcomes: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: space.md },
+});

@@ -15,7 +15,6 @@ interface LevelRowProps {
   editor: PlanEditor;
   kind: LevelKind;
   index: number;
-  filled: boolean;
   /** Something to know that does not stop the save. */
   warning?: string;
   grip: ReactNode;
@@ -25,7 +24,7 @@ interface LevelRowProps {
 
 const UNITS = ['pips', 'price'] as const;
 
-export function LevelRow({ editor, kind, index, filled, warning, grip, lifted, onRemove }: LevelRowProps) {
+export function LevelRow({ editor, kind, index, warning, grip, lifted, onRemove }: LevelRowProps) {
   const { t } = useTranslation('plans');
   const words = usePlanWording();
   const { narrow } = useBreakpoint();
@@ -33,6 +32,7 @@ export function LevelRow({ editor, kind, index, filled, warning, grip, lifted, o
     control: editor.form.control,
     name: `${kind}.${index}.triggerUnit`,
   });
+  const filled = editor.isFilled(kind, index);
   const name = words.levelName(kind, index);
   const inFull = (field: string) => t('levels.field', { name, field });
   const labelled = (label: string) => ({ editor, label, 'aria-label': inFull(label), disabled: filled });

@@ -15,9 +15,8 @@ function RunningTotal({ kind, total }: { kind: LevelKind; total: Decimal }) {
   const { t } = useTranslation('plans');
   const { share } = usePlanWording();
   const over = total.gt(100);
-  const text = total.eq(100)
-    ? share(total)
-    : t(over ? 'levels.over' : 'levels.left', { total: share(total), rest: share(total.minus(100).abs()) });
+  const standing = over ? 'over' : total.eq(100) ? 'whole' : 'left';
+  const text = t(`levels.${standing}`, { total: share(total), rest: share(total.minus(100).abs()) });
   return (
     <Stack gap="sm">
       <Row wrap justify="space-between">
@@ -67,12 +66,11 @@ export function LevelSection({ editor, preview: { worked }, kind }: LevelSection
           nameOf={(_, index) => words.levelName(kind, index)}
           onMove={move}
           disabled={editor.disabled}
-          renderItem={({ item, ...row }) => (
+          renderItem={({ index, grip, lifted }) => (
             <LevelRow
-              {...{ editor, kind, ...row }}
-              filled={item.filled && editor.attached !== undefined}
-              warning={warningFor(row.index)}
-              onRemove={() => remove(row.index)}
+              {...{ editor, kind, index, grip, lifted }}
+              warning={warningFor(index)}
+              onRemove={() => remove(index)}
             />
           )}
         />

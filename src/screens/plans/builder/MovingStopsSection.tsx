@@ -8,14 +8,14 @@ import { space, useBreakpoint } from '../../../theme';
 import { NumberField } from './NumberField';
 import type { PlanEditor } from './usePlanEditor';
 
-function BreakEven({ editor: { form, values, attached, disabled } }: { editor: PlanEditor }) {
+function BreakEven({ editor: { form, values, attached, disabled, isFilled } }: { editor: PlanEditor }) {
   const { t } = useTranslation('plans');
   const words = usePlanWording();
   const { narrow } = useBreakpoint();
   const active = attached?.breakEvenActive ?? false;
   const chosen = values.tp.findIndex((row) => row.breakEven);
-  const options = values.tp.flatMap(({ filled }, row) =>
-    filled && attached ? [] : [{ value: row, label: words.levelName('tp', row, 'short') }],
+  const options = values.tp.flatMap((_, row) =>
+    isFilled('tp', row) ? [] : [{ value: row, label: words.levelName('tp', row, 'short') }],
   );
   const detail = options.length > 0 ? t('stops.breakEvenDetail') : t('stops.breakEvenNeedsTp');
 

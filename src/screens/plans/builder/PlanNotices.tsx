@@ -6,13 +6,16 @@ import { useFormat } from '../../../utils/format';
 import { formOf } from './planForm';
 import type { PlanEditor } from './usePlanEditor';
 
+const countFilled = (levels: { filled: boolean }[]) => levels.filter(({ filled }) => filled).length;
+
 /** An untouched form follows its plan. One that has been typed in is only replaced when the trader asks. */
 export function PlanChangeNotice({ editor, plan }: { editor: PlanEditor; plan: ExitPlan }) {
   const { t } = useTranslation('plans');
   const format = useFormat();
   const { form, edited, busy } = editor;
   const { isDirty } = form.formState;
-  const version = JSON.stringify(formOf(plan, format));
+  // The editor follows an attachment and a fill by itself.
+  const version = JSON.stringify({ ...formOf(plan, format), positionId: null });
   const [loaded, setLoaded] = useState(version);
   const outdated = loaded !== version && !busy;
 
@@ -26,7 +29,8 @@ export function PlanChangeNotice({ editor, plan }: { editor: PlanEditor; plan: E
   }, [outdated, isDirty]);
 
   if (!edited) return <Notice tone="warning" message={t('builder.finished')} />;
-  if (!outdated || !isDirty) return null;
+  const lacksAFill = countFilled(editor.levels) < countFilled(plan.levels);
+  if (!isDirty || !(outdated || lacksAFill)) return null;
   return (
     <Notice
       tone="warning"

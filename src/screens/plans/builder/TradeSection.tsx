@@ -23,7 +23,7 @@ function usePositionOption() {
   const format = useFormat();
   const words = usePlanWording();
   return (position: Position | undefined) => {
-    if (!position) return { value: null, label: t('card.next'), detail: t('trade.nextHint') };
+    if (!position) return { value: null, label: t('trade.next'), detail: t('trade.nextHint') };
     const { id, volume, openPrice, digits } = position;
     const fill = t('filledAt', { lots: format.lots(volume), price: format.price(openPrice, digits) });
     return { value: id, label: words.title(position), detail: `${fill} · #${id}` };

@@ -3,6 +3,7 @@ import { sumOf } from '../../../../domain/decimal';
 import { percentInput } from '../../../../domain/fields';
 import type { Position } from '../../../../domain/account';
 import type { Side } from '../../../../domain/market';
+import { isSameLevel } from '../../../../domain/plans/levels';
 import { priceProblems, type PlanPrices } from '../../../../domain/plans/priceProblems';
 import {
   LEVEL_KINDS,
@@ -15,9 +16,7 @@ import {
 import { problemCodeOf, type FieldProblems } from '../../../../domain/problems';
 import type { Format } from '../../../utils/format';
 
-export interface LevelRowValues extends Omit<LevelDraft, 'kind'> {
-  filled: boolean;
-}
+type LevelRowValues = Omit<LevelDraft, 'kind'>;
 
 /** Numbers are text, as typed. The levels of each kind are a list of their own. */
 export interface PlanForm extends Record<LevelKind, LevelRowValues[]> {
@@ -30,15 +29,20 @@ export interface PlanForm extends Record<LevelKind, LevelRowValues[]> {
   trailActivationPips: string;
 }
 
-/** A row that can be read, and its place in the list of its kind. */
-export type FormLevel = LevelDraft & { filled: boolean; row: number };
+/** A row that can be read. */
+export interface FormLevel extends LevelDraft {
+  /** Its place in the list of its kind. */
+  row: number;
+  /** The attached plan has it already, so if the price is past it, it has fired. */
+  running: boolean;
+  filled: boolean;
+}
 
 export const emptyRow = (triggerUnit: LevelDraft['triggerUnit'] = 'pips'): LevelRowValues => ({
   trigger: '',
   triggerUnit,
   closePct: '',
   breakEven: false,
-  filled: false,
 });
 
 export const tradeOf = ({ id, symbol, side }: Pick<Position, 'id' | 'symbol' | 'side'>) => ({
@@ -63,12 +67,11 @@ export function formOf(plan: ExitPlan, { typed }: Format): PlanForm {
   const rowsOf = (kind: LevelKind) =>
     plan.levels
       .filter((level) => level.kind === kind)
-      .map(({ trigger, triggerUnit, closePct, breakEven, filled }) => ({
+      .map(({ trigger, triggerUnit, closePct, breakEven }) => ({
         trigger: typed(trigger),
         triggerUnit,
         closePct: typed(closePct),
         breakEven,
-        filled,
       }));
   return {
     positionId: plan.positionId,
@@ -110,14 +113,13 @@ export function byFormField(problems: Record<string, string>, sent: FormLevel[])
 
 export const problemsAt = (prices: PlanPrices | null, side: Side, levels: FormLevel[]) =>
   byFormField(
-    priceProblems({ side, levels }, prices, (_, index) => levels[index]?.filled ?? false),
+    priceProblems({ side, levels }, prices, (_, index) => levels[index]?.running ?? false),
     levels,
   );
 
 interface FormSetting {
   accountId: string;
-  /** Only the plan that filled a level is bound by it, and not a copy. */
-  attached: boolean;
+  attached: ExitPlan | undefined;
   prices: PlanPrices | null;
 }
 
@@ -125,12 +127,15 @@ interface FormSetting {
 export function readPlanForm(form: PlanForm, { accountId, attached, prices }: FormSetting) {
   const levels: FormLevel[] = [];
   const unreadable: FieldProblems = {};
+  const unmatched = new Set(attached?.levels);
   for (const kind of LEVEL_KINDS) {
     form[kind].forEach((values, row) => {
       if (isEmpty(values)) return;
       const { data, error } = levelInputSchema.safeParse({ ...values, kind });
-      if (data) levels.push({ ...data, row, filled: attached && values.filled });
-      Object.assign(unreadable, problemsIn(error, kind, row));
+      if (!data) return void Object.assign(unreadable, problemsIn(error, kind, row));
+      const twin = [...unmatched].find((level) => isSameLevel(level, data));
+      if (twin) unmatched.delete(twin);
+      levels.push({ ...data, row, running: twin !== undefined, filled: twin?.filled ?? false });
     });
   }
 
@@ -147,7 +152,11 @@ export function readPlanForm(form: PlanForm, { accountId, attached, prices }: Fo
     ...trail,
   });
 
-  const problems = { ...problemsIn(error), ...problemsAt(prices, side, levels), ...unreadable };
+  const problems = {
+    ...byFormField(problemsIn(error), levels),
+    ...problemsAt(prices, side, levels),
+    ...unreadable,
+  };
   // A plan is not empty while something in it is half typed.
   if (Object.keys(unreadable).length > 0) delete problems.levels;
   return { levels, problems, input: Object.keys(problems).length === 0 ? data : undefined };

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useForm, useWatch, type FieldPath } from 'react-hook-form';
 import { dec } from '../../../../domain/decimal';
 import { priceInput } from '../../../../domain/fields';
-import { isOpenPlan, LEVEL_KINDS, type ExitPlan } from '../../../../domain/plans/schema';
+import { isOpenPlan, LEVEL_KINDS, type ExitPlan, type LevelKind } from '../../../../domain/plans/schema';
 import type { FieldProblems } from '../../../../domain/problems';
 import { useAccount, usePlans, useServices } from '../../../hooks/data';
 import { useSavePlan } from '../../../hooks/plans/useSavePlan';
@@ -63,7 +63,7 @@ export function usePlanEditor({ accountId, plan, defaultValues }: EditorStart) {
         }
       : null;
 
-  const { levels, input, ...read } = readPlanForm(values, { accountId, attached: Boolean(attached), prices });
+  const { levels, input, ...read } = readPlanForm(values, { accountId, attached, prices });
   const refused = refusal?.of === JSON.stringify(values) ? refusal : undefined;
   const problems = { ...refused?.problems, ...read.problems };
   if (positionId !== null && !position) problems.positionId = 'unknown_position';
@@ -87,6 +87,8 @@ export function usePlanEditor({ accountId, plan, defaultValues }: EditorStart) {
   return {
     ...{ accountId, form, values, levels, problems, submitted, save },
     ...{ edited, attached, otherPlans, positionId, position, symbol, pipSize, prices },
+    isFilled: (kind: LevelKind, row: number) =>
+      levels.some((level) => level.filled && level.kind === kind && level.row === row),
     busy: saving.busy,
     failure: refused?.message,
     disabledReason: saving.disabledReason,
