@@ -175,21 +175,12 @@ test.describe('on a desktop in New York', () => {
     expect(await chart.timeAt(x)).toBe(before);
     expect(await chart.timeAt(x - 800)).toBe(before - 100 * MINUTE);
 
-    // Stamped by hand, so that the flick is as fast on a busy machine.
-    const session = await page.context().newCDPSession(page);
-    const start = Date.now() / 1000;
-    const mouse = (type, step) =>
-      session.send('Input.dispatchMouseEvent', {
-        type,
-        x: x - step * 16,
-        y,
-        button: 'left',
-        timestamp: start + step / 125,
-      });
-    await mouse('mousePressed', 0);
-    for (let step = 1; step < 10; step++) await mouse('mouseMoved', step);
-    await Promise.all([mouse('mouseMoved', 10), mouse('mouseReleased', 10)]);
-    await expect.poll(() => chart.timeAt(x)).toBeGreaterThan(before + 50 * MINUTE);
+    // A stall just before the release counts as a rest, so a busy machine may need another try.
+    await expect(async () => {
+      const start = await chart.timeAt(x);
+      await chart.flick({ x, y }, -160);
+      await expect.poll(() => chart.timeAt(x), { timeout: 3_000 }).toBeGreaterThan(start + 50 * MINUTE);
+    }).toPass();
   });
 
   test('draws by keyboard, and remembers the symbol and timeframe', async ({

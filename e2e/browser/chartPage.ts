@@ -90,6 +90,23 @@ export async function chartOn(page: Page, device: 'mouse' | 'touch' = 'mouse') {
       await hand.up();
     },
 
+    /** By mouse, in 80 ms. The events are stamped by hand, so that it is as fast on a busy machine. */
+    async flick({ x, y }, distance) {
+      const session = await page.context().newCDPSession(page);
+      const start = Date.now() / 1000;
+      const send = (type, tenths) =>
+        session.send('Input.dispatchMouseEvent', {
+          type,
+          x: x + (distance * tenths) / 10,
+          y,
+          button: 'left',
+          timestamp: start + tenths * 0.008,
+        });
+      await send('mousePressed', 0);
+      for (let tenths = 1; tenths < 10; tenths++) await send('mouseMoved', tenths);
+      await Promise.all([send('mouseMoved', 10), send('mouseReleased', 10)]);
+    },
+
     /** Where a saved point should be, going by the axes alone. */
     async placeOf({ time, price }) {
       const [left, right] = [at(0.1, 0).x, at(0.6, 0).x];

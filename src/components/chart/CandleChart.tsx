@@ -8,7 +8,7 @@ import { Crosshair } from './layers/Crosshair';
 import { TIME_AXIS_HEIGHT } from './layers/labels';
 import { Clipped, Shifted } from './layers/Placed';
 import { PriceAxis } from './layers/PriceAxis';
-import { PriceLines, type PriceLine } from './layers/PriceLines';
+import { PriceLines } from './layers/PriceLines';
 import { SheetContent } from './layers/SheetContent';
 import { Sliding } from './layers/Sliding';
 import { TimeLabels } from './layers/TimeLabels';
@@ -20,7 +20,6 @@ import { useDesktopInput } from './useDesktopInput';
 interface LayersProps {
   chart: Chart;
   digits: number;
-  lines: PriceLine[];
   axisWidth: number;
 }
 
@@ -83,7 +82,7 @@ const Surface = memo(function Surface({ chart, ref }: { chart: Chart; ref: Ref<V
   );
 });
 
-const Layers = memo(function Layers({ chart, digits, lines, axisWidth, plot }: LayersProps & { plot: Size }) {
+const Layers = memo(function Layers({ chart, digits, axisWidth, plot }: LayersProps & { plot: Size }) {
   const { camera } = chart;
   const { colors } = useTheme();
   const sheet = useStore(camera.store, (state) => state.sheet);
@@ -98,7 +97,7 @@ const Layers = memo(function Layers({ chart, digits, lines, axisWidth, plot }: L
         <Sliding camera={camera}>
           <SheetContent chart={chart} sheet={sheet} grid={grid} plotWidth={plot.width} />
         </Sliding>
-        <PriceLines camera={camera} lines={lines} width={plot.width} />
+        <PriceLines chart={chart} width={plot.width} />
       </Clipped>
       <View aria-hidden testID="time-axis">
         <Clipped top={plot.height} width={plot.width} height={TIME_AXIS_HEIGHT}>
@@ -110,7 +109,7 @@ const Layers = memo(function Layers({ chart, digits, lines, axisWidth, plot }: L
       <View aria-hidden testID="price-axis">
         <Clipped left={plot.width} width={axisWidth} height={plot.height}>
           <Shifted>
-            <PriceAxis chart={chart} ticks={grid.prices} tags={lines} digits={digits} />
+            <PriceAxis chart={chart} ticks={grid.prices} digits={digits} />
           </Shifted>
         </Clipped>
       </View>

@@ -3,8 +3,9 @@ import ChartCandlestick from 'lucide-react-native/icons/chart-candlestick';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Timeframe } from '../../../domain/market';
-import { Card, EmptyState, Notice, usePageInsets } from '../../components/ui';
-import { space, useBreakpoint, useTheme } from '../../theme';
+import { EmptyState, Notice } from '../../components/ui';
+import { space, useTheme } from '../../theme';
+import { ChartFrame } from './ChartFrame';
 import { ChartFailure, ChartLoading } from './ChartStates';
 import { ChartToolbar } from './ChartToolbar';
 import type { DrawingBook } from './drawingBook';
@@ -23,13 +24,11 @@ interface ChartCardProps {
 export function ChartCard({ source, timeframe, book }: ChartCardProps) {
   const { t } = useTranslation(['chart', 'common']);
   const { colors } = useTheme();
-  const { wide } = useBreakpoint();
-  const { gutter } = usePageInsets();
-  const { series, error, retry } = useCandles(source, timeframe, useIsFocused());
+  const { firstSeries, error, retry } = useCandles(source, timeframe, useIsFocused());
   const drawings = useDrawings(book, source.symbol.digits);
 
-  if (!series) return error ? <ChartFailure error={error} onRetry={retry} /> : <ChartLoading />;
-  if (series.bars.length === 0) {
+  if (!firstSeries) return error ? <ChartFailure error={error} onRetry={retry} /> : <ChartLoading />;
+  if (firstSeries.bars.length === 0) {
     return (
       <EmptyState
         icon={ChartCandlestick}
@@ -47,18 +46,16 @@ export function ChartCard({ source, timeframe, book }: ChartCardProps) {
           action={{ label: t('common:retry'), onPress: drawings.retry }}
         />
       )}
-      <Card padding="none" style={[styles.card, !wide && { marginHorizontal: space.xs - gutter }]}>
+      <ChartFrame>
         <View style={[styles.tools, { borderColor: colors.line }]}>
           <ChartToolbar sketch={drawings.sketch} canUndo={drawings.canUndo} />
         </View>
-        <LiveChart source={source} series={series} sketch={drawings.sketch} />
-      </Card>
+        <LiveChart source={source} firstSeries={firstSeries} sketch={drawings.sketch} />
+      </ChartFrame>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  // A chart needs the page's margins more than the page does.
-  card: { flexGrow: 1, minHeight: 300, marginBottom: -space.md },
   tools: { paddingHorizontal: 6, paddingVertical: space.xxs, borderBottomWidth: 1 },
 });

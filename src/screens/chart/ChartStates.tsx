@@ -4,18 +4,18 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Unplug from 'lucide-react-native/icons/unplug';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Card, EmptyState, LoadingView } from '../../components/ui';
+import { EmptyState, LoadingView } from '../../components/ui';
 import { useAccountsLoaded, useRefresh, useStaleness, type AccountSummary } from '../../hooks/data';
 import { useErrorText } from '../../i18n';
 import { ApiError } from '../../services/apiError';
+import { ChartFrame } from './ChartFrame';
 
 export function ChartLoading() {
   const { t } = useTranslation('chart');
   return (
-    <Card style={styles.fill}>
+    <ChartFrame>
       <LoadingView label={t('loading')} />
-    </Card>
+    </ChartFrame>
   );
 }
 
@@ -82,5 +82,3 @@ export function UnknownSymbol({ symbol, onSearch }: { symbol: string; onSearch()
     />
   );
 }
-
-const styles = StyleSheet.create({ fill: { flexGrow: 1 } });

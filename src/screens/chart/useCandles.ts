@@ -1,6 +1,9 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
+import { useStore } from 'zustand';
 import type { Candle, Timeframe } from '../../../domain/market';
+import type { Chart } from '../../components/chart/model/chart';
+import { needsOlderBars } from '../../components/chart/model/lookBack';
 import {
   seriesOf,
   withLatest,
@@ -24,19 +27,24 @@ const subjectOf = ({ accountId, symbol }: ChartSource, tf: Timeframe) => ({
   tf,
 });
 
-/** A symbol's candles. While `watching`, the last one follows the broker's ticks. */
+const keyOf = (source: ChartSource, tf: Timeframe) => ['candles', subjectOf(source, tf)];
+
+/**
+ * Keeps a symbol's candles in the query cache, where the last one follows the broker's ticks while `watching`.
+ * A tick renders nothing here: `useCandlesInView` takes it straight to the camera.
+ */
 export function useCandles(source: ChartSource, timeframe: Timeframe, watching: boolean) {
   const service = createChartService(useServices().http);
   const cache = useQueryClient();
   const subject = subjectOf(source, timeframe);
-  const queryKey = ['candles', subject];
+  const queryKey = keyOf(source, timeframe);
   const cached = () => cache.getQueryData<Series>(queryKey);
   /** Quotes that overtake a read are applied again on top of its answer. */
   const overtaking = useRef<Candle[]>([]);
   const hasQuoted = useRef(false);
 
   const {
-    data: series,
+    data: isEmpty,
     error,
     refetch,
   } = useQuery({
@@ -44,6 +52,7 @@ export function useCandles(source: ChartSource, timeframe: Timeframe, watching: 
     enabled: watching,
     refetchInterval: QUIET_MS,
     structuralSharing: false,
+    select: ({ bars }: Series) => bars.length === 0,
     queryFn: async ({ signal }) => {
       overtaking.current = [];
       const read = (limit: number) => service.candles({ ...subject, limit }, signal);
@@ -64,26 +73,35 @@ export function useCandles(source: ChartSource, timeframe: Timeframe, watching: 
     hasQuoted.current = true;
   });
 
-  return { series, error, retry: () => void refetch() };
+  return { firstSeries: isEmpty === undefined ? undefined : cached(), error, retry: () => void refetch() };
 }
 
-/** Puts older candles in front of the series for as long as they are `wanted`. */
-export function useOlderCandles(
-  source: ChartSource,
-  { timeframe, olderCursor: cursor }: Series,
-  wanted: boolean,
-) {
+/** Shows each change of the cached candles, and reads older ones as the view or a drawing comes to need them. */
+export function useCandlesInView({ camera, sketch }: Chart, source: ChartSource, timeframe: Timeframe) {
   const service = createChartService(useServices().http);
   const cache = useQueryClient();
+  useEffect(() => {
+    const show = () => {
+      const series = cache.getQueryData<Series>(keyOf(source, timeframe));
+      if (series) camera.show(series);
+    };
+    show();
+    return cache.getQueryCache().subscribe(({ type }) => type === 'updated' && show());
+  }, [cache, camera, source, timeframe]);
+
+  const shapes = useStore(sketch.store, (state) => state.shapes);
+  const cursor = useStore(camera.store, ({ view }) =>
+    needsOlderBars(view, shapes) ? view.series.olderCursor : null,
+  );
   const subject = subjectOf(source, timeframe);
   const { isError } = useQuery({
     queryKey: ['olderCandles', subject, cursor],
-    enabled: wanted && cursor !== null,
+    enabled: cursor !== null,
     refetchInterval: RETRY_OLDER_MS,
     gcTime: 0,
     queryFn: async ({ signal }) => {
       const page = await service.candles({ ...subject, cursor, limit: PAGE }, signal);
-      cache.setQueryData<Series>(['candles', subject], (held) =>
+      cache.setQueryData<Series>(keyOf(source, timeframe), (held) =>
         held?.olderCursor === cursor ? withOlder(held, page) : held,
       );
       return null;

@@ -18,7 +18,7 @@ export const CandleLayer = memo(function CandleLayer({ sheet, grid }: { sheet: P
   return (
     <>
       <Path d={lines.join('')} fill={colors.lineFaint} fillOpacity={0.7} />
-      <G transform={[{ scale: 1 / pixelRatio }]}>
+      <G transform={`scale(${1 / pixelRatio})`}>
         <Path testID="rising-candles" d={rising} fill={tones.gain.solid} />
         <Path testID="falling-candles" d={falling} fill={tones.loss.solid} />
       </G>

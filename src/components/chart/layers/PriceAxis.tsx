@@ -1,10 +1,9 @@
 import { useStore } from 'zustand';
 import { useTheme } from '../../../theme';
-import type { Chart } from '../model/chart';
+import type { Chart, PriceLine } from '../model/chart';
 import { stackLabels } from '../model/labelStack';
 import { LABEL_HEIGHT, PriceLabel } from './labels';
 import { Placed } from './Placed';
-import type { PriceLine } from './PriceLines';
 import { usePriceScale } from './usePriceScale';
 
 interface AxisContent {
@@ -57,8 +56,9 @@ export function PriceLabels({
   );
 }
 
-/** Follows the camera, and also tags horizontal lines and the points of the selected drawing. */
-export function PriceAxis({ chart, tags, ...content }: AxisContent & { chart: Chart }) {
+/** Follows the camera, and tags the price lines, horizontal drawings and the points of the selected drawing. */
+export function PriceAxis({ chart, ...content }: Omit<AxisContent, 'tags'> & { chart: Chart }) {
+  const { lines } = useStore(chart.priceLines);
   const { y, height } = usePriceScale(chart.camera);
   const { shapes, draft, selectedId } = useStore(chart.sketch.store);
   const drawn = shapes
@@ -71,5 +71,5 @@ export function PriceAxis({ chart, tags, ...content }: AxisContent & { chart: Ch
         tone: 'accent' as const,
       })),
     );
-  return <PriceLabels {...content} y={y} height={height} tags={[...tags, ...drawn]} />;
+  return <PriceLabels {...content} y={y} height={height} tags={[...lines, ...drawn]} />;
 }

@@ -1,26 +1,14 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { space, useTheme, type Tone } from '../../../theme';
-import type { Camera } from '../model/camera';
+import { useStore } from 'zustand';
+import { space, useTheme } from '../../../theme';
+import type { Chart, PriceLine } from '../model/chart';
 import { clamp, nearest } from '../model/geometry';
 import { stackLabels } from '../model/labelStack';
 import { Label, LABEL_HEIGHT } from './labels';
 import { Shifted } from './Placed';
 import { usePriceScale } from './usePriceScale';
-
-/** A line across the plot, with a tag on the price axis. */
-export interface PriceLine {
-  key: string;
-  price: number;
-  tone: Tone;
-  stroke: 'solid' | 'dashed' | 'dotted' | 'bold';
-  /** Gets a filled tag, to stand out from the rest. */
-  prominent?: boolean;
-  label?: string;
-  /** Shown at the plot's edge while the line is out of sight. */
-  labelBeyond?: string;
-}
 
 const DASHES = { solid: undefined, bold: undefined, dashed: '6 4', dotted: '1 3' };
 
@@ -56,9 +44,9 @@ const Name = memo(function Name({ tone, stroke, label }: Pick<PriceLine, 'tone' 
   );
 });
 
-/** `lines` come most important first. */
-export function PriceLines({ camera, lines, width }: { camera: Camera; lines: PriceLine[]; width: number }) {
-  const { y, height, shows } = usePriceScale(camera);
+export function PriceLines({ chart, width }: { chart: Chart; width: number }) {
+  const { lines } = useStore(chart.priceLines);
+  const { y, height, shows } = usePriceScale(chart.camera);
   const placed = lines.map((line) => ({ ...line, y: y(line.price) }));
   const inSight = placed.filter(({ price }) => shows(price));
 

@@ -3,6 +3,7 @@ import type { Projection } from './projection';
 import { fibOf, levelLine, spineOf, type Shape } from './shapes';
 
 export const FIB_LABEL = { width: 124, height: 14 };
+const USUAL_TEXT_WIDTH = 104;
 /** Clear of a handle. */
 const LABEL_INSET = 10;
 /** The zone that most traders watch, which is shaded. */
@@ -51,7 +52,7 @@ interface FibLabel {
 export function fibLabelsOf(shapes: Shape[], sheet: Projection, plotWidth: number): FibLabel[] {
   const plotLeft = (sheet.width - plotWidth) / 2;
   return fibsOn(shapes, sheet).flatMap(({ shape, left, right, levels }) => {
-    const end = Math.round(Math.max(left - LABEL_INSET, Math.min(plotLeft + FIB_LABEL.width, right)));
+    const end = Math.round(Math.max(left - LABEL_INSET, Math.min(plotLeft + USUAL_TEXT_WIDTH, right)));
     const labels: FibLabel[] = [];
     levels.sort((a, b) => RATIOS_BY_RANK.indexOf(a.ratio) - RATIOS_BY_RANK.indexOf(b.ratio));
     for (const { ratio, price, y } of levels) {

@@ -3,13 +3,7 @@ import type { Page } from '../../../../domain/envelopes';
 import type { Candle, Timeframe } from '../../../../domain/market';
 
 /** A candle in plain numbers, which only ever become pixels. */
-export interface Bar {
-  time: number;
-  open: number;
-  high: number;
-  low: number;
-  close: number;
-}
+export type Bar = Record<keyof Candle, number>;
 
 /**
  * Bars stand in numbered slots, side by side, so a weekend takes no room. A bar keeps its slot for good:

@@ -1,7 +1,9 @@
+import { useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { PriceLine } from '../../components/chart/layers/PriceLines';
+import { useStore } from 'zustand';
+import type { Chart, PriceLine } from '../../components/chart/model/chart';
 import { levelsOf, type PositionLevel } from '../../components/chart/model/levels';
-import type { Series } from '../../components/chart/model/series';
+import type { Bar } from '../../components/chart/model/series';
 import { useAccount, usePlans } from '../../hooks/data';
 import { useFormat } from '../../utils/format';
 import type { ChartSource } from './useChartSource';
@@ -19,8 +21,26 @@ const LOOKS: Record<PositionLevel['kind'], Pick<PriceLine, 'tone' | 'stroke' | '
   breakEven: { tone: 'loss', stroke: 'dashed' },
 };
 
-/** The last price, then the levels of the account's open positions on the symbol. */
-export function usePriceLines({ accountId, symbol }: ChartSource, series: Series): PriceLine[] {
+const lastPriceLine = ({ open, close }: Bar): PriceLine => ({
+  key: 'last',
+  price: close,
+  tone: close < open ? 'loss' : 'gain',
+  stroke: 'dotted',
+  prominent: true,
+});
+
+/**
+ * Gives the chart its last price and the levels of the account's open positions. It is a component of its
+ * own, with nothing to show, so that a tick renders nothing else.
+ */
+export function PriceLineFeed({
+  chart,
+  source: { accountId, symbol },
+}: {
+  chart: Chart;
+  source: ChartSource;
+}) {
+  const lastBar = useStore(chart.camera.store, ({ view }) => view.series.bars.at(-1));
   const { t } = useTranslation(['chart', 'common']);
   const format = useFormat();
   const plans = usePlans(accountId);
@@ -48,12 +68,7 @@ export function usePriceLines({ accountId, symbol }: ChartSource, series: Series
           : undefined,
     }),
   );
-  const last = series.bars.slice(-1).map(({ open, close }): PriceLine => ({
-    key: 'last',
-    price: close,
-    tone: close < open ? 'loss' : 'gain',
-    stroke: 'dotted',
-    prominent: true,
-  }));
-  return [...last, ...levels];
+  const lines = lastBar ? [lastPriceLine(lastBar), ...levels] : levels;
+  useLayoutEffect(() => chart.priceLines.setState({ lines }));
+  return null;
 }
