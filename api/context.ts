@@ -11,6 +11,8 @@ export interface ApiContext {
   settings: ApiSettings;
   log: Logger;
   db: Database;
+  /** Connections kept for flattens and alerts, which no flood of other requests can use up. */
+  urgentDb: Database;
   engines: Engines;
   limits: RateLimits;
   sockets: SocketHub;

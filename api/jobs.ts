@@ -16,7 +16,7 @@ const WORKER_OPTIONS = {
 };
 
 /** A chore, because the runner gives up if a database outage stops it from finishing a job. */
-export function runningJobs(name: string, jobs: Jobs, { db, log, metrics }: ApiContext): Chore {
+export function runningJobs(name: string, jobs: Jobs, { urgentDb, log, metrics }: ApiContext): Chore {
   const tasks = Object.entries(jobs).map(([job, work]): [string, Task] => [
     job,
     (payload) =>
@@ -30,7 +30,7 @@ export function runningJobs(name: string, jobs: Jobs, { db, log, metrics }: ApiC
 
   async function runUntil(signal: AbortSignal) {
     const runner = await run({
-      pgPool: db.$client,
+      pgPool: urgentDb.$client,
       taskList: Object.fromEntries(tasks),
       preset: { worker: WORKER_OPTIONS },
       parsedCronItems: [],

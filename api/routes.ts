@@ -35,7 +35,7 @@ const RESOURCES = [
 ];
 
 export const apiRoutes: Routes = async (app, context) => {
-  requireToken(app, context.db);
+  requireToken(app, context);
   readBodiesAsJson(app);
   app.addHook('onSend', async (_request, reply) => void reply.header('cache-control', 'no-store'));
 

@@ -1,4 +1,5 @@
 import { Expo } from 'expo-server-sdk';
+import type { PoolConfig } from 'pg';
 import { openDatabase } from '../db/client';
 import { migrateDatabase } from '../db/migrate';
 import { createLog } from '../server/log';
@@ -19,29 +20,32 @@ import { repeat } from './repeat';
 import type { ApiSettings } from './settings';
 import { SocketHub } from './socket/hub';
 
-const QUERY_DEADLINE_MS = 10_000;
+const POOL = { max: 8, query_timeout: 10_000 };
+/** Each of the two job runners keeps one. A flatten that cannot be checked soon had better be refused. */
+const URGENT_POOL = { max: 4, query_timeout: 4_000 };
 
 /** How long a stop waits for requests. A connect that it cuts short still finishes on its engine. */
 const DRAIN_MS = 5_000;
 
 function createContext(settings: ApiSettings): ApiContext {
   const log = createLog('api', settings.logLevel);
-  const db = openDatabase(
-    settings.databaseUrl,
-    (error) => log.warn({ err: error }, 'Lost a database connection'),
-    {
-      query_timeout: QUERY_DEADLINE_MS,
-    },
-  );
+  const openPool = (pool: PoolConfig) =>
+    openDatabase(
+      settings.databaseUrl,
+      (error) => log.warn({ err: error }, 'Lost a database connection'),
+      pool,
+    );
+  const db = openPool(POOL);
+  const urgentDb = openPool(URGENT_POOL);
   const engines = new Engines(settings.engineSecret, log);
-  const services = { settings, log, db, engines, metrics: createApiMetrics() };
+  const services = { settings, log, db, urgentDb, engines, metrics: createApiMetrics() };
   return { ...services, limits: createRateLimits(db, settings), sockets: new SocketHub(services) };
 }
 
 export async function startApi(settings: ApiSettings): Promise<{ url: string; stop(): Promise<void> }> {
   await migrateDatabase(settings.databaseUrl);
   const context = createContext(settings);
-  const { db, log, engines, sockets, metrics } = context;
+  const { db, urgentDb, log, engines, sockets, metrics } = context;
 
   const metricsServer =
     settings.metricsPort === undefined
@@ -58,8 +62,8 @@ export async function startApi(settings: ApiSettings): Promise<{ url: string; st
     watchdog(context),
     housekeeping(db),
     // Apart, so that a mail server that hangs holds up no push.
-    runningJobs('mail', mailJobs(db, smtpMailer(settings)), context),
-    runningJobs('push', pushJobs(db, new Expo({ accessToken: settings.expoAccessToken })), context),
+    runningJobs('mail', mailJobs(urgentDb, smtpMailer(settings)), context),
+    runningJobs('push', pushJobs(urgentDb, new Expo({ accessToken: settings.expoAccessToken })), context),
   ].map((chore) => repeat(chore, log, stopping.signal));
 
   return {
@@ -71,7 +75,7 @@ export async function startApi(settings: ApiSettings): Promise<{ url: string; st
       await Promise.all([app.close(), metricsServer?.close(), ...chores]);
       clearTimeout(cutShort);
       engines.close();
-      await db.$client.end();
+      await Promise.all([db.$client.end(), urgentDb.$client.end()]);
     },
   };
 }

@@ -14,34 +14,25 @@ export const engineMayServe = (userId: SQLWrapper | string): SQL =>
   sql`${engines.reservedForUserId} is not distinct from
     (select reserved_for_user_id from engines reserved where reserved.reserved_for_user_id = ${userId} limit 1)`;
 
-export interface EngineAddress {
-  id: string;
-  url: string;
-}
+/** Columns of `accounts`. Every change of hands raises the epoch, which voids the former owner's writes. */
+export const handedTo = (engineId: string | null) => ({ engineId, epoch: sql`${accounts.epoch} + 1` });
 
-const address = { id: engines.id, url: engines.url };
+/** Columns of `accounts`. The password stays, for reconnecting. */
+export const DISCONNECTED = {
+  ...handedTo(null),
+  status: 'disconnected',
+  failureReason: null,
+  canTrade: false,
+} as const;
 
-export async function liveOwnerOf(db: Queryable, accountId: string): Promise<EngineAddress | null> {
-  const [owner] = await db
-    .select(address)
-    .from(accounts)
-    .innerJoin(engines, eq(engines.id, accounts.engineId))
-    .where(and(eq(accounts.id, accountId), engineIsAlive));
-  return owner ?? null;
-}
-
-/** The emptiest engine that may take the user's next account, preferring one that knows `server`. */
-export async function engineWithRoom(
-  db: Queryable,
-  userId: string,
-  server = '',
-): Promise<EngineAddress | null> {
+/** The URL of the emptiest engine that may take the user's next account, preferring one that knows `server`. */
+export async function engineWithRoom(db: Queryable, userId: string, server = ''): Promise<string | null> {
   const room = sql`${engines.capacity} - ${db.$count(accounts, eq(accounts.engineId, engines.id))}`;
   const [engine] = await db
-    .select(address)
+    .select({ url: engines.url })
     .from(engines)
     .where(and(engineIsAlive, engineMayServe(userId), gt(room, 0)))
     .orderBy(desc(sql`${server} = any(${engines.servers})`), desc(room))
     .limit(1);
-  return engine ?? null;
+  return engine?.url ?? null;
 }

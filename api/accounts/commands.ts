@@ -7,19 +7,23 @@ import { ownedAccount } from './store';
 import { toAccount } from './view';
 
 /** None of these is rate-limited: nothing may stand between a trader and a flatten. */
-export const commandRoutes: Routes = async (app, { db, engines }) => {
+export const commandRoutes: Routes = async (app, { db, urgentDb, engines }) => {
   async function command(
     { user, params }: { user: { id: string }; params: { id: string } },
     call: EngineCall<AccountLive>,
+    pool = db,
   ) {
-    const account = await ownedAccount(db, user.id, params.id);
+    const account = await ownedAccount(pool, user.id, params.id);
     return toAccount(account, await engines.call(account, call));
   }
 
   app.post(
     '/accounts/:id/flatten',
-    { schema: { ...onAccount, summary: 'Close every position and cancel every pending order' } },
-    (request) => command(request, (engine, ref) => engine.flatten.mutate(ref)),
+    {
+      config: { urgent: true },
+      schema: { ...onAccount, summary: 'Close every position and cancel every pending order' },
+    },
+    (request) => command(request, (engine, ref) => engine.flatten.mutate(ref), urgentDb),
   );
 
   app.post(

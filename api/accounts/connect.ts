@@ -39,7 +39,7 @@ async function askAnEngine(
   password?: string,
 ): Promise<AccountLive> {
   for (let tried = 1; ; tried++) {
-    const engineUrl = account.engineUrl ?? (await engineWithRoom(db, account.userId, account.server))?.url;
+    const engineUrl = account.engineUrl ?? (await engineWithRoom(db, account.userId, account.server));
     if (!engineUrl) throw new ApiError('fleet_full');
     try {
       return await engines.call(

@@ -1,5 +1,5 @@
-import { and, eq, ne, sql } from 'drizzle-orm';
-import { engineWithRoom } from '../../db/fleet';
+import { and, eq, ne } from 'drizzle-orm';
+import { DISCONNECTED, engineWithRoom } from '../../db/fleet';
 import { accounts } from '../../db/schema/accounts';
 import type { ApiContext } from '../context';
 import { ApiError } from '../http/errors';
@@ -12,7 +12,7 @@ const LEAVE_DEADLINE_MS = 5_000;
 
 export async function disconnectAccount({ db, engines }: ApiContext, account: OwnedAccount): Promise<void> {
   // Any engine can drop the outstanding closes of an account whose own engine is gone.
-  const engineUrl = account.engineUrl ?? (await engineWithRoom(db, account.userId))?.url;
+  const engineUrl = account.engineUrl ?? (await engineWithRoom(db, account.userId));
   if (engineUrl) {
     await engines
       .call({ ...account, engineUrl }, (engine, ref) => engine.disconnect.mutate(ref), LEAVE_DEADLINE_MS)
@@ -22,13 +22,7 @@ export async function disconnectAccount({ db, engines }: ApiContext, account: Ow
   }
   await db
     .update(accounts)
-    .set({
-      status: 'disconnected',
-      failureReason: null,
-      canTrade: false,
-      engineId: null,
-      epoch: sql`${accounts.epoch} + 1`,
-    })
+    .set(DISCONNECTED)
     .where(and(eq(accounts.id, account.id), ne(accounts.status, 'disconnected')));
   await notifyAccountChanged(db, account);
 }

@@ -1,5 +1,5 @@
 import type { FastifyInstance, FastifyRequest } from 'fastify';
-import type { Database } from '../../db/client';
+import type { ApiContext } from '../context';
 import { ApiError } from '../http/errors';
 import { looksLikeToken, resumeSession, type UserRow } from './sessions';
 
@@ -7,6 +7,8 @@ declare module 'fastify' {
   interface FastifyContextConfig {
     /** Opens a route to callers with no token. */
     public?: boolean;
+    /** Checks its token on the connections that are kept for urgent work. */
+    urgent?: boolean;
   }
   interface FastifyRequest {
     user: UserRow;
@@ -23,13 +25,14 @@ function tokenOf({ headers, ws }: FastifyRequest): string | undefined {
 }
 
 /** Closes every route of `app` that does not say it is public, before its body is read. */
-export function requireToken(app: FastifyInstance, db: Database): void {
+export function requireToken(app: FastifyInstance, { db, urgentDb }: ApiContext): void {
   app.decorateRequest('user');
   app.decorateRequest('sessionId', '');
   app.addHook('onRequest', async (request) => {
-    if (request.routeOptions.config.public) return;
+    const { config } = request.routeOptions;
+    if (config.public) return;
     const token = tokenOf(request);
-    const session = token && (await resumeSession(db, token));
+    const session = token && (await resumeSession(config.urgent ? urgentDb : db, token));
     if (!session) throw new ApiError('unauthorized');
     request.user = session.user;
     request.sessionId = session.id;

@@ -20,7 +20,7 @@ export function networkOf(ip: string): string {
 /** Counted in PostgreSQL, so that they hold across copies of the API. */
 export function createRateLimits(db: Database, settings: ApiSettings) {
   /** `attempts` of 0 means no limit. */
-  function limit(name: string, attempts: number, seconds: number) {
+  function limit(name: string, attempts: number, seconds: number, inMemoryBlockOnConsumed = 0) {
     const limiter = new RateLimiterPostgres({
       storeClient: db.$client,
       storeType: 'pool',
@@ -30,6 +30,7 @@ export function createRateLimits(db: Database, settings: ApiSettings) {
       keyPrefix: name,
       points: attempts,
       duration: seconds,
+      inMemoryBlockOnConsumed,
     });
     // Keys are hashed, so that the table is no list of addresses.
     return {
@@ -49,7 +50,8 @@ export function createRateLimits(db: Database, settings: ApiSettings) {
   }
 
   return {
-    entriesByIp: limit('ip', settings.ipAttemptsPerMinute, MINUTE),
+    // Once an address is over its limit, the rest of its flood is refused without a query.
+    entriesByIp: limit('ip', settings.ipAttemptsPerMinute, MINUTE, settings.ipAttemptsPerMinute + 1),
     signUpsByEmail: limit('sign-up', 10, 15 * MINUTE),
     connectsByUser: limit('connect', settings.connectsPerHour, HOUR),
     // A success clears each of these, so they count failures in a row.

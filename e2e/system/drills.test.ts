@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { WebSocket } from 'ws';
-import { startDatabaseProxy } from '../../test/databaseProxy';
+import { httpClient } from '../../dev/clients/http';
 import { eventually } from '../support';
 import { eventCounts, startFleet, statusOf } from './fleetTools';
 
@@ -11,12 +11,8 @@ const LIMIT_100 = { prices: { EURUSD: 1.1 }, rules: { dailyLossLimit: 100 } };
 const BREACH = 1.0989;
 
 let fleet;
-const proxies = [];
 beforeAll(async () => void (fleet = await startFleet()));
-afterAll(async () => {
-  await fleet.stop();
-  await Promise.all(proxies.map((proxy) => proxy.close()));
-});
+afterAll(() => fleet.stop());
 
 async function withOneLot(account, pieces = 1) {
   for (let piece = 0; piece < pieces; piece += 1) await account.sim.open('EURUSD', 'buy', 1 / pieces);
@@ -33,6 +29,17 @@ async function onEngineOfItsOwn(env) {
 }
 
 const flatAtBroker = ({ sim }) => sim.until(({ positions }) => positions.length === 0, 45_000);
+
+/** Answers with a wait for the push about the account's breach. */
+async function addPhone({ id, trader }) {
+  const token = `ExponentPushToken[${id}]`;
+  await trader.put('/me/push-device', { token });
+  const pushes = () => httpClient(fleet.pushUrl).get(`/messages?to=${encodeURIComponent(token)}`);
+  return () =>
+    eventually(async () =>
+      expect(await pushes()).toMatchObject([{ title: 'Test account: Daily loss limit reached' }]),
+    );
+}
 
 /** Each position was closed once, and recorded once, and the lock stands. */
 async function expectBreachHandledOnce(account, positions = 1) {
@@ -66,6 +73,7 @@ test.concurrent('an engine is killed in the middle of a flatten, and another fin
   expect(await account.read()).toMatchObject({ protection: 'blind', lockState: 'paused_daily' });
   await fleet.protectedBy(survivor, account);
   await expectBreachHandledOnce(account, 10);
+  expect(await eventCounts(account)).toMatchObject({ protection_lost: 1, protection_restored: 1 });
 });
 
 // Windows has no signal that freezes a process.
@@ -102,8 +110,7 @@ freezeTest('an engine frozen past its lease repeats no partial close and obeys n
 test.concurrent.each(['cut', 'silence'])(
   'with PostgreSQL away (%s) a breach still closes, and is recorded once it is back',
   async (fault) => {
-    const proxy = await startDatabaseProxy(fleet.databaseUrl);
-    proxies.push(proxy);
+    const proxy = await fleet.addDatabaseProxy();
     const { engine, account } = await onEngineOfItsOwn({ DATABASE_URL: proxy.url });
     const later = await fleet.connect({ trader: account.trader, ...LIMIT_100 });
     await Promise.all([withOneLot(account), withOneLot(later)]);
@@ -127,8 +134,7 @@ test.concurrent.each(['cut', 'silence'])(
 test.concurrent(
   'an engine killed before it could record a breach finds the lock again in the deals',
   async () => {
-    const proxy = await startDatabaseProxy(fleet.databaseUrl);
-    proxies.push(proxy);
+    const proxy = await fleet.addDatabaseProxy();
     const { engine, account } = await onEngineOfItsOwn({ DATABASE_URL: proxy.url });
     await withOneLot(account);
 
@@ -199,13 +205,57 @@ test.concurrent('neither a flood of ticks nor a client that never reads holds up
 });
 
 describe('once the others are done', () => {
-  test('with no API at all, a breach is closed and recorded', async () => {
+  test('requests that hold every connection of the API hold up no flatten, and no alert', async () => {
+    const [account, breaching] = await Promise.all(
+      [1, 2].map(async () => withOneLot(await fleet.connect(LIMIT_100))),
+    );
+    const alerted = await addPhone(breaching);
+    let flood;
+    await fleet.whileLocking('drawings', async () => {
+      const ask = () => account.trader.request('GET', '/drawings?symbol=EURUSD');
+      flood = Promise.all(Array.from({ length: 20 }, ask));
+      const waiting = `select from pg_stat_activity where datname = current_database() and wait_event = 'relation'`;
+      await eventually(async () => (await fleet.query(waiting)).length >= 8);
+
+      await Promise.all([account.act('flatten'), breaching.sim.tick('EURUSD', BREACH)]);
+      await Promise.all([flatAtBroker(account), alerted()]);
+    });
+    await flood;
+  });
+
+  test('with no API at all, a breach is closed and recorded, and its alert waits', async () => {
     const account = await withOneLot(await fleet.connect(LIMIT_100));
+    const alerted = await addPhone(account);
     await fleet.api.kill();
     await account.sim.tick('EURUSD', BREACH);
     await flatAtBroker(account);
 
     await fleet.api.start();
     await expectBreachHandledOnce(account);
+    await alerted();
+  });
+
+  test('an API without PostgreSQL refuses a flatten for good, signs nobody out, and recovers', async () => {
+    const proxy = await fleet.addDatabaseProxy();
+    await fleet.api.stop();
+    fleet.api.env.DATABASE_URL = proxy.url;
+    await fleet.api.start();
+    const account = await withOneLot(await fleet.connect(LIMIT_100));
+    const alerted = await addPhone(account);
+
+    proxy.cut();
+    expect(await account.trader.request('POST', `/accounts/${account.id}/flatten`)).toMatchObject({
+      status: 503,
+      body: { error: { code: 'storage_unavailable' } },
+    });
+    expect([await statusOf(fleet.api, '/api/health'), await statusOf(fleet.api, '/api/ready')]).toEqual([
+      200, 503,
+    ]);
+
+    proxy.restore();
+    expect((await account.read()).positions).toHaveLength(1);
+    await account.sim.tick('EURUSD', BREACH);
+    await expectBreachHandledOnce(account);
+    await alerted();
   });
 });

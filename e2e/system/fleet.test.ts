@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { eventually } from '../support';
-import { eventCounts, startFleet, statusOf } from './fleetTools';
+import { eventCounts, hasEvents, startFleet, statusOf } from './fleetTools';
 
 jest.setTimeout(120_000);
 
@@ -20,13 +20,11 @@ test.concurrent(
     expect(await account.read()).toMatchObject({ protection: 'blind', protectionReason: 'no_engine' });
     await trader.delete(`/accounts/${deleted.id}`);
     expect(await fleet.query('select from credentials where account_id = $1', deleted.id)).toEqual([]);
-    await eventually(async () => (await eventCounts(account)).protection_lost === 1, 45_000);
+    await hasEvents(account, { protection_lost: 1 });
 
     await engine.start();
     expect(await fleet.protectedBy(engine, account)).toMatchObject({ lockState: 'paused_manual' });
-    await eventually(async () =>
-      expect(await eventCounts(account)).toMatchObject({ protection_lost: 1, protection_restored: 1 }),
-    );
+    await hasEvents(account, { protection_lost: 1, protection_restored: 1 });
   },
 );
 
@@ -52,9 +50,7 @@ test.concurrent(
     expect((await account.sim.state()).positions).toEqual([]);
     expect(await fleet.ownerOf(account)).not.toBe(leaving.env.ENGINE_ID);
     expect(await fleet.protectedBy(next, account)).toMatchObject({ lockState: 'paused_daily' });
-    await eventually(async () =>
-      expect(await eventCounts(account)).toMatchObject({ daily_loss_breach: 1, position_closed: 4 }),
-    );
+    await hasEvents(account, { daily_loss_breach: 1, position_closed: 4 });
   },
 );
 
@@ -75,6 +71,64 @@ test.concurrent(
     });
     expect(body.error.code).toBe('fleet_full');
     expect(await trader.list('/accounts')).toHaveLength(1);
+  },
+);
+
+test.concurrent(
+  'an engine that was cut off gives an all-clear only where it can see the broker',
+  async () => {
+    const proxy = await fleet.addDatabaseProxy();
+    const trader = await fleet.signUp();
+    await fleet.addEngineFor(trader, { DATABASE_URL: proxy.url });
+    const offline = await fleet.connect({ trader });
+    const online = await fleet.connect({ trader });
+    await offline.sim.faults({ offline: true });
+    await hasEvents(offline, { protection_lost: 1 });
+
+    proxy.cut();
+    await Promise.all([
+      hasEvents(offline, { protection_lost: 2 }),
+      hasEvents(online, { protection_lost: 1 }),
+    ]);
+    proxy.restore();
+    await hasEvents(online, { protection_restored: 1 });
+    expect(await eventCounts(offline)).not.toHaveProperty('protection_restored');
+
+    await offline.sim.faults({});
+    await hasEvents(offline, { protection_restored: 1 });
+  },
+);
+
+test.concurrent(
+  'an engine that crashes again and again, each time within its lease, is reported once',
+  async () => {
+    const trader = await fleet.signUp();
+    const engine = await fleet.addEngineFor(trader);
+    const account = await fleet.connect({ trader });
+
+    await account.sim.faults({ hangLogin: true });
+    await engine.kill();
+    await engine.start();
+    await hasEvents(account, { protection_lost: 1 });
+
+    await engine.kill();
+    await account.sim.faults({});
+    await engine.start();
+    await hasEvents(account, { protection_lost: 1, protection_restored: 1 });
+  },
+);
+
+test.concurrent(
+  'a password that cannot be decrypted alerts its owner, and the right one mends it',
+  async () => {
+    const account = await fleet.connect();
+    await fleet.query(`update credentials set sealed_password = 'damaged' where account_id = $1`, account.id);
+    await fleet.query('update accounts set epoch = epoch + 1 where id = $1', account.id);
+    await hasEvents(account, { protection_lost: 1 });
+    expect((await account.read()).protection).toBe('blind');
+
+    await account.act('reconnect', { password: account.sim.password });
+    await hasEvents(account, { protection_lost: 1, protection_restored: 1 });
   },
 );
 

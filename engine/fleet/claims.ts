@@ -1,14 +1,19 @@
 import { and, desc, eq, exists, inArray, isNull, lt, not, notInArray, or, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../../db/client';
-import { engineIsAlive, engineMayServe } from '../../db/fleet';
+import { engineIsAlive, engineMayServe, handedTo } from '../../db/fleet';
 import { accounts, credentials } from '../../db/schema/accounts';
 import { engines } from '../../db/schema/fleet';
 
-/** Who runs which account. Every change of hands raises the account's epoch. */
+/** Who runs which account. */
 
 export interface Claim {
   accountId: string;
   epoch: number;
+}
+
+export interface NewClaim extends Claim {
+  /** When the last owner was last heard from. Null if it handed the account over in good order. */
+  abandonedAt: Date | null;
 }
 
 export class ClaimLost extends Error {
@@ -24,8 +29,6 @@ export interface Claimant {
 }
 
 const claimColumns = { accountId: accounts.id, epoch: accounts.epoch };
-
-export const handedTo = (engineId: string | null) => ({ engineId, epoch: sql`${accounts.epoch} + 1` });
 
 export const isClaim = ({ accountId, epoch }: Claim) =>
   and(eq(accounts.id, accountId), eq(accounts.epoch, epoch));
@@ -71,13 +74,14 @@ interface Wanted {
   exceptIds: string[];
 }
 
-export function claimAccounts(db: Database, claimant: Claimant, wanted: Wanted): Promise<Claim[]> {
+export function claimAccounts(db: Database, claimant: Claimant, wanted: Wanted): Promise<NewClaim[]> {
   const isStray = and(eq(accounts.engineId, claimant.engineId), inArray(accounts.id, wanted.strayIds));
   const chosen = db.$with('chosen').as(
     db
-      .select({ id: accounts.id })
+      .select({ id: accounts.id, abandonedAt: engines.heartbeatAt })
       .from(accounts)
       .innerJoin(credentials, eq(credentials.accountId, accounts.id))
+      .leftJoin(engines, eq(engines.id, accounts.engineId))
       .where(
         and(
           eq(accounts.status, 'connected'),
@@ -96,8 +100,9 @@ export function claimAccounts(db: Database, claimant: Claimant, wanted: Wanted):
     .with(chosen)
     .update(accounts)
     .set(handedTo(claimant.engineId))
-    .where(inArray(accounts.id, db.select().from(chosen)))
-    .returning(claimColumns);
+    .from(chosen)
+    .where(eq(accounts.id, chosen.id))
+    .returning({ ...claimColumns, abandonedAt: chosen.abandonedAt });
 }
 
 export async function releaseClaims(db: Database, claims: Claim[]): Promise<void> {

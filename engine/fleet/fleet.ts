@@ -3,6 +3,7 @@ import type { Database } from '../../db/client';
 import type { Connections } from '../runtime/connections';
 import { openEngineDatabase, type EngineContext } from '../runtime/context';
 import type { Roster } from '../runtime/roster';
+import { AllClears } from './allClears';
 import { doChores } from './chores';
 import { claimAccounts, ClaimLost, epochsOf, releaseClaims, type Claim } from './claims';
 import { Membership } from './membership';
@@ -15,6 +16,7 @@ export class Fleet {
   /** A connection of its own, so that no amount of other work can delay the heartbeat. */
   private readonly db: Database;
   private readonly membership: Membership;
+  private readonly allClears = new AllClears();
   private readonly ending = new AbortController();
   private loops: Promise<void>[] = [];
   private state: 'serving' | 'leaving' | 'replaced' = 'serving';
@@ -38,7 +40,9 @@ export class Fleet {
     this.loops = [
       this.repeat(BEAT_MS, () => this.beat().catch((error) => this.onOutage(error))),
       this.repeat(CHORES_MS, async () => {
-        if (this.isReady) await doChores(this.context, this.roster, this.connections);
+        if (!this.isReady) return;
+        await this.allClears.give();
+        await doChores(this.context, this.roster, this.connections);
       }),
     ];
   }
@@ -78,6 +82,7 @@ export class Fleet {
     if (!wasHeld) {
       log.info('Holding a lease');
       this.tellGuards();
+      this.allClears.mayBeOwedTo(this.roster.all());
     }
     const strays = Object.keys(epochs)
       .filter((accountId) => !this.roster.has(accountId))

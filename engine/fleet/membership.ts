@@ -1,11 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { and, eq, notExists, sql } from 'drizzle-orm';
 import type { Database } from '../../db/client';
-import { LEASE_MS } from '../../db/fleet';
+import { handedTo, LEASE_MS } from '../../db/fleet';
 import { accounts } from '../../db/schema/accounts';
 import { brokerServers, engines } from '../../db/schema/fleet';
 import type { EngineSettings } from '../settings';
-import { handedTo } from './claims';
 
 /** This process's row in `engines`. */
 export class Membership {

@@ -1,18 +1,11 @@
 import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import { DatabaseError } from 'pg';
 import type { Database } from '../../db/client';
+import { DISCONNECTED, handedTo } from '../../db/fleet';
 import { accounts, credentials, ONE_TRADER_INDEX } from '../../db/schema/accounts';
 import { brokerServers } from '../../db/schema/fleet';
 import type { ConnectFailure } from '../../domain/account';
-import {
-  ClaimLost,
-  handedTo,
-  isClaim,
-  isOursOrOrphan,
-  mayRunOn,
-  type Claim,
-  type Claimant,
-} from '../fleet/claims';
+import { ClaimLost, isClaim, isOursOrOrphan, mayRunOn, type Claim, type Claimant } from '../fleet/claims';
 import type { SealedCredential } from './keyring';
 
 /** How an account's status and password are stored as it connects, fails and disconnects. */
@@ -92,7 +85,7 @@ export async function markFailed(db: Database, claim: Claim, failureReason: Conn
   });
 }
 
-/** The password stays, for reconnecting. False if another engine has the account. */
+/** False if another engine has the account. */
 export async function markDisconnected(
   db: Database,
   claimant: Claimant,
@@ -100,7 +93,7 @@ export async function markDisconnected(
 ): Promise<boolean> {
   const { rowCount } = await db
     .update(accounts)
-    .set({ ...handedTo(null), status: 'disconnected', failureReason: null, canTrade: false })
+    .set(DISCONNECTED)
     .where(and(eq(accounts.id, accountId), isOursOrOrphan(db, claimant)));
   return rowCount === 1;
 }

@@ -1,4 +1,5 @@
-import { ClaimLost, type Claim } from '../fleet/claims';
+import { NO_ENGINE, reportNoEngine } from '../../db/events';
+import { ClaimLost, isClaim, type NewClaim } from '../fleet/claims';
 import { admit, findAccount, markFailed } from './connectionStore';
 import type { EngineContext } from './context';
 import { loadGuard } from './guardStore';
@@ -72,7 +73,7 @@ export class Roster {
   }
 
   /** Starts a claimed account with its stored password. It is blind until its terminal has logged in. */
-  resume(claim: Claim): void {
+  resume({ abandonedAt, ...claim }: NewClaim): void {
     const { db, lanes, keyring, log, metrics } = this.context;
     const { accountId } = claim;
     this.changeUnattended(accountId, async () => {
@@ -84,7 +85,11 @@ export class Roster {
         ]);
         if (account?.epoch !== claim.epoch || !account.credential) return;
         session = new BrokerSession(this.context, account, keyring.open(accountId, account.credential));
+        // An engine that keeps crashing keeps its heartbeat fresh, so no API would ever report it.
+        const isUnreported = abandonedAt !== null && stored.blindSince === null;
+        stored.blindSince ??= abandonedAt?.getTime();
         const runner = this.run({ claim, userId: account.userId, stored, session }, account.canTrade);
+        if (isUnreported) runner.recorder.add({ events: [{ ...NO_ENGINE, at: Date.now() }] });
         void session.link.firstLogin.then((failure) => {
           if (failure === 'invalid_credentials')
             runner.inbox.receive({ type: 'lost', reason: 'password_changed' });
@@ -92,10 +97,12 @@ export class Roster {
         });
         log.info(claim, 'Resumed an account');
       } catch (error) {
+        if (error instanceof ClaimLost) return;
         metrics.faults.inc();
         this.rest(accountId);
+        log.error({ err: error, accountId }, 'Could not resume an account');
         await session?.link.close();
-        throw error;
+        await lanes.accounts(() => db.transaction((tx) => reportNoEngine(tx, accountId, isClaim(claim))));
       }
     });
   }
@@ -161,9 +168,7 @@ export class Roster {
     if (reason === 'fault') {
       metrics.faults.inc();
       publisher.close();
-      recorder.add({
-        events: [{ code: 'protection_lost', params: { reason: 'no_engine' }, at: Date.now() }],
-      });
+      recorder.add({ events: [{ ...NO_ENGINE, at: Date.now() }] });
       if (Date.now() - runner.startedAt < SHAKY_MS) this.rest(claim.accountId);
     }
     const stopped = this.stop(runner);

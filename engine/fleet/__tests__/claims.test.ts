@@ -1,6 +1,6 @@
 import { eq, sql } from 'drizzle-orm';
 import { openDatabase } from '../../../db/client';
-import { engineWithRoom, liveOwnerOf } from '../../../db/fleet';
+import { engineWithRoom } from '../../../db/fleet';
 import { migrateDatabase } from '../../../db/migrate';
 import { brokerServers, engines } from '../../../db/schema/fleet';
 import { createTestDatabase } from '../../../test/database';
@@ -41,9 +41,10 @@ async function join(id, settings = {}) {
   return membership;
 }
 
+const ANY_ACCOUNT = { room: 50, servers: ['Holdline-Sim'], keyIds: ['current'], strayIds: [], exceptIds: [] };
+
 async function claim(engineId, { mayTakeOver = true, ...wanted } = {}) {
-  const usual = { room: 50, servers: ['Holdline-Sim'], keyIds: ['current'], strayIds: [], exceptIds: [] };
-  const claims = await claimAccounts(db, { engineId, mayTakeOver }, { ...usual, ...wanted });
+  const claims = await claimAccounts(db, { engineId, mayTakeOver }, { ...ANY_ACCOUNT, ...wanted });
   return claims.map(({ accountId }) => accountId);
 }
 
@@ -65,12 +66,27 @@ test("another engine's account is claimed only once it is dead, and not just aft
   expect(await claim('b')).toEqual([]);
 
   await stopBeating('a');
-  expect(await liveOwnerOf(db, id)).toBeNull();
   expect(await claim('b', { mayTakeOver: false })).toEqual([]);
   expect(await claim('b')).toEqual([id]);
 
   expect([await epochsOf(db, 'a'), await epochsOf(db, 'b')]).toEqual([{}, { [id]: 5 }]);
-  expect(await liveOwnerOf(db, id)).toEqual({ id: 'b', url: 'ws://b' });
+});
+
+test('a claim tells an abandoned account from one that was handed over', async () => {
+  const [leaving] = await Promise.all(['leaving', 'dead', 'next'].map((name) => join(name)));
+  const [handed, abandoned] = await Promise.all(
+    ['leaving', 'dead'].map((engineId) => addGuarded({ engineId })),
+  );
+  await leaving.leave();
+  const heartbeatAt = new Date('2020-01-08T09:00:00Z');
+  await db.update(engines).set({ heartbeatAt }).where(eq(engines.id, 'dead'));
+
+  expect(new Set(await claimAccounts(db, { engineId: 'next', mayTakeOver: true }, ANY_ACCOUNT))).toEqual(
+    new Set([
+      { accountId: handed.id, epoch: 2, abandonedAt: null },
+      { accountId: abandoned.id, epoch: 1, abandonedAt: heartbeatAt },
+    ]),
+  );
 });
 
 test('an engine whose late heartbeat is being committed keeps its accounts', async () => {
@@ -90,13 +106,13 @@ test('an engine whose late heartbeat is being committed keeps its accounts', asy
 test('a restarted engine takes its own accounts back first, and the older process learns it is replaced', async () => {
   const older = await join('a');
   await addGuarded();
-  const { id } = await addGuarded({ engineId: 'a' });
+  const { id, userId } = await addGuarded({ engineId: 'a' });
   const newer = await join('a');
 
   expect(await claim('a', { room: 1, strayIds: [id], mayTakeOver: false })).toEqual([id]);
   expect([await older.beat(), await newer.beat()]).toEqual([false, true]);
   await older.leave();
-  expect(await liveOwnerOf(db, id)).toMatchObject({ id: 'a' });
+  expect([await epochsOf(db, 'a'), await engineWithRoom(db, userId)]).toEqual([{ [id]: 1 }, 'ws://a']);
 });
 
 test('an engine claims only what it can run', async () => {
@@ -119,8 +135,8 @@ test("a reserved engine runs only its user's accounts, and they run nowhere else
 
   expect(await misplacedClaims(db, 'shared')).toEqual([{ accountId: mine.id, epoch: 0 }]);
   expect(await claim('reserved')).toEqual([another.id]);
-  expect(await engineWithRoom(db, mine.userId)).toMatchObject({ id: 'reserved' });
-  expect(await engineWithRoom(db, theirs.userId)).toMatchObject({ id: 'shared' });
+  expect(await engineWithRoom(db, mine.userId)).toBe('ws://reserved');
+  expect(await engineWithRoom(db, theirs.userId)).toBe('ws://shared');
 
   await reserved.leave();
   expect(await claim('shared')).toEqual([theirs.id]);
@@ -135,8 +151,8 @@ test('a new account goes to the emptiest live engine that knows its server', asy
   await stopBeating('dead');
   const { userId } = await addGuarded({ engineId: 'full' });
 
-  expect(await engineWithRoom(db, userId, 'Holdline-Sim')).toMatchObject({ id: 'small' });
-  expect(await engineWithRoom(db, userId, 'Elsewhere-Live')).toMatchObject({ id: 'large' });
+  expect(await engineWithRoom(db, userId, 'Holdline-Sim')).toBe('ws://small');
+  expect(await engineWithRoom(db, userId, 'Elsewhere-Live')).toBe('ws://large');
   await Promise.all(['small', 'large'].map(stopBeating));
   expect(await engineWithRoom(db, userId, 'Holdline-Sim')).toBeNull();
 });
