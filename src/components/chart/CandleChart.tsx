@@ -127,6 +127,5 @@ const styles = StyleSheet.create({
   frame: { outlineOffset: -2, userSelect: 'none' },
   layers: { position: 'absolute', inset: 0, pointerEvents: 'none' },
   edges: { position: 'absolute', borderRightWidth: 1, borderBottomWidth: 1 },
-
   floating: { position: 'absolute', left: 0, top: 0, bottom: TIME_AXIS_HEIGHT, pointerEvents: 'box-none' },
 });

@@ -19,6 +19,8 @@ const PAGE = 1_000;
 const CATCH_UP_PAGE = 100;
 /** Each quote restarts this wait, so the broker is asked only while none arrive. */
 const QUIET_MS = 30_000;
+/** A lost feed is retried after this long, and the ticks of an outage never come as quotes. */
+const SHORTEST_OUTAGE_MS = 5_000;
 const RETRY_OLDER_MS = 5_000;
 
 const subjectOf = ({ accountId, symbol }: ChartSource, tf: Timeframe) => ({
@@ -41,7 +43,7 @@ export function useCandles(source: ChartSource, timeframe: Timeframe, watching: 
   const cached = () => cache.getQueryData<Series>(queryKey);
   /** Quotes that overtake a read are applied again on top of its answer. */
   const overtaking = useRef<Candle[]>([]);
-  const hasQuoted = useRef(false);
+  const lastQuoteAt = useRef(0);
 
   const {
     data: isEmpty,
@@ -67,10 +69,10 @@ export function useCandles(source: ChartSource, timeframe: Timeframe, watching: 
     const before = cached();
     const after = cache.setQueryData<Series>(queryKey, before && withMinutes(before, minutes));
     if (cache.isFetching({ queryKey })) return void overtaking.current.push(...minutes);
-    // The broker has the last word on each finished bar, and on the ticks from before the first quote.
-    if (!hasQuoted.current || !after?.bars.length || after.bars.length !== before?.bars.length)
-      void refetch();
-    hasQuoted.current = true;
+    const mayHaveMissedTicks = Date.now() - lastQuoteAt.current > SHORTEST_OUTAGE_MS;
+    const opensBar = !after?.bars.length || after.bars.length !== before?.bars.length;
+    lastQuoteAt.current = Date.now();
+    if (mayHaveMissedTicks || opensBar) void refetch();
   });
 
   return { firstSeries: isEmpty === undefined ? undefined : cached(), error, retry: () => void refetch() };

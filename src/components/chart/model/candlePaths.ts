@@ -5,7 +5,7 @@ import { barIn } from './series';
 const BODY_SHARE = 0.8;
 
 /** All candles as two filled paths. They are measured in the screen's own pixels, so their edges are sharp. */
-export function candlePathsOf({ series, fromSlot, toSlot, slotWidth, x, y }: Projection, pixelRatio: number) {
+export function candlePathsOf({ series, fromSlot, toSlot, slotWidth, x, y }: Projection, pixelRatio = 1) {
   const wickWidth = Math.max(1, Math.floor(pixelRatio));
   const overhang = Math.floor((slotWidth * pixelRatio * BODY_SHARE - wickWidth) / 2);
 

@@ -66,7 +66,7 @@ export function gripAt(point: Point, shapes: Shape[], view: Projection, reach: n
   );
 }
 
-export interface Snapping {
+interface Snapping {
   digits: number;
   /** Pulls a point to the nearest open, high, low or close. */
   magnet: boolean;
