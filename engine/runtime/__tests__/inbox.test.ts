@@ -18,6 +18,19 @@ test('an ordinary batch is delivered before receive returns', () => {
   expect(delivered).toEqual([flood(3)]);
 });
 
+test('a longer batch goes four ticks at a time, so that a close need not wait for the rest', () => {
+  const { inbox, delivered } = openInbox();
+  inbox.receive(flood(14));
+  expect(delivered.map(({ ticks }) => ticks.length)).toEqual([4, 4, 4, 2]);
+});
+
+test('a backlog of over 100,000 ticks is worked off before more is taken', async () => {
+  const { inbox, delivered } = openInbox();
+  for (let sent = 0; sent < 12; sent++) inbox.receive(flood(10_000));
+  expect(delivered.flatMap(({ ticks }) => ticks).length).toBeGreaterThanOrEqual(20_000);
+  await inbox.caughtUp();
+});
+
 test('a flood arrives whole and in order, with what came after it behind it', async () => {
   const { inbox, delivered } = openInbox();
   inbox.receive(flood(10_000));
