@@ -3,6 +3,7 @@ import { pageOf } from '../../domain/envelopes';
 import { id } from '../../domain/fields';
 import { tradedSymbolSchema, tradeSchema, tradeTotalsSchema } from '../../domain/trade';
 import { tradedSymbolsQuerySchema, tradeFilterSchema, tradePageQuerySchema } from '../../domain/tradeFilter';
+import { catchUpWith } from '../accounts/catchUp';
 import { ownedAccount } from '../accounts/store';
 import type { Routes } from '../context';
 import { ApiError } from '../http/errors';
@@ -13,7 +14,9 @@ import { summariseTrades } from './summary';
 
 const tags = ['Trades'];
 
-export const tradeRoutes: Routes = async (app, { db }) => {
+export const tradeRoutes: Routes = async (app, context) => {
+  const { db } = context;
+
   app.get(
     '/trades',
     {
@@ -24,8 +27,10 @@ export const tradeRoutes: Routes = async (app, { db }) => {
         response: { 200: pageOf(tradeSchema) },
       },
     },
-    async ({ user, query }) =>
-      readTradePage(db, await selectionOf(db, user.id, query), query.cursor, query.limit),
+    async ({ user, query }) => {
+      if (query.cursor === null) await catchUpWith(context, user.id, query.accountId);
+      return readTradePage(db, await selectionOf(db, user.id, query), query.cursor, query.limit);
+    },
   );
 
   app.get(
