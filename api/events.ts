@@ -5,6 +5,7 @@ import { accounts } from '../db/schema/accounts';
 import { events } from '../db/schema/guarding';
 import { pageOf } from '../domain/envelopes';
 import { riskEventSchema } from '../domain/events/catalogue';
+import { catchUpWith } from './accounts/catchUp';
 import { accountScope } from './accounts/store';
 import type { Routes } from './context';
 import { cursorTime, readCursor, toPage } from './http/paging';
@@ -12,7 +13,8 @@ import { accountListQuery } from './http/schemas';
 
 const eventCursor = z.tuple([cursorTime, z.int()]);
 
-export const eventRoutes: Routes = async (app, { db }) => {
+export const eventRoutes: Routes = async (app, context) => {
+  const { db } = context;
   app.get(
     '/events',
     {
@@ -24,6 +26,7 @@ export const eventRoutes: Routes = async (app, { db }) => {
       },
     },
     async ({ user, query }) => {
+      await catchUpWith(context, user.id, query.accountId);
       const before = readCursor(query.cursor, eventCursor);
       const earlier = before ? sql`(${events.at}, ${events.sequence}) < ${before}` : undefined;
       // A page from each account's index, merged: the cost does not grow with the length of the history.
