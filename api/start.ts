@@ -10,6 +10,7 @@ import { buildApp } from './app';
 import { createRateLimits } from './auth/rateLimits';
 import type { ApiContext } from './context';
 import { Engines } from './engines/engines';
+import { epochRelay } from './engines/epochRelay';
 import { housekeeping } from './housekeeping';
 import { runningJobs } from './jobs';
 import { mailJobs } from './mail/jobs';
@@ -60,6 +61,7 @@ export async function startApi(settings: ApiSettings): Promise<{ url: string; st
     listeningForNotices(settings.databaseUrl, sockets),
     ...sockets.chores(),
     watchdog(context),
+    epochRelay(context),
     housekeeping(db),
     // Apart, so that a mail server that hangs holds up no push.
     runningJobs('mail', mailJobs(urgentDb, smtpMailer(settings)), context),

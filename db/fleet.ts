@@ -25,6 +25,16 @@ export const DISCONNECTED = {
   canTrade: false,
 } as const;
 
+export type Epochs = Record<string, number>;
+
+/** The epoch of each account that the database says is this engine's. */
+export async function epochsOf(db: Queryable, engineId: string): Promise<Epochs> {
+  const { rows } = await db.execute<{ epochs: Epochs | null }>(
+    sql`select json_object_agg(id, epoch) as epochs from accounts where engine_id = ${engineId}`,
+  );
+  return rows[0]?.epochs ?? {};
+}
+
 /** The URL of the emptiest engine that may take the user's next account, preferring one that knows `server`. */
 export async function engineWithRoom(db: Queryable, userId: string, server = ''): Promise<string | null> {
   const room = sql`${engines.capacity} - ${db.$count(accounts, eq(accounts.engineId, engines.id))}`;

@@ -22,7 +22,7 @@ export async function startEngine(settings: EngineSettings, terminals: TerminalH
   const connections = new Connections(context, roster);
   const fleet = new Fleet(context, roster, connections);
   const freezes = new FreezeWatch();
-  const service = createEngineService(roster, connections, freezes);
+  const service = createEngineService(roster, connections, fleet, freezes);
 
   const router = await serveEngine(settings, service, () => fleet.isReady, log);
   let metrics: Listener | undefined;

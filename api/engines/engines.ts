@@ -10,10 +10,12 @@ type Use<Result> = (engine: EngineClient, ref: AccountRef) => Result;
 export type EngineCall<Value> = Use<Promise<Outcome<Value>>>;
 
 const CALL_DEADLINE_MS = 15_000;
+const COMPLAIN_EVERY_MS = 60_000;
 
 /** The way to each account's engine, over one shared connection an engine. */
 export class Engines {
   private readonly connections = new Map<string, EngineConnection>();
+  private readonly complainedAt = new Map<string, number>();
 
   constructor(
     private readonly secret: string,
@@ -45,6 +47,11 @@ export class Engines {
     }
   }
 
+  /** For a call that concerns no one account. */
+  at(url: string): EngineClient {
+    return this.connectionTo(url).engine;
+  }
+
   close(): void {
     for (const connection of this.connections.values()) connection.close();
   }
@@ -52,7 +59,7 @@ export class Engines {
   private reach<Result>({ id, userId, status, engineUrl }: Target, work: Use<Result>): Result {
     if (engineUrl === null)
       throw new ApiError(status === 'connected' ? 'engine_unavailable' : 'not_connected');
-    return work(this.connectionTo(engineUrl).engine, { userId, accountId: id });
+    return work(this.at(engineUrl), { userId, accountId: id });
   }
 
   private connectionTo(url: string): EngineConnection {
@@ -60,7 +67,9 @@ export class Engines {
     if (!connection) {
       connection = connectToEngine(url, this.secret, (error) => {
         this.connections.delete(url);
-        if (error) this.log.warn({ err: error, url }, 'Cannot reach an engine');
+        if (!error || Date.now() - (this.complainedAt.get(url) ?? 0) < COMPLAIN_EVERY_MS) return;
+        this.complainedAt.set(url, Date.now());
+        this.log.warn({ err: error, url }, 'Cannot reach an engine');
       });
       this.connections.set(url, connection);
     }

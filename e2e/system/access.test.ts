@@ -209,6 +209,8 @@ test("every engine call refuses a user who is not the account's owner", async ()
     timeframe: 'M1',
     before: null,
     limit: 1,
+    engineId: 'another',
+    epochs: {},
   };
   try {
     expect(await engine.live.query({ ...input, userId: victim.trader.user.id })).toMatchObject({ ok: true });

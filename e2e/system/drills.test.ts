@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { WebSocket } from 'ws';
 import { httpClient } from '../../dev/clients/http';
 import { eventually } from '../support';
-import { eventCounts, startFleet, statusOf } from './fleetTools';
+import { eventCounts, hasEvents, startFleet, statusOf } from './fleetTools';
 
 jest.setTimeout(120_000);
 
@@ -128,6 +128,26 @@ test.concurrent.each(['cut', 'silence'])(
     await expectBreachHandledOnce(account);
     await expectBreachHandledOnce(later);
     await fleet.protectedBy(engine, account);
+  },
+);
+
+test.concurrent(
+  'an engine cut off from PostgreSQL lets go of an account that is no longer its own',
+  async () => {
+    const proxy = await fleet.addDatabaseProxy();
+    const { trader, engine, account: kept } = await onEngineOfItsOwn({ DATABASE_URL: proxy.url });
+    const deleted = await fleet.connect({ trader, ...LIMIT_100 });
+    await Promise.all([withOneLot(kept), withOneLot(deleted)]);
+
+    proxy.cut();
+    await hasEvents(deleted, { protection_lost: 1 });
+    await trader.delete(`/accounts/${deleted.id}`);
+    await eventually(() => engine.output().includes('claim_lost'));
+
+    for (const { sim } of [deleted, kept]) await sim.tick('EURUSD', BREACH);
+    await flatAtBroker(kept);
+    expect((await deleted.sim.state()).requests).toEqual([]);
+    await engine.kill();
   },
 );
 

@@ -57,14 +57,6 @@ export const mayRunOn = (db: Database, engineId: string): SQL =>
       .where(and(eq(engines.id, engineId), engineMayServe(accounts.userId))),
   );
 
-/** The epoch of each account that the database says is this engine's. */
-export async function epochsOf(db: Database, engineId: string): Promise<Record<string, number>> {
-  const { rows } = await db.execute<{ epochs: Record<string, number> | null }>(
-    sql`select json_object_agg(id, epoch) as epochs from accounts where engine_id = ${engineId}`,
-  );
-  return rows[0]?.epochs ?? {};
-}
-
 interface Wanted {
   room: number;
   servers: string[];

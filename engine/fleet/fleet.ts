@@ -1,15 +1,24 @@
 import { setTimeout as delay } from 'node:timers/promises';
 import type { Database } from '../../db/client';
+import { epochsOf, type Epochs } from '../../db/fleet';
+import { refuse, succeed, type Outcome } from '../../domain/refusal';
 import type { Connections } from '../runtime/connections';
 import { openEngineDatabase, type EngineContext } from '../runtime/context';
 import type { Roster } from '../runtime/roster';
+import type { AccountRunner } from '../runtime/runner';
 import { AllClears } from './allClears';
 import { doChores } from './chores';
-import { claimAccounts, ClaimLost, epochsOf, releaseClaims, type Claim } from './claims';
+import { claimAccounts, ClaimLost, releaseClaims, type Claim } from './claims';
 import { Membership } from './membership';
 
 const BEAT_MS = 1_000;
 const CHORES_MS = 5_000;
+
+function dropMoved(runners: AccountRunner[], epochs: Epochs): void {
+  for (const runner of runners) {
+    if (epochs[runner.claim.accountId] !== runner.claim.epoch) runner.fail(new ClaimLost());
+  }
+}
 
 /** Keeps what this engine runs in step with what the database says it should. */
 export class Fleet {
@@ -60,6 +69,13 @@ export class Fleet {
     await this.db.$client.end();
   }
 
+  /** With a lease, our own reading is the newer one. */
+  heedEpochs(engineId: string, epochs: Epochs): Outcome<null> {
+    if (engineId !== this.context.settings.id) return refuse('not_found');
+    if (!this.context.lease.isHeld()) dropMoved(this.roster.all(), epochs);
+    return succeed(null);
+  }
+
   private async repeat(everyMs: number, work: () => Promise<void>): Promise<void> {
     const { signal } = this.ending;
     while (await delay(everyMs, true, { signal }).catch(() => false)) await work();
@@ -72,9 +88,7 @@ export class Fleet {
     const runners = this.roster.all();
     if (!(await this.membership.beat())) return this.onReplaced();
     const epochs = await epochsOf(this.db, this.context.settings.id);
-    for (const runner of runners) {
-      if (epochs[runner.claim.accountId] !== runner.claim.epoch) runner.fail(new ClaimLost());
-    }
+    dropMoved(runners, epochs);
 
     const wasHeld = lease.isHeld();
     lease.renew(sentAt);

@@ -25,6 +25,9 @@ export const engineRouter = trpc.router({
   connect: onAccount.input(reconnectSchema).mutation(({ ctx, input }) => ctx.connect(input)),
   disconnect: onAccount.mutation(({ ctx, input }) => ctx.disconnect(input)),
   forget: onAccount.mutation(({ ctx, input }) => ctx.forget(input)),
+  heedEpochs: trpc.procedure
+    .input(z.object({ engineId: z.string(), epochs: z.record(id, z.int()) }))
+    .mutation(({ ctx, input }) => ctx.heedEpochs(input)),
 
   live: onAccount.query(({ ctx, input }) => ctx.live(input)),
   updates: onAccount.subscription(({ ctx, input, signal }) => ctx.updates(input, signal)),

@@ -1,3 +1,4 @@
+import type { Epochs } from '../../db/fleet';
 import type { AccountLive } from '../../domain/account';
 import type { Page } from '../../domain/envelopes';
 import type { Corrections } from '../../domain/firm/schema';
@@ -7,7 +8,7 @@ import type { Outcome } from '../../domain/refusal';
 import type { RuleSet, RulesPreview, RulesSave } from '../../domain/rules';
 import type { AccountUpdate } from '../../domain/socket';
 
-/** Every call names the user too, so that a slip in the API cannot reach someone else's account. */
+/** A call on an account names the user too, so that a slip in the API cannot reach someone else's account. */
 export interface AccountRef {
   userId: string;
   accountId: string;
@@ -26,6 +27,8 @@ export interface EngineService {
   disconnect: Call<unknown, null>;
   /** Stops the account and removes its terminal's folder. */
   forget: Call<unknown, null>;
+  /** Tells an engine that cannot reach PostgreSQL which accounts are still its own. It stops the rest. */
+  heedEpochs: (input: { engineId: string; epochs: Epochs }) => Outcome<null>;
 
   live: Call<unknown, AccountLive>;
   /** Starts with a `live` update, and ends when the engine stops running the account. */

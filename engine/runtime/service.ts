@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { refuse, type Outcome } from '../../domain/refusal';
+import type { Fleet } from '../fleet/fleet';
 import type { AccountRef, EngineService } from '../rpc/service';
 import {
   changeAccount,
@@ -20,6 +21,7 @@ import type { AccountRunner } from './runner';
 export function createEngineService(
   roster: Roster,
   connections: Connections,
+  fleet: Fleet,
   freezes: FreezeWatch,
 ): EngineService {
   const call =
@@ -44,6 +46,7 @@ export function createEngineService(
     connect: (input) => connections.connect(input),
     disconnect: (input) => connections.disconnect(input),
     forget: (input) => connections.forget(input),
+    heedEpochs: ({ engineId, epochs }) => fleet.heedEpochs(engineId, epochs),
 
     live: call(storedView),
     updates: (input, signal) => stream(input, ({ publisher }) => publisher.updates(signal)),

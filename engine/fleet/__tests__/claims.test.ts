@@ -1,11 +1,11 @@
 import { eq, sql } from 'drizzle-orm';
 import { openDatabase } from '../../../db/client';
-import { engineWithRoom } from '../../../db/fleet';
+import { engineWithRoom, epochsOf } from '../../../db/fleet';
 import { migrateDatabase } from '../../../db/migrate';
 import { brokerServers, engines } from '../../../db/schema/fleet';
 import { createTestDatabase } from '../../../test/database';
 import { accountRow, addAccount, addUser } from '../../../test/fleetRows';
-import { claimAccounts, endAbandonedConnects, epochsOf, misplacedClaims } from '../claims';
+import { claimAccounts, endAbandonedConnects, misplacedClaims } from '../claims';
 import { Membership } from '../membership';
 
 let database;
