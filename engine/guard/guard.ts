@@ -2,12 +2,18 @@ import type { AccountLive } from '../../domain/account';
 import type { Outcome, Refusal } from '../../domain/refusal';
 import type { RuleSet, RulesPreview, RulesSave } from '../../domain/rules';
 import type { DayReset } from '../../domain/tradingDay';
-import type { BrokerSnapshot, Deal, Tick } from '../broker';
+import type { BrokerSnapshot, Deal, OrderResult, Tick } from '../broker';
 import { dayUnder, estimateOpening } from './account/day';
 import { HistorySync } from './account/historySync';
-import { announceFlat, retireClosedPositions, takeInExits } from './closing/aftermath';
+import {
+  announceFlat,
+  retireClosedPositions,
+  retireReversedPositions,
+  takeInExits,
+} from './closing/aftermath';
 import { Closer } from './closing/closer';
 import { flatten } from './closing/flatten';
+import { closeOvershoots } from './closing/overshoot';
 import { Senders } from './closing/senders';
 import type { GuardCommand, GuardEffects, GuardInput, PricesRequest } from './contract';
 import { Backstop } from './firm/backstop';
@@ -72,6 +78,8 @@ export class Guard {
     if (input.type === 'ticks' && !isWakeDue && !state.blind) {
       this.onTicks(input.ticks);
       if (this.closer.isBusy) this.closer.dispatch();
+    } else if (input.type === 'order_result' && !isWakeDue && !state.blind) {
+      this.takeAnswer(input.orderId, input.result);
     } else {
       this.passTime();
       if (input.type !== 'ticks') this.take(input);
@@ -127,6 +135,14 @@ export class Guard {
       moment.length = 0;
       hasMoved = false;
     }
+  }
+
+  /** An answer moves no figure, so a flatten goes on to its next close without a review. */
+  private takeAnswer(orderId: number, result: OrderResult): void {
+    this.senders.onResult(orderId, result);
+    announceTradeBlock(this.state, this.closer);
+    this.closer.dispatch();
+    if (this.senders.areIdle) this.review([]);
   }
 
   private passTime(): void {
@@ -224,7 +240,9 @@ export class Guard {
     if (state.blind || !snapshot) return;
     const { added, changed } = state.deals.add(deals);
     if (added.length + changed.length > 0) state.out.record().deals = [...added, ...changed];
+    retireReversedPositions(state, this.plans, added);
     state.book.reconcile(snapshot, added, state.now);
+    if (deals === snapshot.deals) this.sync.onDeals(added);
     takeInExits(state, this.plans, added);
   }
 
@@ -240,7 +258,8 @@ export class Guard {
     if (judge.figures?.unexplained.isZero() && state.memory.day.rebuilt) judge.judgeStreak();
     enforceLocks(state, closer);
     judge.judgePrices();
-    retireClosedPositions(state, sync.isCurrent);
+    closeOvershoots(state, closer);
+    retireClosedPositions(state);
     plans.reconcile();
     plans.judge();
     this.onTicks(ticks);

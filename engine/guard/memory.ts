@@ -63,6 +63,8 @@ export interface StoredLock {
 export interface KeptExposure {
   /** Whatever the broker stamped in this span came before the pause, though we heard of it later. */
   unseen: [from: number, to: number];
+  /** The close that set the pause off. What was ordered after it is new, even if we heard of both together. */
+  cause?: { time: number; order: string };
   positions: Record<string, string>;
   orders: Record<string, { symbol: string; side: Side; volume: string; filled: string }>;
 }
@@ -87,6 +89,8 @@ export interface Receipt {
 export interface PositionNotes {
   positionId: string;
   side: Side;
+  /** The broker's time of the position's last change when we first saw it. */
+  heldSince: number;
   lowest: number;
   highest: number;
   watched: [from: number, to: number][];

@@ -33,6 +33,7 @@ export function goBlind(state: GuardState, reason: BlindReason): null {
   const { told, day, ruleSet } = state.memory;
   state.blind = reason;
   state.liveSince = Infinity;
+  state.isHistoryCurrent = false;
   state.book.onFeedLost();
   if (reason === 'not_connected') dropStaleCloses(state);
 

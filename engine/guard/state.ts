@@ -36,6 +36,8 @@ export class GuardState {
   /** When the feed first came up after a restart. The last engine's orders may have been on their way then. */
   resumedAt: number;
   storageReachable = true;
+  /** Whether the history has been read since the feed came up. Until then, deals may be missing. */
+  isHistoryCurrent = false;
   /** The broker's quotes at a reset that we did not see. */
   pastPrices: { at: number; quotes: Tick[] } | null = null;
   out = new Outbox();

@@ -30,6 +30,8 @@ export const isEntry = (deal: Deal): boolean =>
 export const isExit = (deal: Deal): boolean =>
   isTradeDeal(deal) && !isServerDeal(deal) && deal.entry !== DealEntry.In;
 
+export const isReversal = (deal: Deal): boolean => isEntry(deal) && isExit(deal);
+
 export const sideOfDeal = (deal: Deal): Side => (deal.type === DealType.Buy ? 'buy' : 'sell');
 
 export const netOfDeal = (deal: Deal): Decimal =>

@@ -30,6 +30,7 @@ export interface FeedContext {
   clock: BrokerClock;
   extraSymbols: string[];
   passwordCouldTrade: boolean;
+  now(): number;
   emit(event: Exclude<FeedEvent, { type: 'lost' }>): void;
   onClockCorrected(): void;
 }
@@ -68,7 +69,7 @@ export class Feed {
   }
 
   async start(): Promise<void> {
-    if (this.context.clock.isProvisional(Date.now())) {
+    if (this.context.clock.isProvisional(this.context.now())) {
       const found = await this.source.findPairs(CLOCK_PAIRS);
       const namedAfter = (pair: string) => found.filter(({ name }) => isNamedAfter(name, pair));
       this.clockSymbols = CLOCK_PAIRS.flatMap((pair) => bestPairFor(pair, namedAfter(pair)) ?? []);
@@ -118,7 +119,7 @@ export class Feed {
     this.emitSymbols(this.held.update(push));
     if (!state.terminal.connected) return this.onUnreadable('The terminal is offline');
 
-    if (!this.state) this.readableSince = Date.now();
+    if (!this.state) this.readableSince = this.context.now();
     this.state = state;
     this.context.passwordCouldTrade ||= state.account.trade_allowed;
     this.restate(
@@ -133,7 +134,7 @@ export class Feed {
     const newest = wire.at(-1);
     if (!this.state || !newest) return;
     const { clock } = this.context;
-    const now = Date.now();
+    const now = this.context.now();
     if (hasJustAdvanced(this.lastTicks.get(newest[0]), newest[1], now)) this.readClock(newest[1], now);
 
     // Allowing for how far the feed's clock is behind ours keeps a live tick from passing for backlog.

@@ -58,6 +58,7 @@ export function openBrokerLink(options: BrokerLinkOptions): OpenedBrokerLink {
     pollMs,
     extraSymbols: [],
     passwordCouldTrade: false,
+    now: () => Date.now(),
     emit(event) {
       if (event.type === 'snapshot' && status !== 'up') {
         if (status === 'down') history.unsettle();

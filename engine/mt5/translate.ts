@@ -15,7 +15,20 @@ const LAST_PENDING_TYPE = 7;
 
 /** MT5's doubles carry binary noise, such as a volume of 0.30000000000000004. */
 export const denoised = (value: number): number => Number(value.toPrecision(14));
-const decimalOf = (value: number): Decimal => dec(denoised(value));
+
+/** One snapshot repeats nearly every number of the last, and making a decimal costs far more than finding it. */
+const decimals = new Map<number, Decimal>();
+const DECIMALS_KEPT = 20_000;
+
+function decimalOf(value: number): Decimal {
+  let decimal = decimals.get(value);
+  if (!decimal) {
+    if (decimals.size >= DECIMALS_KEPT) decimals.clear();
+    decimals.set(value, (decimal = dec(denoised(value))));
+  }
+  return decimal;
+}
+
 export const decimalTextOf = (value: number): string => (value === 0 ? '0' : decimalOf(value).toString());
 
 const levelOf = (price: number) => (price > 0 ? decimalOf(price) : null);

@@ -95,6 +95,16 @@ describe('watching', () => {
     expect(story()).toEqual(['9900 with 0 deals', ...ticksAfter]);
   });
 
+  test.each([10017, 10018])(
+    "a standing %d shows in a held symbol's record, and so does its end",
+    (retcode) => {
+      const { account, bridge } = watching();
+      account.setFaults({ retcode });
+      account.setFaults({});
+      expect(bridge.takePushes().map(({ params }) => params.symbols[0].info.trade_mode)).toEqual([0, 4]);
+    },
+  );
+
   test('a closed bridge leaves nothing behind', () => {
     const { account, bridge, clock, story } = watching();
     bridge.close();

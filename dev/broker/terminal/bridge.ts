@@ -71,7 +71,11 @@ export class Bridge {
         if (method !== 'watch' && method !== 'mirror')
           throw new LastError(METHOD_NOT_FOUND, 'Method not found');
         if (!session) throw noLink();
-        this.watch ??= new Watch(session, (name, pushed) => this.push(name, pushed), method === 'mirror');
+        this.watch ??= new Watch(
+          session,
+          (name, pushed) => this.push(name, pushed),
+          method === 'mirror',
+        ).beatEverySecond();
         this.watch.name(watchSchema.parse(params).symbols);
         this.reply({ result: true });
       },

@@ -2,7 +2,7 @@ import type { WireWorth } from '../../../engine/mt5/protocol';
 import { amountOf, type Account } from '../core/account';
 import type { Session } from '../core/broker';
 import type { Instrument } from '../core/instrument';
-import { OrderType, seconds, SERVER_NAME, sideOf, type Order, type Position } from '../core/records';
+import { OrderType, Retcode, seconds, SERVER_NAME, sideOf, type Order, type Position } from '../core/records';
 import { exact, roundTo } from '../core/rounding';
 import type { Bar, Quote } from '../prices/priceHistory';
 
@@ -76,17 +76,17 @@ export function accountInfo(session: Session) {
   };
 }
 
+/** The spread comes last, since adding fields after one is several times slower. */
 export const positionRecord = (account: Account, position: Position) => ({
-  ...position,
   time: seconds(position.time_msc),
   time_update: seconds(position.time_update_msc),
   price_current: account.closingPriceOf(position),
   profit: account.profitOf(position),
   external_id: '',
+  ...position,
 });
 
 export const orderRecord = (account: Account, order: Order) => ({
-  ...order,
   time_setup: seconds(order.time_setup_msc),
   time_done: seconds(order.time_done_msc),
   time_expiration: 0,
@@ -95,19 +95,26 @@ export const orderRecord = (account: Account, order: Order) => ({
   position_by_id: '0',
   price_current: account.instruments.get(order.symbol)?.priceFor(sideOf(order.type)) ?? 0,
   external_id: '',
+  ...order,
 });
 
 export const liveOrders = (account: Account) =>
   [...account.orders.values()].map((order) => orderRecord(account, order));
 
+/** A server that has stopped all trading shows it on its symbols, so a terminal can tell when that is over. */
+export const tradeModeOf = ({ faults: { retcode } }: Account, { terms }: Instrument): number =>
+  retcode === Retcode.TradeDisabled || retcode === Retcode.MarketClosed ? 0 : terms.trade_mode;
+
 /** A tick value that the symbol's record states is shown as stated, even if it is wrong. */
-export function symbolInfo({ money }: Account, instrument: Instrument) {
+export function symbolInfo(account: Account, instrument: Instrument) {
+  const { money } = account;
   const { terms, latest, quote, priced } = instrument;
   const tickValue = (gaining: boolean) =>
     terms.trade_tick_value ||
     (priced ? exact(terms.trade_tick_size * money.worth(instrument, quote.bid, gaining)) : 0);
   return {
     ...terms,
+    trade_mode: tradeModeOf(account, instrument),
     select: true,
     visible: true,
     time: seconds(latest.time),

@@ -20,7 +20,7 @@ export class Watch implements AccountListener {
   private streamed = new Set<string>();
   private ticks: WireTick[] = [];
   private readonly deals = new Set<Deal>();
-  private toldWorth = new Map<string, string>();
+  private toldTerms = new Map<string, string>();
   private pricesMoved = false;
   private stopped = false;
 
@@ -31,7 +31,20 @@ export class Watch implements AccountListener {
     private readonly mirror: boolean,
   ) {
     session.account.listeners.add(this);
-    this.scheduleBeat();
+  }
+
+  beatEverySecond(): this {
+    this.session.account.clock.after(HEARTBEAT_MS, () => {
+      if (!this.stopped) this.beatEverySecond().beat();
+    });
+    return this;
+  }
+
+  beat(): void {
+    const { account } = this.session;
+    if (account.faults.silent) return;
+    if (this.pricesMoved && (this.mirror || account.positions.size > 0)) this.sendSnapshot();
+    this.notify('heartbeat', {});
   }
 
   name(symbols: string[]): void {
@@ -115,28 +128,16 @@ export class Watch implements AccountListener {
 
   private takeSymbols(symbols: string[]) {
     const { account } = this.session;
-    const told = this.toldWorth;
-    this.toldWorth = new Map();
+    const told = this.toldTerms;
+    this.toldTerms = new Map();
     return [...new Set(symbols)].flatMap((symbol) => {
       const instrument = account.instrument(symbol);
       const { quote, priced } = instrument;
-      const worth = String(
-        [true, false].map((gain) => priced && account.money.worth(instrument, quote.bid, gain)),
-      );
-      this.toldWorth.set(symbol, worth);
-      if (told.get(symbol) === worth) return [];
+      const worth = [true, false].map((gain) => priced && account.money.worth(instrument, quote.bid, gain));
+      const terms = String([...worth, views.tradeModeOf(account, instrument)]);
+      this.toldTerms.set(symbol, terms);
+      if (told.get(symbol) === terms) return [];
       return [{ info: views.symbolInfo(account, instrument), worth: views.worthOf(account, instrument) }];
-    });
-  }
-
-  private scheduleBeat(): void {
-    const { account } = this.session;
-    account.clock.after(HEARTBEAT_MS, () => {
-      if (this.stopped) return;
-      this.scheduleBeat();
-      if (account.faults.silent) return;
-      if (this.pricesMoved && (this.mirror || account.positions.size > 0)) this.sendSnapshot();
-      this.notify('heartbeat', {});
     });
   }
 }

@@ -210,7 +210,8 @@ export class Desk {
   bookExit(position, { volume = position.volume, ...fields }) {
     const { id, symbol, side } = position;
     const fill = { volume, price: this.closingPrice(symbol, side), profit: this.profitOf(position, volume) };
-    this.book({ positionId: id, symbol, type: side === 'buy' ? 1 : 0, entry: 1, ...fill, ...fields });
+    const order = `${++this.lastTicket}`;
+    this.book({ positionId: id, order, symbol, type: side === 'buy' ? 1 : 0, entry: 1, ...fill, ...fields });
     const rest = { ...position, volume: lots(position.volume - volume), updateTime: this.now };
     this.positions = this.positions
       .map((other) => (other === position ? rest : other))
@@ -288,6 +289,24 @@ export class Desk {
       this.positions.find((position) => position.id === id),
       fields,
     );
+    this.publish();
+  }
+
+  /** One deal that turns a netting position into `volume` lots the other way. */
+  reverse(id, volume, fields = {}) {
+    this.now += 1;
+    const position = this.positions.find((other) => other.id === id);
+    const { symbol, side } = position;
+    const price = this.closingPrice(symbol, side);
+    const fill = {
+      volume: lots(position.volume + volume),
+      price,
+      profit: this.profitOf(position, position.volume),
+    };
+    this.book({ positionId: id, symbol, type: side === 'buy' ? 1 : 0, entry: 2, ...fill, ...fields });
+    const opened = { side: side === 'buy' ? 'sell' : 'buy', volume, openPrice: price, openTime: this.now };
+    const reversed = { ...position, ...opened, updateTime: this.now };
+    this.positions = this.positions.map((other) => (other === position ? reversed : other));
     this.publish();
   }
 

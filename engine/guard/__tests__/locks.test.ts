@@ -129,6 +129,28 @@ describe('a pause', () => {
     expect(desk.volumes).toEqual([1]);
   });
 
+  test("for a streak undoes a re-entry that shows together with the last loss, and keeps an earlier order's fill", () => {
+    const desk = deskWith({ streakCount: 2 });
+    const earlier = desk.placeOrder('sell', 0.2);
+    desk.trade(-10);
+    desk.lag('positions', 'deals');
+    desk.trade(-10);
+    desk.fillOrder(earlier);
+    desk.open('buy', 2, { byExpert: true });
+    desk.pass(100);
+    desk.catchUp();
+    expect(desk.closes).toEqual(['2 locked']);
+    expect(desk.volumes).toEqual([0.2]);
+  });
+
+  test('for a streak from before the rule keeps what was opened since', () => {
+    const desk = deskWith({});
+    for (const profit of [-10, -10]) desk.trade(profit);
+    desk.open('buy', 2);
+    desk.setRules({ streakCount: 2 });
+    expect([desk.view.lockState, desk.volumes]).toEqual(['paused_streak', [2]]);
+  });
+
   test('that the trader chose to be locked into can be lengthened and nothing else', () => {
     const desk = deskWith({});
     const start = desk.now;

@@ -1,18 +1,22 @@
 import { sumOf, ZERO } from '../../../domain/decimal';
+import { isBetter } from '../../../domain/plans/levels';
 import {
   isUsableQuote,
   type BrokerPosition,
   type BrokerSnapshot,
   type Deal,
   type HeldSymbol,
+  type SymbolWorth,
   type Tick,
 } from '../../broker';
 import type { PositionNotes } from '../memory';
 import type { DealWindow } from './dealWindow';
-import { Holding, positionKey, type Market } from './holding';
+import { Holding, isSame, positionKey, type Market } from './holding';
 import { AwaitedDeals, volumeAfterDeals } from './lateNews';
 
 const MAX_WATCHED_SPANS = 20;
+/** The ticks of a snapshot's own poll follow it within this time. */
+const SAME_POLL_MS = 50;
 
 /** The open positions and their value now. */
 export class Book {
@@ -24,8 +28,16 @@ export class Book {
   /** When to reconcile again if no snapshot comes, because a wait for a tick or a deal runs out. */
   reconcileAt = Infinity;
 
+  /**
+   * Set while a snapshot that shows a trade is ahead of the ticks that led up to it. Its balance with their
+   * prices would make an equity that never was, so the total stays at the broker's own figure meanwhile.
+   */
+  ahead: { ofTicksUpTo: number; until: number } | null = null;
+
   private byKey = new Map<string, Holding>();
   private readonly markets = new Map<string, Market>();
+  /** A snapshot has moved the price of a position that had no tick yet. */
+  private ticksExpectedUntil = 0;
   /** When the feed last spoke; null while it is down. */
   private heardAt: number | null = null;
 
@@ -42,9 +54,19 @@ export class Book {
     return this.holdings.find((holding) => holding.position.id === positionId);
   }
 
+  /** Of any symbol that has been held since the engine started. */
+  worthOf(symbol: string): SymbolWorth | null {
+    return this.markets.get(symbol)?.worth ?? null;
+  }
+
   /** Gone from the broker, with no deal of it still to come. */
   isOver(key: string): boolean {
     return !this.byKey.has(key) && !this.awaited.has(key);
+  }
+
+  /** The next `reconcile` takes the position with this key for a new one. */
+  forget(key: string): void {
+    this.byKey.delete(key);
   }
 
   learnSymbols(symbols: HeldSymbol[]): { termsChanged: boolean } {
@@ -69,20 +91,28 @@ export class Book {
     this.snapshot = snapshot;
     this.heardAt = now;
     this.byKey = new Map();
+    let hasTraded = snapshot.positions.length !== before.size || newDeals.length > 0;
 
     for (const position of snapshot.positions) {
       const volume = volumeAfterDeals(position, this.deals.of(position.id), now);
-      if (volume.lte(0)) continue;
+      if (volume.isZero() || volume.isNegative()) continue;
       const known = before.get(positionKey(position.id, position.side));
       const holding = known ?? this.open(position, snapshot.currencyDigits);
-      if (known && volume.lt(known.volume)) this.awaited.noteShrunk(known, volume, now);
+      const isResized = known && !isSame(volume, known.volume);
+      if (!known || isResized) hasTraded = true;
+      if (isResized && volume.lt(known.volume)) this.awaited.noteShrunk(known, volume, now);
       if (!known || !wasWatching) {
         const { watched } = holding.notes;
         const from = wasWatching && watched.length === 0 ? Math.min(position.openTime, now) : now;
         if (watched.push([from, now]) > MAX_WATCHED_SPANS) watched.shift();
       }
       holding.heldSince = snapshot.netting ? position.updateTime : position.openTime;
+      const { price } = holding;
       holding.reconcile(position, volume, now);
+      if (wasWatching && !holding.quote && holding.price !== price) {
+        if (known) this.ticksExpectedUntil = now + SAME_POLL_MS;
+        if (isBetter(holding.side, holding.price, price)) holding.priceSettlesAt = now + SAME_POLL_MS;
+      }
       this.byKey.set(holding.key, holding);
     }
     for (const [key, holding] of before)
@@ -91,7 +121,13 @@ export class Book {
 
     this.holdings = [...this.byKey.values()];
     const overdue = this.holdings.map((holding) => holding.ticksOverdueAt).filter((time) => time > now);
-    this.reconcileAt = Math.min(this.awaited.expiresAt, ...overdue);
+    if (!overdue.some(Number.isFinite) && now >= this.ticksExpectedUntil) this.ahead = null;
+    else if (hasTraded) {
+      const ofTicksUpTo = newDeals.reduce((latest, deal) => Math.max(latest, deal.time), 0) || Infinity;
+      this.ahead = { ofTicksUpTo, until: now + SAME_POLL_MS };
+    }
+    const pollEndsAt = this.ahead && this.ahead.until > now ? this.ahead.until : Infinity;
+    this.reconcileAt = Math.min(this.awaited.expiresAt, pollEndsAt, ...overdue);
     this.indexHoldings();
   }
 
@@ -99,16 +135,18 @@ export class Book {
   onTick(tick: Tick, now: number): boolean {
     this.heardAt = this.lastTickAt = now;
     const market = this.market(tick.symbol);
-    market.isQuoteBroken = !isUsableQuote(tick);
-    if (market.isQuoteBroken) return false;
+    market.brokenAt = isUsableQuote(tick) ? null : tick.time;
+    if (market.brokenAt !== null) return false;
     market.quote = tick;
+    const { ahead } = this;
+    if (ahead && (tick.time > ahead.ofTicksUpTo || now >= ahead.until)) this.ahead = null;
     for (const holding of market.held) holding.onTick(tick);
     for (const holding of market.converted) holding.revalue();
-    return market.held.length + market.converted.length > 0;
+    return ahead !== null || market.held.length + market.converted.length > 0;
   }
 
   sumFloating(): void {
-    this.floating = sumOf(this.holdings, (holding) => holding.pnl);
+    this.floating = sumOf(this.holdings, (holding) => (this.ahead ? holding.statedPnl : holding.pnl));
   }
 
   /** Brings the notes' record of when we were watching up to date. */
@@ -125,7 +163,7 @@ export class Book {
     this.heardAt = null;
     for (const market of this.markets.values()) {
       market.quote = null;
-      market.isQuoteBroken = false;
+      market.brokenAt = null;
     }
   }
 
@@ -135,6 +173,7 @@ export class Book {
     const notes = (this.notes[key] ??= {
       positionId: position.id,
       side: position.side,
+      heldSince: position.updateTime,
       lowest: price,
       highest: price,
       watched: [],
@@ -163,7 +202,7 @@ export class Book {
         worth: null,
         convertedBy: null,
         quote: null,
-        isQuoteBroken: false,
+        brokenAt: null,
         held: [],
         converted: [],
       };

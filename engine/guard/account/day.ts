@@ -93,7 +93,7 @@ export function dayUnder(state: GuardState, reset: DayReset): DayMemory {
   day.rebuilt = memory.day.rebuilt;
   if (period.start >= memory.day.end && now - period.start <= RESET_SEEN_WITHIN_MS) {
     day.openingFloating = state.book.floating.plus(state.book.awaited.pnl).toString();
-    day.openingSeen = true;
+    day.openingSeen = state.book.awaited.expiresAt === Infinity;
   }
   return day;
 }

@@ -12,6 +12,7 @@ export interface ClosedTrade {
   /** Of its last deal. */
   time: number;
   ticket: string;
+  order: string;
   result: 'win' | 'loss' | 'even';
   reason: CloseReason;
   /** False if the position was reversed afterwards. */
@@ -120,6 +121,7 @@ export class DealWindow {
           side: trade.side,
           time: last.time,
           ticket: last.ticket,
+          order: last.order,
           result: net.isZero() ? 'even' : net.gt(0) ? 'win' : 'loss',
           reason: closeReasonOf(last),
           isLatest: trade === trades.at(-1),

@@ -1,6 +1,9 @@
+import { sumOf } from '../../../domain/decimal';
+import type { Deal } from '../../broker';
+import { balanceChangeOf } from '../../ledger/deals';
 import { DEAL_WINDOW_MS, type HistorySummary, type SummaryRequest } from '../contract';
 import type { GuardState } from '../state';
-import { anchorDay, dayUnder, estimateOpening, resetOf, type DayFigures } from './day';
+import { anchorDay, dayUnder, estimateOpening, figuresOf, resetOf, type DayFigures } from './day';
 
 /** Time for a deal that is merely late to arrive by itself. */
 const UNEXPLAINED_GRACE_MS = 1_000;
@@ -8,8 +11,6 @@ const SECOND_LOOK_MS = 10_000;
 
 /** Decides when to read the broker's history, and keeps the day in step with the answers. */
 export class HistorySync {
-  /** Whether the history has been read since the feed came up. */
-  isCurrent = false;
   private isReading = false;
   private isImported = false;
   private secondLookAt = Infinity;
@@ -18,7 +19,6 @@ export class HistorySync {
   constructor(private readonly state: GuardState) {}
 
   onFeedUp(): void {
-    this.isCurrent = false;
     if (this.state.memory.day.openingBalance === null) anchorDay(this.state);
     this.read();
   }
@@ -28,6 +28,16 @@ export class HistorySync {
     this.secondLookAt = this.state.now;
   }
 
+  /** A deal made just before the reset can come after it, and its money then belongs to the day's start. */
+  onDeals(added: Deal[]): void {
+    const { state } = this;
+    const { day } = state.memory;
+    const yesterdays = added.filter((deal) => deal.time < day.start);
+    if (yesterdays.length === 0 || !state.isHistoryCurrent) return;
+    if (figuresOf(state, day)?.unexplained.eq(sumOf(yesterdays, balanceChangeOf))) anchorDay(state);
+    this.completeDay();
+  }
+
   /** Call it once the answer's deals are in the window. */
   onHistory(): void {
     const { state } = this;
@@ -35,7 +45,7 @@ export class HistorySync {
     this.isReading = false;
     this.unexplainedSince = Infinity;
     if (state.blind) return;
-    this.isCurrent = true;
+    state.isHistoryCurrent = true;
     // While a deal is known to be on its way, the balance is no guide to the day's start.
     const canAnchor = !day.rebuilt || state.book.awaited.expiresAt === Infinity;
     if ((canAnchor && anchorDay(state)) || !day.rebuilt) {

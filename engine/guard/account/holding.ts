@@ -9,6 +9,11 @@ export const positionKey = (positionId: string, side: Side): string => `${positi
 /** A snapshot's price can be older or newer than the ticks around it. It counts only when none comes for this long. */
 const TICKS_OVERDUE_MS = 1_500;
 
+const STATED = ['volume', 'openPrice', 'profit', 'swap'] as const;
+
+/** The feed hands an unchanged number on as the same object, which spares most comparisons. */
+export const isSame = (a: Decimal, b: Decimal): boolean => a === b || a.eq(b);
+
 /** What is known of one symbol. */
 export interface Market {
   spec: BrokerSymbol | null;
@@ -17,8 +22,8 @@ export interface Market {
   convertedBy: Market | null;
   /** The last usable quote since the feed came up. */
   quote: Tick | null;
-  /** The last quote was zero or crossed. The broker values positions at such a quote too. */
-  isQuoteBroken: boolean;
+  /** The time of the last quote, if it was zero or crossed. The broker values positions at such a quote too. */
+  brokenAt: number | null;
   held: Holding[];
   /** Positions in other symbols whose profit this one converts. */
   converted: Holding[];
@@ -32,16 +37,24 @@ export class Holding {
   price: Decimal;
   /** Profit and swap, in the account's currency. */
   pnl = ZERO;
+  /** As the last snapshot gave it, unless that was at a broken quote. */
+  statedPnl = ZERO;
   /** The P&L one tick earlier, against which a spike can be told from a move. */
   earlierPnl = ZERO;
   /** Since when the broker has had this exposure. Earlier ticks close nothing. */
   heldSince = 0;
   /** When the snapshots' price takes over, unless a tick comes first. */
   ticksOverdueAt = Infinity;
+  /** Until then, ticks older than `price` may still come, and would look like a fall back from it. */
+  priceSettlesAt = 0;
 
   private perPrice: { gain: Decimal; loss: Decimal } | null = null;
   /** Swap, and whatever the broker's own figure differs from our arithmetic. */
   private offset = ZERO;
+  /** The broker's own figure and its price. Null until our arithmetic has been squared with them. */
+  private stated: Decimal | null = null;
+  private statedPrice = 0;
+  private priceAsQuoted = 0;
 
   constructor(
     public position: BrokerPosition,
@@ -52,10 +65,17 @@ export class Holding {
     this.key = positionKey(position.id, position.side);
     this.volume = position.volume;
     this.price = position.openPrice;
+    this.takeWorth();
   }
 
   get side(): Side {
     return this.position.side;
+  }
+
+  /** The last usable quote since the broker has had this exposure. */
+  get quote(): Tick | null {
+    const { quote } = this.market;
+    return quote && quote.time >= this.heldSince ? quote : null;
   }
 
   /** How events name it. */
@@ -70,29 +90,27 @@ export class Holding {
 
   /** Takes the broker's latest word. `volume` is less than the position's while its deals run ahead of it. */
   reconcile(position: BrokerPosition, volume: Decimal, now: number): void {
-    const isResized = !volume.eq(this.volume);
-    const isRepriced = !position.currentPrice.eq(this.position.currentPrice);
+    const before = this.position;
+    const isResized = !isSame(volume, this.volume);
+    const isRepriced = !isSame(position.currentPrice, before.currentPrice);
+    const isRestated =
+      isResized || isRepriced || !STATED.every((field) => isSame(position[field], before[field]));
     this.position = position;
     this.volume = volume;
-    this.takeWorth();
+    if (isResized) this.takeWorth();
+    const isStale = isRestated || !this.stated;
+    if (isStale) this.squareWithBroker();
 
-    const whole = position.profit.plus(position.swap);
-    const stated = volume.eq(position.volume)
-      ? whole
-      : this.rounded(whole.times(volume).div(position.volume));
-    const isPriced = position.currentPrice.gt(0);
-    const gap = stated.minus(position.swap).minus(isPriced ? this.profitAt(position.currentPrice) : ZERO);
-    // One unit in the last place is the broker's rounding, which does not carry over to other prices.
-    const agrees = this.perPrice && (!isPriced || gap.abs().lte(10 ** -this.currencyDigits));
-    this.offset = agrees ? position.swap : position.swap.plus(gap);
-
-    this.choosePrice(isPriced ? position.currentPrice.toNumber() : null, isRepriced, now);
-    this.revalue();
+    const [{ price }, isPriced] = [this, this.statedPrice > 0];
+    this.choosePrice(isPriced ? this.statedPrice : null, isRepriced, now);
+    if (isStale || this.price !== price) this.revalue();
+    this.statedPnl = (isPriced && !this.isQuoteBroken && this.stated) || this.pnl;
     if (isResized) this.earlierPnl = ZERO;
   }
 
   takeWorth(): void {
     const { worth } = this.market;
+    this.stated = null;
     // Until now the broker's whole figure stood in for our arithmetic.
     if (worth && !this.perPrice) this.offset = this.position.swap;
     this.perPrice = worth && { gain: worth.gain.times(this.volume), loss: worth.loss.times(this.volume) };
@@ -102,6 +120,7 @@ export class Holding {
     if (tick.time < this.heldSince) return;
     this.moveTo(this.closingPriceOf(tick));
     this.ticksOverdueAt = Infinity;
+    this.priceSettlesAt = 0;
     this.earlierPnl = this.pnl;
     this.revalue();
   }
@@ -110,12 +129,32 @@ export class Holding {
     this.pnl = this.profitAt(this.price).plus(this.offset);
   }
 
+  /** One from before the position opened has been mended, though we may not have been watching. */
+  private get isQuoteBroken(): boolean {
+    return (this.market.brokenAt ?? -Infinity) >= this.position.openTime;
+  }
+
+  private squareWithBroker(): void {
+    const { position, volume } = this;
+    const whole = position.profit.plus(position.swap);
+    this.stated = isSame(volume, position.volume)
+      ? whole
+      : this.rounded(whole.times(volume).div(position.volume));
+    this.statedPrice = position.currentPrice.toNumber();
+    const isPriced = this.statedPrice > 0;
+    const gap = this.stated
+      .minus(position.swap)
+      .minus(isPriced ? this.profitAt(position.currentPrice) : ZERO);
+    // One unit in the last place is the broker's rounding, which does not carry over to other prices.
+    const agrees = this.perPrice && (!isPriced || gap.abs().lte(10 ** -this.currencyDigits));
+    this.offset = agrees ? position.swap : position.swap.plus(gap);
+  }
+
   private choosePrice(stated: number | null, isRepriced: boolean, now: number): void {
-    const { quote, isQuoteBroken } = this.market;
-    const quoted = quote && quote.time >= this.heldSince ? this.closingPriceOf(quote) : null;
+    const quoted = this.quote && this.closingPriceOf(this.quote);
     if (quoted === null || stated === null || stated === quoted) this.ticksOverdueAt = Infinity;
     else if (isRepriced) this.ticksOverdueAt = Math.min(this.ticksOverdueAt, now + TICKS_OVERDUE_MS);
-    const price = isQuoteBroken || (quoted !== null && now < this.ticksOverdueAt) ? quoted : stated;
+    const price = this.isQuoteBroken || (quoted !== null && now < this.ticksOverdueAt) ? quoted : stated;
     if (price !== null) this.moveTo(price);
   }
 
@@ -124,6 +163,8 @@ export class Holding {
   }
 
   private moveTo(price: number): void {
+    if (price === this.priceAsQuoted) return;
+    this.priceAsQuoted = price;
     this.price = dec(price);
     if (price > this.notes.highest) this.notes.highest = price;
     if (price < this.notes.lowest) this.notes.lowest = price;

@@ -1,9 +1,11 @@
 import { larger, smaller, sumOf, ZERO, type Decimal } from '../../../domain/decimal';
 import type { Side } from '../../../domain/market';
 import type { BrokerPosition, Deal } from '../../broker';
-import { isExit, sideOfDeal } from '../../ledger/deals';
+import { isEntry, isExit, isReversal, sideOfDeal } from '../../ledger/deals';
 import { tradesOfPosition } from '../../ledger/trades';
-import type { Holding } from './holding';
+import type { GuardState } from '../state';
+import type { DealWindow } from './dealWindow';
+import { positionKey, type Holding } from './holding';
 
 /**
  * A terminal can show a close in its deals before its positions, or the other way round. Counting the loss
@@ -11,7 +13,7 @@ import type { Holding } from './holding';
  */
 
 /** No terminal lags this long; past it, the list of positions is believed as it stands. */
-const LONGEST_LAG_MS = 120_000;
+export const LONGEST_LAG_MS = 120_000;
 
 const exitVolume = (deals: Deal[], side: Side) =>
   sumOf(
@@ -25,6 +27,22 @@ export function volumeByDeals(deals: Deal[], side: Side): Decimal | null {
   return trade && trade.entries.length > 0 ? trade.openVolume : null;
 }
 
+/** Whether every deal that led to the position's volume has come, as far as the broker's history goes. */
+export const hasAllDeals = (state: GuardState, { position, volume }: Holding): boolean =>
+  state.isHistoryCurrent && (volumeByDeals(state.deals.of(position.id), position.side)?.eq(volume) ?? true);
+
+export function isOpenByDeals(deals: DealWindow, key: string): boolean {
+  const [positionId, side] = key.split(':') as [string, Side];
+  return volumeByDeals(deals.of(positionId), side)?.gt(0) ?? false;
+}
+
+/** The keys of positions that the deals may show ahead of the list. */
+export const justOpened = (deals: DealWindow, now: number): string[] =>
+  deals
+    .all()
+    .filter((deal) => deal.time >= now - LONGEST_LAG_MS && isEntry(deal))
+    .map((deal) => positionKey(deal.positionId, sideOfDeal(deal)));
+
 /** The position's volume, less the exits that it does not show yet. */
 export function volumeAfterDeals(position: BrokerPosition, deals: Deal[], now: number): Decimal {
   const from = Math.max(position.updateTime, now - LONGEST_LAG_MS);
@@ -32,9 +50,13 @@ export function volumeAfterDeals(position: BrokerPosition, deals: Deal[], now: n
   if (recent.length === 0) return position.volume;
 
   const later = recent.filter((deal) => deal.time > position.updateTime);
+  if (later.some(isReversal)) return ZERO;
+  // Of the deals in the millisecond of the position's last change, it shows the first at least.
+  const shown = deals.find((deal) => deal.time === position.updateTime);
+  const doubtful = recent.filter((deal) => deal !== shown);
   const byDeals = volumeByDeals(deals, position.side);
   const unshown = byDeals
-    ? smaller(exitVolume(recent, position.side), larger(position.volume.minus(byDeals), ZERO))
+    ? smaller(exitVolume(doubtful, position.side), larger(position.volume.minus(byDeals), ZERO))
     : exitVolume(later, position.side);
   return position.volume.minus(unshown);
 }

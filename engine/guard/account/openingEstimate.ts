@@ -2,7 +2,7 @@ import { dec, sumOf, ZERO, type Decimal } from '../../../domain/decimal';
 import { directionOf, type Side } from '../../../domain/market';
 import type { Deal, Tick } from '../../broker';
 import { isExit } from '../../ledger/deals';
-import { tradesOfPosition } from '../../ledger/trades';
+import { exposureBefore } from '../../ledger/exposure';
 import type { GuardState } from '../state';
 
 /** Floating P&L at a reset that we did not see, from the deals and the broker's prices at that time. */
@@ -21,18 +21,8 @@ export function positionsCarriedOver({ deals, book }: GuardState, reset: number)
     deals.of(positionId).filter((deal) => deal.time >= reset && isExit(deal));
 
   for (const positionDeals of deals.positions()) {
-    const trade = tradesOfPosition(positionDeals.filter((deal) => deal.time < reset)).at(-1);
-    if (!trade || trade.openVolume.lte(0)) continue;
-    const { positionId, symbol, side, entries } = trade;
-    const cost = sumOf(entries, (fill) => fill.volume.times(fill.deal.price));
-    const openPrice = cost.div(sumOf(entries, (fill) => fill.volume));
-    carried.set(positionId, {
-      symbol,
-      side,
-      volume: trade.openVolume,
-      openPrice,
-      laterExits: exitsAfter(positionId),
-    });
+    const open = exposureBefore(positionDeals, reset);
+    if (open) carried.set(open.positionId, { ...open, laterExits: exitsAfter(open.positionId) });
   }
   // These are older than the broker's history.
   for (const { position, volume } of book.holdings) {
@@ -48,7 +38,7 @@ export function positionsCarriedOver({ deals, book }: GuardState, reset: number)
 }
 
 function worthPerLot({ book }: GuardState, { symbol, openPrice, laterExits }: Carried): Decimal {
-  const measured = book.holdings.find((holding) => holding.position.symbol === symbol)?.market.worth;
+  const measured = book.worthOf(symbol);
   if (measured) return measured.loss;
   const moved = sumOf(laterExits, (deal) => openPrice.minus(deal.price).abs().times(deal.volume));
   return moved.isZero() ? ZERO : sumOf(laterExits, (deal) => dec(deal.profit).abs()).div(moved);

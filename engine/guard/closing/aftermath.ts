@@ -1,10 +1,12 @@
 import { dec } from '../../../domain/decimal';
 import type { Deal } from '../../broker';
-import { inDealOrder, isExit, netOfDeal, sideOfDeal } from '../../ledger/deals';
+import { inDealOrder, isExit, isReversal, netOfDeal, sideOfDeal } from '../../ledger/deals';
 import { closeReasonOf, markOfDeal } from '../../ledger/magic';
 import { isFlat, netOfTrade, tradesOfPosition } from '../../ledger/trades';
 import { positionKey } from '../account/holding';
+import { isOrderedAfter } from '../locks/keptExposure';
 import { recoverLock } from '../locks/locks';
+import type { PositionNotes } from '../memory';
 import type { Plans } from '../plans/plans';
 import type { GuardState } from '../state';
 
@@ -79,14 +81,35 @@ export function announceFlat(state: GuardState): void {
   }
 }
 
-/** `isHistoryCurrent`: until it is, the deals of our last closes may still be to come. */
-export function retireClosedPositions(state: GuardState, isHistoryCurrent: boolean): void {
+function retire(
+  state: GuardState,
+  key: string,
+  { positionId, side, lowest, highest, watched }: PositionNotes,
+) {
+  const [best, worst] = side === 'buy' ? [highest, lowest] : [lowest, highest];
+  const excursion = { positionId, side, best: dec(best).toString(), worst: dec(worst).toString(), watched };
+  state.out.record().excursions.push(excursion);
+  delete state.memory.positions[key];
+}
+
+export function retireClosedPositions(state: GuardState): void {
   for (const [key, notes] of Object.entries(state.memory.positions)) {
-    if (!state.book.isOver(key) || (notes.receipts.length > 0 && !isHistoryCurrent)) continue;
-    const { positionId, side, lowest, highest, watched } = notes;
-    const [best, worst] = side === 'buy' ? [highest, lowest] : [lowest, highest];
-    const excursion = { positionId, side, best: dec(best).toString(), worst: dec(worst).toString(), watched };
-    state.out.record().excursions.push(excursion);
-    delete state.memory.positions[key];
+    const awaitsOwnDeals = notes.receipts.length > 0 && !state.isHistoryCurrent;
+    if (state.book.isOver(key) && !awaitsOwnDeals) retire(state, key, notes);
+  }
+}
+
+/** Reversed and back, a position has its old key. What was decided for the first trade must not close the second. */
+export function retireReversedPositions(state: GuardState, plans: Plans, newDeals: Deal[]): void {
+  const { kept } = state.memory;
+  for (const deal of newDeals.filter(isReversal)) {
+    const key = positionKey(deal.positionId, sideOfDeal(deal));
+    const notes = state.memory.positions[key];
+    if (kept && isOrderedAfter(kept.cause, deal.order, deal.time)) delete kept.positions[key];
+    if (!notes || notes.heldSince >= deal.time) continue;
+    retire(state, key, notes);
+    state.book.forget(key);
+    plans.forget(key);
+    delete kept?.positions[key];
   }
 }

@@ -50,6 +50,7 @@ export class CloseJob extends Job {
   }
 
   readyAt(): number {
+    this.forgetWhatHasShown();
     const { state, unconfirmed } = this;
     if (this.isBehindOlder()) return Infinity;
     const connectedFor = (ms: number) => Math.max(unconfirmed?.answeredAt ?? 0, state.liveSince) + ms;
@@ -60,22 +61,19 @@ export class CloseJob extends Job {
       return state.book.snapshot?.netting ? connectedFor(UNKNOWN_SETTLES_MS) : this.notBefore;
     }
 
-    const { position, notes } = this.holding;
+    const { position } = this.holding;
     const isBeingFilled = state.book.snapshot?.orders.some(
       (order) => !order.pending && order.positionId === position.id,
     );
     if (isBeingFilled || this.nextVolume(this.holding.volume).isZero()) return Infinity;
-    if (unconfirmed && notes.receipts.includes(unconfirmed.receipt)) {
-      return connectedFor(unconfirmed.isDone ? DONE_SETTLES_MS : UNKNOWN_SETTLES_MS);
-    }
+    if (unconfirmed) return connectedFor(unconfirmed.isDone ? DONE_SETTLES_MS : UNKNOWN_SETTLES_MS);
     return Math.max(this.notBefore, state.resumedAt + UNKNOWN_SETTLES_MS);
   }
 
   attempt(): Attempt {
     const { state, holding, intent, symbol, unconfirmed } = this;
     const { position, notes } = holding;
-    const trustsLast =
-      isWhole(intent) && unconfirmed?.leaves.gt(0) && notes.receipts.includes(unconfirmed.receipt);
+    const trustsLast = isWhole(intent) && unconfirmed?.leaves.gt(0);
     const held = unconfirmed && trustsLast ? smaller(holding.volume, unconfirmed.leaves) : holding.volume;
     if (!trustsLast) this.giveUpOnLast();
 
@@ -140,11 +138,19 @@ export class CloseJob extends Job {
     this.notBefore = this.state.now + (isQuick ? 0 : waitMs);
   }
 
-  /** The last attempt has either shown by now or never filled. */
-  private giveUpOnLast(): void {
-    const { unconfirmed } = this;
+  /** Once the last attempt's deals have come, whatever is left was added since, and need not wait. */
+  private forgetWhatHasShown(): void {
+    if (!this.unconfirmed || this.holding.notes.receipts.includes(this.unconfirmed.receipt)) return;
     this.unconfirmed = null;
-    if (unconfirmed && this.holding.volume.gt(unconfirmed.leaves)) this.dropReceipt(unconfirmed.receipt);
+    this.notBefore = 0;
+  }
+
+  /** Earlier attempts, the last engine's too, have shown by now or never filled. Their receipts would take this one's deals. */
+  private giveUpOnLast(): void {
+    const { state, holding, unconfirmed } = this;
+    this.unconfirmed = null;
+    if (state.isHistoryCurrent && !state.book.awaited.has(holding.key)) holding.notes.receipts = [];
+    else if (unconfirmed && holding.volume.gt(unconfirmed.leaves)) this.dropReceipt(unconfirmed.receipt);
   }
 
   private dropReceipt(receipt: Receipt): void {

@@ -75,7 +75,7 @@ export class Backstop {
   maintain(situation: Situation): void {
     const { state } = this;
     if (!this.senders.areIdle || !state.storageReachable || situation.account.watchOnly) return;
-    if (!situation.limits.figures.day.rebuilt) return;
+    if (!situation.limits.figures.day.rebuilt || state.book.ahead) return;
     const ruleExitsOf = ruleExitsIn(situation);
 
     for (const holding of situation.holdings) {

@@ -31,6 +31,7 @@ export function raisePeak(state: GuardState, kind: 'dayEndBalance' | 'balance', 
 /** Each position counts at the worse of its last two ticks, so that one stray quote lifts no floor. */
 export function raiseEquityPeak(state: GuardState, { worstBalance }: DayFigures): boolean {
   const { book, memory } = state;
+  if (book.ahead) return false;
   if (worstBalance.plus(book.floating).lte(memory.peaks.equity) || book.awaited.expiresAt !== Infinity)
     return false;
   const confirmed = worstBalance.plus(

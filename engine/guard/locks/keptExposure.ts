@@ -1,7 +1,8 @@
 import { dec, larger, smaller, sumOf, ZERO, type Decimal } from '../../../domain/decimal';
 import type { Side } from '../../../domain/market';
-import type { BrokerOrder } from '../../broker';
-import { isEntry } from '../../ledger/deals';
+import type { BrokerOrder, Deal } from '../../broker';
+import { compareTickets, isEntry, isExit, sideOfDeal } from '../../ledger/deals';
+import { exposureBefore } from '../../ledger/exposure';
 import { positionKey, type Holding } from '../account/holding';
 import { volumeByDeals } from '../account/lateNews';
 import type { KeptExposure } from '../memory';
@@ -21,11 +22,40 @@ const keptOrder = ({ symbol, side, volume }: BrokerOrder) => ({
   filled: '0',
 });
 
-export function exposureNow(state: GuardState): KeptExposure {
+/** Tickets tell the fill of an earlier pending order from a new trade, where times cannot. */
+export const isOrderedAfter = (cause: KeptExposure['cause'], order: string, time: number): boolean =>
+  cause !== undefined && time >= cause.time && compareTickets(order, cause.order) > 0;
+
+/** The part of a position that was ordered before the close that set the pause off, if one did. */
+function orderedBefore(
+  { deals }: GuardState,
+  { position, volume }: Holding,
+  cause: KeptExposure['cause'],
+): Decimal {
+  const own = deals.of(position.id);
+  const isNewer = (deal: Deal) => isOrderedAfter(cause, deal.order, deal.time);
+  const entries = own.filter((deal) => cause && deal.time >= cause.time && isEntry(deal));
+  if (!cause || !(entries.some(isNewer) || isOrderedAfter(cause, position.ticket, position.openTime)))
+    return volume;
+  const open = exposureBefore(own, cause.time);
+  const filled = sumOf(entries, (deal) =>
+    isNewer(deal) || sideOfDeal(deal) !== position.side ? ZERO : deal.volume,
+  );
+  return smaller(volume, filled.plus(open?.side === position.side ? open.volume : ZERO));
+}
+
+const earlierOrders = (state: GuardState, cause: KeptExposure['cause']) =>
+  pendingOrders(state).filter(({ ticket, setupTime }) => !isOrderedAfter(cause, ticket, setupTime));
+
+export function exposureNow(state: GuardState, cause: KeptExposure['cause']): KeptExposure {
+  const { holdings } = state.book;
   return {
     unseen: [state.blind ? 0 : state.now - LIST_LAG_MS, state.now],
-    positions: Object.fromEntries(state.book.holdings.map(({ key, volume }) => [key, volume.toString()])),
-    orders: Object.fromEntries(pendingOrders(state).map((order) => [order.ticket, keptOrder(order)])),
+    cause,
+    positions: Object.fromEntries(
+      holdings.map((held) => [held.key, orderedBefore(state, held, cause).toString()]),
+    ),
+    orders: Object.fromEntries(earlierOrders(state, cause).map((order) => [order.ticket, keptOrder(order)])),
   };
 }
 
@@ -40,16 +70,32 @@ function addFills({ deals }: GuardState, kept: KeptExposure): void {
   }
 }
 
+/** A netting position can change both before and after a pause begins, and only its deals tell the two apart. */
+function leastHeldSince({ deals }: GuardState, { position }: Holding, since: number): Decimal {
+  const own = deals.of(position.id);
+  return [since, ...own.flatMap((deal) => (deal.time > since && isExit(deal) ? deal.time : []))]
+    .map((time) => exposureBefore(own, time + 1))
+    .map((open) => (open?.side === position.side ? open.volume : ZERO))
+    .reduce(smaller);
+}
+
 /** Follows the broker: fills of kept orders join what may stay, and what the trader closes cannot be reopened. */
 export function updateKeptExposure(state: GuardState, kept: KeptExposure): void {
   const { book, deals } = state;
   const before = JSON.stringify(kept);
-  const cameBefore = (time: number) => time >= kept.unseen[0] && time < kept.unseen[1];
-  for (const { key, heldSince, volume } of book.holdings) {
-    if (cameBefore(heldSince))
-      kept.positions[key] = larger(volume, dec(kept.positions[key] ?? ZERO)).toString();
+  const cameBefore = (time: number) => time >= kept.unseen[0] && time <= kept.unseen[1];
+  for (const holding of book.holdings) {
+    const { key, heldSince, volume } = holding;
+    const allowed = dec(kept.positions[key] ?? ZERO);
+    if (volume.lte(allowed)) continue;
+    const grewUnseen = () =>
+      deals.of(holding.position.id).some((deal) => isEntry(deal) && cameBefore(deal.time));
+    if (!cameBefore(heldSince) && !grewUnseen()) continue;
+    const older = cameBefore(heldSince) ? volume : leastHeldSince(state, holding, kept.unseen[1]);
+    const stays = smaller(older, orderedBefore(state, holding, kept.cause));
+    if (stays.gt(allowed)) kept.positions[key] = stays.toString();
   }
-  for (const order of pendingOrders(state)) {
+  for (const order of earlierOrders(state, kept.cause)) {
     if (cameBefore(order.setupTime)) kept.orders[order.ticket] ??= keptOrder(order);
   }
   addFills(state, kept);
@@ -71,7 +117,8 @@ export function keptVolume(
   { key, position, volume }: Holding,
 ): Decimal {
   const allowed = dec(kept.positions[key] ?? ZERO);
-  if (allowed.gte(volume)) return volume;
+  const mayBeOlder = !state.isHistoryCurrent && kept.unseen[0] === 0 && position.openTime <= kept.unseen[1];
+  if (allowed.gte(volume) || mayBeOlder) return volume;
 
   // Volume that no deal explains yet may be the fill of a kept order that has left the list.
   const unexplained = volume.minus(volumeByDeals(state.deals.of(position.id), position.side) ?? ZERO);

@@ -2,7 +2,7 @@ import { LOCK_KINDS, type LockKind } from '../../../domain/account';
 import type { Deal } from '../../broker';
 import type { CloseMark } from '../../ledger/magic';
 import type { Holding } from '../account/holding';
-import type { GuardMemory, StoredLock } from '../memory';
+import type { GuardMemory, KeptExposure, StoredLock } from '../memory';
 import type { Breach } from '../rules/verdict';
 import { iso, type GuardState } from '../state';
 import { exposureNow } from './keptExposure';
@@ -41,9 +41,14 @@ export function beginBreachLock(
   state.wakeBy(end);
 }
 
-export function beginPause(state: GuardState, kind: 'self' | 'streak' | 'manual', lock: StoredLock): void {
+export function beginPause(
+  state: GuardState,
+  kind: 'self' | 'streak' | 'manual',
+  lock: StoredLock,
+  cause?: KeptExposure['cause'],
+): void {
   state.memory.locks[kind] = lock;
-  state.memory.kept ??= exposureNow(state);
+  state.memory.kept ??= exposureNow(state, cause);
   state.wakeBy(lock.until ?? Infinity);
 }
 

@@ -10,6 +10,7 @@ import {
 import type { FieldProblems } from '../../../domain/problems';
 import { refuse, type Refusal } from '../../../domain/refusal';
 import type { BrokerSymbol } from '../../broker';
+import { justOpened } from '../account/lateNews';
 import type { PlanMemory } from '../memory';
 import { iso, type GuardState } from '../state';
 import type { Plans } from './plans';
@@ -101,7 +102,9 @@ export function savePlan(
   };
   const stored: PlanMemory = {
     plan,
-    passedOver: attached ? [] : Object.keys(state.memory.positions),
+    passedOver: attached
+      ? []
+      : [...Object.keys(state.memory.positions), ...justOpened(state.deals, state.now)],
     notBefore: state.blind ? state.now : null,
     progress: earlier?.progress ?? null,
   };

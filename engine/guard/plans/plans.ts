@@ -2,15 +2,25 @@ import { levelPrice } from '../../../domain/plans/levels';
 import { priceProblems } from '../../../domain/plans/priceProblems';
 import { dec } from '../../../domain/decimal';
 import type { Deal } from '../../broker';
-import type { CloseMark } from '../../ledger/magic';
+import { inDealOrder } from '../../ledger/deals';
+import { exposureBefore, type Exposure } from '../../ledger/exposure';
+import { markOfDeal, type CloseMark } from '../../ledger/magic';
 import { positionKey, type Holding } from '../account/holding';
+import { hasAllDeals, isOpenByDeals, LONGEST_LAG_MS } from '../account/lateNews';
 import type { Closer } from '../closing/closer';
 import { dropIntent, isClosingWhole } from '../closing/intents';
 import type { PlanMemory } from '../memory';
 import type { GuardState } from '../state';
-import { recordPlan, RunningPlan } from './runningPlan';
+import { isPlanDeal, recordPlan, RunningPlan } from './runningPlan';
 
 const keyOf = ({ plan }: PlanMemory) => positionKey(plan.positionId ?? '', plan.side);
+
+/** The position changed before this engine saw it, and the deals that say how have yet to come. */
+function mayHideOwnDeals(state: GuardState, holding: Holding): boolean {
+  const { position } = holding;
+  if (position.updateTime === position.openTime || position.openTime >= state.resumedAt) return false;
+  return !hasAllDeals(state, holding) && !state.isDue(state.liveSince + LONGEST_LAG_MS);
+}
 
 /** An account's open plans, from waiting for a position to done. */
 export class Plans {
@@ -31,7 +41,7 @@ export class Plans {
   judge(): void {
     for (const [key, running] of this.running) {
       const holding = this.state.book.holding(key);
-      if (holding) running.judge(holding);
+      if (holding && this.state.isDue(holding.priceSettlesAt)) running.judge(holding);
     }
   }
 
@@ -50,20 +60,33 @@ export class Plans {
     this.running.get(key)?.onOwnDeal(deal, mark, wasRecorded);
   }
 
-  attach(stored: PlanMemory, { position, volume, named }: Holding): void {
+  /** The position with this key is another trade from now on. */
+  forget(key: string): void {
+    for (const stored of this.state.memory.plans) {
+      if (stored.progress && keyOf(stored) === key) this.finish(stored, 'done');
+      else stored.passedOver = stored.passedOver.filter((other) => other !== key);
+    }
+  }
+
+  /** Takes the position as it is now, or as it was `earlier`. */
+  attach(
+    stored: PlanMemory,
+    { position, volume, named }: Holding,
+    earlier?: Exposure & { at: number },
+  ): void {
     const { state } = this;
     const { plan } = stored;
     plan.status = 'attached';
     plan.positionId = position.id;
-    plan.entryPrice = position.openPrice.toString();
-    plan.volume = volume.toString();
+    plan.entryPrice = (earlier ?? position).openPrice.toString();
+    plan.volume = (earlier?.volume ?? volume).toString();
     stored.passedOver = [];
     stored.progress = {
-      dealsFrom: position.updateTime,
+      dealsFrom: earlier?.at ?? position.updateTime,
       earlierDeals: state.deals
         .of(position.id)
-        .flatMap((deal) => (deal.time > position.updateTime ? [deal.ticket] : [])),
-      changedAt: state.now,
+        .flatMap((deal) => (!earlier && deal.time > position.updateTime ? [deal.ticket] : [])),
+      changedAt: earlier?.at ?? state.now,
       lastVolume: plan.volume,
       addedSeen: '0',
       added: '0',
@@ -99,6 +122,20 @@ export class Plans {
     recordPlan(state, { ...stored.plan, status });
   }
 
+  /** A crash can lose an attachment after its first level has fired. The deals show what the plan had taken. */
+  private resume(stored: PlanMemory, holding: Holding): boolean {
+    const deals = this.state.deals.of(holding.position.id);
+    const own = deals
+      .filter((deal) => isPlanDeal(deal) && deal.time > holding.position.openTime)
+      .sort(inDealOrder);
+    const taken = own[0] && exposureBefore(deals, own[0].time);
+    if (!own[0] || !taken) return false;
+    this.attach(stored, holding, { ...taken, at: own[0].time - 1 });
+    for (const deal of own) this.onOwnDeal(holding.key, deal, markOfDeal(deal)!, false);
+    this.on(holding)?.reconcile(holding);
+    return true;
+  }
+
   private seekPosition(stored: PlanMemory): void {
     const { state } = this;
     const { plan, passedOver, notBefore } = stored;
@@ -107,7 +144,9 @@ export class Plans {
       if (position.symbol !== plan.symbol || position.side !== plan.side || passedOver.includes(key))
         continue;
       // A trade that a lock is about to close would only use the plan up.
-      if (!this.on(holding) && !isClosingWhole(state, holding) && holding.heldSince >= (notBefore ?? 0)) {
+      if (!this.on(holding) && !isClosingWhole(state, holding) && position.openTime >= (notBefore ?? 0)) {
+        if (mayHideOwnDeals(state, holding)) return;
+        if (this.resume(stored, holding)) return;
         const problems = priceProblems(plan, { entry: position.openPrice, pipSize: plan.pipSize });
         if (Object.keys(problems).length === 0) return this.attach(stored, holding);
         const params = { ...holding.named, planId: plan.id, price: position.openPrice.toString() };
@@ -116,6 +155,8 @@ export class Plans {
       passedOver.push(key);
       state.out.record();
     }
-    stored.passedOver = passedOver.filter((key) => !state.book.isOver(key));
+    stored.passedOver = passedOver.filter(
+      (key) => !state.book.isOver(key) || isOpenByDeals(state.deals, key),
+    );
   }
 }

@@ -5,6 +5,7 @@ import type { Deal } from '../../broker';
 import { isEntry, isExit } from '../../ledger/deals';
 import { markOfDeal, type CloseMark } from '../../ledger/magic';
 import type { Holding } from '../account/holding';
+import { hasAllDeals } from '../account/lateNews';
 import type { Closer } from '../closing/closer';
 import { dropIntent, isClosingWhole } from '../closing/intents';
 import type { PlanProgress } from '../memory';
@@ -30,6 +31,8 @@ export const recordPlan = (state: GuardState, plan: ExitPlan): void => {
 };
 
 const isLevelDeal = (deal: Deal) => markOfDeal(deal)?.reason.endsWith('_level') ?? false;
+export const isPlanDeal = (deal: Deal): boolean =>
+  isLevelDeal(deal) || markOfDeal(deal)?.reason === 'trailing';
 
 /** A plan at work on its position. */
 export class RunningPlan {
@@ -111,7 +114,8 @@ export class RunningPlan {
       const addedSeen = larger(volume.minus(progress.lastVolume), ZERO).plus(progress.addedSeen);
       // Deals and positions can each be late, and each only understates, so the largest count is the best.
       const implied = volume.plus(total(exits)).minus(this.plan.volume ?? ZERO);
-      const added = [addedSeen, total(deals.filter(isEntry)), implied, dec(progress.added)].reduce(larger);
+      const shownEntries = deals.filter((deal) => isEntry(deal) && deal.time <= position.updateTime);
+      const added = [addedSeen, total(shownEntries), implied, dec(progress.added)].reduce(larger);
       const closedByOthers = larger(
         total(exits.filter((deal) => !isLevelDeal(deal))),
         dec(progress.closedByOthers),
@@ -126,7 +130,7 @@ export class RunningPlan {
 
   /** `wasRecorded` is false when a crash lost our own note that the level fired. */
   onOwnDeal(deal: Deal, { reason, detail }: CloseMark, wasRecorded: boolean): void {
-    if (reason !== 'tp_level' && reason !== 'sl_level' && reason !== 'trailing') return;
+    if (!isPlanDeal(deal)) return;
     if (!wasRecorded && deal.time >= this.progress.changedAt) {
       const passed = this.triggers.filter(({ mark }) => mark.reason === reason && mark.detail <= detail);
       this.reach(passed.filter((trigger) => !this.hasReached(trigger)));
@@ -181,7 +185,7 @@ export class RunningPlan {
 
     dropIntent(state, holding.notes, 'plan');
     // Until its deal comes, missing volume could be the trader's own close rather than ours.
-    if (state.book.awaited.has(holding.key)) return;
+    if (state.book.awaited.has(holding.key) || !hasAllDeals(state, holding)) return;
     progress.owing = null;
     this.markFilled();
   }

@@ -84,7 +84,10 @@ export class Judge {
     memory.streakCountedTo = { time: until, ticket: lastTrade.ticket };
     state.out.record();
     if (until <= now) return;
-    beginPause(state, 'streak', { since: now, until, losses });
+    const { time, order } = lastTrade;
+    // A streak found in history pauses from now, and leaves what was opened since.
+    const wasGuarded = time >= Math.max(state.liveSince, Date.parse(memory.ruleSet.createdAt));
+    beginPause(state, 'streak', { since: now, until, losses }, wasGuarded ? { time, order } : undefined);
     state.emit(
       { code: 'streak_paused', params: { losses, until: iso(until) } },
       { key: `streak:${lastTrade.ticket}` },
