@@ -42,10 +42,10 @@ export const BLIND_REASONS = [
 ] as const;
 export type BlindReason = (typeof BLIND_REASONS)[number];
 
-export const PROTECTION_REASONS = ['no_rules', ...TRADE_BLOCKS, ...BLIND_REASONS] as const;
+const PROTECTION_REASONS = ['no_rules', ...TRADE_BLOCKS, ...BLIND_REASONS] as const;
 export type ProtectionReason = (typeof PROTECTION_REASONS)[number];
 
-export const positionSchema = z.object({
+const positionSchema = z.object({
   id: z.string().describe("MT5's position identifier"),
   accountId: id,
   symbol: z.string(),
@@ -68,7 +68,7 @@ export const positionSchema = z.object({
 });
 export type Position = z.infer<typeof positionSchema>;
 
-export const dayStateSchema = z.object({
+const dayStateSchema = z.object({
   accountId: id,
   tradingDay: z.string().describe('A calendar date, which belongs to no zone'),
   resetsAt: isoTime,
@@ -82,7 +82,7 @@ export const dayStateSchema = z.object({
 });
 export type DayState = z.infer<typeof dayStateSchema>;
 
-export const lockSchema = z.object({
+const lockSchema = z.object({
   kind: z.enum(LOCK_KINDS),
   cause: z.enum(CLOSE_REASONS).nullable(),
   since: isoTime,
@@ -101,7 +101,7 @@ export type Floors = z.infer<typeof floorsSchema>;
 export const LOSS_LIMIT_KINDS = ['own_daily', 'firm_daily', 'firm_overall'] as const;
 export type LossLimitKind = (typeof LOSS_LIMIT_KINDS)[number];
 
-export const lossLimitSchema = z.object({
+const lossLimitSchema = z.object({
   kind: z.enum(LOSS_LIMIT_KINDS),
   closeAt: decimalText.describe('In equity'),
   allowance: decimalText.describe('What may be lost before Holdline closes'),
@@ -135,7 +135,7 @@ export const accountLiveSchema = z.object({
 });
 export type AccountLive = z.infer<typeof accountLiveSchema>;
 
-export const historyImportSchema = z.object({
+const historyImportSchema = z.object({
   state: z.enum(['running', 'done']),
   progressPct: z.number(),
   deals: z.number(),

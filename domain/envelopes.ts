@@ -14,7 +14,7 @@ export interface Page<Item> {
   nextCursor: string | null;
 }
 
-export const apiErrorSchema = z.object({
+const apiErrorSchema = z.object({
   code: z.string(),
   message: z.string(),
   fields: z.record(z.string(), z.string()).optional().describe('A sentence for each field path'),

@@ -40,11 +40,11 @@ export const candleSchema = z.object({
 });
 export type Candle = z.infer<typeof candleSchema>;
 
-export const quoteSchema = z.object({
-  symbol: z.string(),
-  time: isoTime,
-  bid: decimalText,
-  ask: decimalText,
-  minutes: z.array(candleSchema).describe('Every bid since the last quote message, by minute'),
-});
-export type Quote = z.infer<typeof quoteSchema>;
+export interface Quote {
+  symbol: string;
+  time: string;
+  bid: string;
+  ask: string;
+  /** Every bid since the last quote message, by minute. */
+  minutes: Candle[];
+}

@@ -48,7 +48,7 @@ export function looksRandom(secret: Buffer): boolean {
   );
 }
 
-export const secretSetting = z
+const secretSetting = z
   .string()
   .refine(
     (secret) => secret.length >= 32 && looksRandom(Buffer.from(secret)),

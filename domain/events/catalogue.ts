@@ -4,7 +4,7 @@ import type { CloseReason } from '../closeReason';
 import { id, isoTime } from '../fields';
 import type { Side } from '../market';
 
-export const EVENT_TYPES = [
+const EVENT_TYPES = [
   'breach',
   'close',
   'pause',

@@ -41,9 +41,7 @@ export const firmSchema = z.object({
 });
 export type FirmRules = z.infer<typeof firmSchema>;
 
-export const marginInput = decimalInput('price', (value) =>
-  value.lt(0) || value.gt(90) ? 'margin_range' : null,
-);
+const marginInput = decimalInput('price', (value) => (value.lt(0) || value.gt(90) ? 'margin_range' : null));
 
 export const firmInputSchema = z.object({
   programme: optionalInput(textInput(80)),
