@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const [babelJest, babelOptions] = require('jest-expo/jest-preset').transform['\\.[jt]sx?$'];
 
 // The presets for one platform carry no Babel preset of their own.
@@ -40,8 +42,10 @@ const node = (displayName, roots) => ({
 
 module.exports = {
   testTimeout: 60_000,
+  // More would outrun the 100 connections that PostgreSQL allows by default.
+  maxWorkers: Math.min(3, availableParallelism()),
   projects: [
-    node('server', ['api', 'engine', 'domain', 'db', 'server', 'dev', 'bridge']),
+    node('server', ['api', 'engine', 'domain', 'db', 'server', 'dev', 'bridge', 'bench']),
     node('system', ['e2e/system']),
     app('ios', ['**/*.test.ts?(x)']),
     app('android', ['**/screens/**/*.test.tsx']),
