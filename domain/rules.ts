@@ -113,7 +113,7 @@ export const rulesInputSchema = z.preprocess((input: RulesInput, context) => {
     const { sign, message } = WRONG_UNIT[mode];
     if (sign.test(text)) context.addIssue({ code: 'custom', path: [field], message });
     // A percentage written as we write it, such as "2.125", has no thousands.
-    if (mode === 'pct' && String(Number(text)) === text) typed[field] = Number(text);
+    if (mode === 'pct' && String(Number(text)) === text.trim()) typed[field] = Number(text);
   }
   return typed;
 }, ruleFieldsSchema);
