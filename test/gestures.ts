@@ -3,7 +3,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 /** Presses the control of this name. An open sheet comes last in the tree, and lies over the rest. */
 export async function press(name: string | RegExp, role = 'button') {
   const controls = await screen.findAllByRole(role, { name });
-  await act(async () => fireEvent.press(controls.at(-1)!));
+  // Not the handler's promise, which a test may be holding back.
+  await act(async () => void fireEvent.press(controls.at(-1)!));
 }
 
 export async function type(label: string, text: string) {

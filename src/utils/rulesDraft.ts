@@ -87,7 +87,7 @@ export function inputOf({ firm: { on, ...firm }, startBalance, version, ...own }
 const meaningOf = (value: unknown) =>
   JSON.stringify(value, (_key, part: unknown) => {
     if (typeof part !== 'string') return part;
-    const read = readTypedNumber(part);
+    const read = readTypedNumber(part, 'price');
     return 'value' in read ? read.value.toNumber() : part.trim();
   });
 
@@ -150,7 +150,11 @@ export function withProgramme(draft: RulesDraft, programme: string, kind: Kind, 
   };
 }
 
+/** Copying from an account that has no firm never takes this one's floors away, nor the reset that they need. */
 export function withRulesOf(draft: RulesDraft, other: RuleSet, kind: Kind, format: Format): RulesDraft {
   const { firm, startBalance, version, ...copied } = draftOf({ ...other, pending: null }, null, format);
+  if (draft.firm.on && !firm.on) {
+    return { ...draft, ...copied, dayResetTime: draft.dayResetTime, timezone: draft.timezone };
+  }
   return { ...draft, ...copied, firm: fittedFirm(firm, draft, kind) };
 }

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { Lock } from '../../../domain/account';
 import { useAccount, useEdit, useServices } from '../../hooks/data';
 import { lastLockEnd } from '../../utils/accountStanding';
+import { Rearm } from '../firm';
 import { Button, Card, IconTile, Row, Stack, Text, toast } from '../ui';
 import { CooldownRing } from './CooldownRing';
 import { useWhen } from './useWhen';
@@ -36,18 +37,14 @@ function LockLine({ lock: { kind, cause, since, until } }: { lock: Lock }) {
 function useResumeBlock(locks: Lock[]): string | undefined {
   const { t } = useTranslation('account');
   const when = useWhen();
-  const overall = locks.find(({ kind }) => kind === 'overall');
-  if (overall) return t('resume.needsRearm', { from: when(overall.rearmFrom ?? overall.since) });
   const end = lastLockEnd(locks);
   return end === null ? undefined : t('resume.lockedUntil', { until: when(end) });
 }
 
-export function LockCard({ accountId }: { accountId: string }) {
+function Resume({ accountId, locks }: { accountId: string; locks: Lock[] }) {
   const { t } = useTranslation('account');
   const resume = useEdit(useServices().accounts.resume);
-  const locks = useAccount(accountId, (account) => account.locks) ?? [];
   const block = useResumeBlock(locks) ?? resume.disabledReason;
-  if (locks.length === 0) return null;
 
   async function resumeTrading() {
     const result = await resume.run(accountId);
@@ -56,28 +53,42 @@ export function LockCard({ accountId }: { accountId: string }) {
   }
 
   return (
+    <Stack gap="sm">
+      <Button
+        size="sm"
+        variant={block ? 'secondary' : 'primary'}
+        icon={Play}
+        label={t('resume.action')}
+        accessibilityHint={block}
+        onPress={resumeTrading}
+        busy={resume.busy}
+        disabled={block !== undefined}
+      />
+      {block && (
+        <Text variant="caption" tone="main" align="center">
+          {block}
+        </Text>
+      )}
+    </Stack>
+  );
+}
+
+export function LockCard({ accountId }: { accountId: string }) {
+  const locks = useAccount(accountId, (account) => account.locks) ?? [];
+  if (locks.length === 0) return null;
+
+  const overall = locks.find(({ kind }) => kind === 'overall');
+  return (
     <Card tone="warning">
       <Stack gap="lg">
         {locks.map((lock) => (
           <LockLine key={lock.kind} lock={lock} />
         ))}
-        <Stack gap="sm">
-          <Button
-            size="sm"
-            variant={block ? 'secondary' : 'primary'}
-            icon={Play}
-            label={t('resume.action')}
-            accessibilityHint={block}
-            onPress={resumeTrading}
-            busy={resume.busy}
-            disabled={block !== undefined}
-          />
-          {block && (
-            <Text variant="caption" tone="main" align="center">
-              {block}
-            </Text>
-          )}
-        </Stack>
+        {overall ? (
+          <Rearm accountId={accountId} from={overall.rearmFrom ?? overall.since} />
+        ) : (
+          <Resume accountId={accountId} locks={locks} />
+        )}
       </Stack>
     </Card>
   );

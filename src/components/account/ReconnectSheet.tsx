@@ -1,7 +1,7 @@
-import KeyRound from 'lucide-react-native/icons/key-round';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount, useEdit, useServices } from '../../hooks/data';
+import { FIELD_KINDS } from '../auth';
 import { ConfirmSheet, Field, Text, toast } from '../ui';
 
 export interface AccountSheetProps {
@@ -53,15 +53,14 @@ export function ReconnectSheet({ accountId, visible, onClose }: AccountSheetProp
       error={reconnect.disabledReason ?? (reconnect.fields.password ? undefined : reconnect.error)}
     >
       <Field
-        secret
-        icon={KeyRound}
+        {...FIELD_KINDS.brokerPassword}
         label={t('reconnect.password')}
         hint={t(account?.needsPassword ? 'reconnect.hintNeeded' : 'reconnect.hintOptional')}
         error={reconnect.fields.password}
         value={password}
         onChangeText={setPassword}
         onSubmitEditing={submit}
-        autoComplete="off"
+
         returnKeyType="go"
       />
       {reconnect.busy && <Text variant="caption">{t('reconnect.waiting')}</Text>}

@@ -10,11 +10,10 @@ import { useAccount, useIsAccountLive, useRules } from '../../hooks/data';
 import { protectionOf } from '../../utils/accountStanding';
 import { programmeName } from '../../utils/firmFigures';
 import { useFormat } from '../../utils/format';
-import { Card, ListRow, Row, RowGroup, SectionHeading, Stack } from '../ui';
+import { Card, ListRow, Row, RowGroup, SectionHeading, Stack, Text } from '../ui';
 import { CorrectionsSheet } from './CorrectionsSheet';
 import { FigureWell, FLOOR_KINDS } from './FigureWells';
 import { FloorMeter, TargetMeter } from './Meters';
-import { Rearm } from './Rearm';
 
 function Milestones({ accountId, firm }: { accountId: string; firm: FirmRules }) {
   const { t } = useTranslation('firm');
@@ -31,21 +30,27 @@ function Milestones({ accountId, firm }: { accountId: string; firm: FirmRules })
   // The minimum is a condition of passing, so it ends with the target.
   const minDays = firm.targetPct === null ? null : presetOf(firm.programme)?.minDays;
   return (
-    <Row wrap align="stretch">
-      <FigureWell label={t('figure.startBalance')} value={format.money(startBalance, currency)} />
-      {firm.overall && firm.overall.trail !== 'none' && (
-        <FigureWell label={t('figure.peak')} value={format.money(peak, currency)} />
-      )}
-      <FigureWell
-        label={t('progress.daysTraded')}
-        value={format.number(daysTraded)}
-        note={
-          minDays
-            ? t(minDays.profitable ? 'progress.minProfitable' : 'progress.minDays', { days: minDays.count })
-            : undefined
-        }
-      />
-    </Row>
+    <>
+      <Row justify="space-between" wrap accessible>
+        <Text variant="strong">{t('progress.daysTraded')}</Text>
+        <Text variant="strong" numeric>
+          {format.number(daysTraded)}
+          {minDays && (
+            <Text variant="caption">
+              {' '}
+              ·{' '}
+              {t(minDays.profitable ? 'progress.minProfitable' : 'progress.minDays', { days: minDays.count })}
+            </Text>
+          )}
+        </Text>
+      </Row>
+      <Row wrap align="stretch">
+        <FigureWell label={t('figure.startBalance')} value={format.money(startBalance, currency)} />
+        {firm.overall && firm.overall.trail !== 'none' && (
+          <FigureWell label={t('figure.peak')} value={format.money(peak, currency)} />
+        )}
+      </Row>
+    </>
   );
 }
 
@@ -101,15 +106,6 @@ function AddFirmPrompt({ accountId }: { accountId: string }) {
 
 export function ChallengeProgress({ accountId }: { accountId: string }) {
   const rules = useRules(accountId);
-  const rearmFrom = useAccount(
-    accountId,
-    ({ locks }) => locks.find(({ kind }) => kind === 'overall')?.rearmFrom,
-  );
   if (!rules) return null;
-  return (
-    <>
-      {rearmFrom && <Rearm rules={rules} from={rearmFrom} />}
-      {rules.firm ? <Progress rules={rules} firm={rules.firm} /> : <AddFirmPrompt accountId={accountId} />}
-    </>
-  );
+  return rules.firm ? <Progress rules={rules} firm={rules.firm} /> : <AddFirmPrompt accountId={accountId} />;
 }

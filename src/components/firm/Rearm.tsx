@@ -6,13 +6,13 @@ import { dec } from '../../../domain/decimal';
 import { closeLevelOf, type FirmFloor } from '../../../domain/firm/floors';
 import { DEFAULT_MARGIN_PCT, rearmSchema } from '../../../domain/firm/schema';
 import type { RuleSet } from '../../../domain/rules';
-import { useAccount, useServices } from '../../hooks/data';
+import { useAccount, useRules, useServices } from '../../hooks/data';
 import { useEditForm } from '../../hooks/useEditForm';
 import { useNow } from '../../hooks/useNow';
 import { firmFloorOf, suggestedMargin } from '../../utils/firmFigures';
 import { useFormat } from '../../utils/format';
-import { useWhen } from '../account';
-import { ConfirmSheet, FormField, Notice, Row, toast } from '../ui';
+import { useWhen } from '../account/useWhen';
+import { Button, ConfirmSheet, FormField, Notice, Row, Stack, Text, toast } from '../ui';
 import { FigureWell } from './FigureWells';
 
 interface Standing {
@@ -87,30 +87,31 @@ function RearmSheet({ rules, onClose }: { rules: RuleSet; onClose: () => void })
 }
 
 /** The way out of an overall lock. `from` is the first reset after it. */
-export function Rearm({ rules, from }: { rules: RuleSet; from: string }) {
+export function Rearm({ accountId, from }: { accountId: string; from: string }) {
   const { t } = useTranslation('firm');
   const when = useWhen();
   const isDue = useNow(1_000) >= Date.parse(from);
-  const standing = useOverallStanding(rules.accountId);
+  const rules = useRules(accountId);
+  const standing = useOverallStanding(accountId);
   const [open, setOpen] = useState(false);
 
   if (standing?.level.floor.gte(standing.equity)) {
     return <Notice tone="loss" title={t('rearm.failedTitle')} message={t('rearm.failed')} />;
   }
   return (
-    <>
-      <Notice
-        tone="warning"
-        title={t('rearm.noticeTitle')}
-        message={isDue ? t('rearm.due') : t('rearm.later', { when: when(from) })}
-        action={{
-          label: t('rearm.action'),
-          icon: ShieldCheck,
-          disabled: !isDue,
-          onPress: () => setOpen(true),
-        }}
+    <Stack gap="sm">
+      <Button
+        size="sm"
+        variant={isDue ? 'primary' : 'secondary'}
+        icon={ShieldCheck}
+        label={t('rearm.action')}
+        onPress={() => setOpen(true)}
+        disabled={!isDue || !rules}
       />
-      {open && <RearmSheet rules={rules} onClose={() => setOpen(false)} />}
-    </>
+      <Text variant="caption" tone="main" align="center">
+        {isDue ? t('rearm.due') : t('rearm.later', { when: when(from) })}
+      </Text>
+      {open && rules && <RearmSheet rules={rules} onClose={() => setOpen(false)} />}
+    </Stack>
   );
 }

@@ -44,6 +44,7 @@ const styles = StyleSheet.create({
     gap: space.xs,
     maxWidth: '100%',
     minHeight: layout.touch,
+    paddingVertical: space.sm,
     marginVertical: -space.sm,
     borderRadius: radius.sm,
   },

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { presetOf } from '../../../domain/firm/presets';
-import { firmInputSchema } from '../../../domain/firm/schema';
+import { firmInputSchema, needsStartBalance } from '../../../domain/firm/schema';
 import type { RulesInput } from '../../../domain/rules';
 import { NO_FIRM, OTHER_FIRM, type RulesDraft } from '../../utils/rulesDraft';
 import { FirmPolicy, ProgrammeField, SourceLink } from '../firm';
@@ -18,9 +18,11 @@ interface FirmProps {
   firm: RulesInput['firm'];
 }
 
+const checkedFirm = (firm: FirmProps['firm']) => firmInputSchema.safeParse(firm).data ?? null;
+
 function FirmSummary({ accountId, firm }: FirmProps) {
   const { wordFirm } = useRuleWording(accountId);
-  const checked = firmInputSchema.safeParse(firm).data;
+  const checked = checkedFirm(firm);
   if (!checked) return null;
   return (
     <Well>
@@ -79,7 +81,7 @@ export function FirmSection({ accountId, firm, knownProgramme, onChoose }: FirmS
       <SectionHeading title={t('topic.firm')} subtitle={t('firm.subtitle')} />
       <Card>
         <Stack gap="lg">
-          <Stack gap="none">
+          <Stack gap="xxs">
             <ProgrammeField
               offerNone
               value={firm ? (preset?.id ?? OTHER_FIRM) : NO_FIRM}
@@ -91,7 +93,7 @@ export function FirmSection({ accountId, firm, knownProgramme, onChoose }: FirmS
           {preset && preset.firm !== presetOf(knownProgramme)?.firm && <FirmPolicy preset={preset} />}
           {firm && (
             <>
-              <StartBalanceField accountId={accountId} />
+              <StartBalanceField accountId={accountId} needed={needsStartBalance(checkedFirm(firm))} />
               <FoldedDetails accountId={accountId} firm={firm} />
             </>
           )}

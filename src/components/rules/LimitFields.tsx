@@ -33,7 +33,7 @@ export function LimitField({ accountId, topic }: { accountId: string; topic: 'da
   const { value: mode, onChange: setMode } = useController({ control, name: modeName }).field;
 
   function inMoney(): string | undefined {
-    const limit = amountInput.safeParse(text).data;
+    const limit = (mode === 'pct' ? percentInput : amountInput).safeParse(text).data;
     if (!limit) return undefined;
     const amount = mode === 'money' ? limit : startEquity && percentOf(startEquity, limit);
     if (!amount) return undefined;

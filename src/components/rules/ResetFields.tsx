@@ -2,17 +2,17 @@ import zoneNames from '@vvo/tzdb/time-zones-names.json';
 import Globe from 'lucide-react-native/icons/globe';
 import { DateTime, IANAZone } from 'luxon';
 import { useState } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { PRESETS } from '../../../domain/firm/presets';
-import { readClockTime, readTimezone, tradingDayAt } from '../../../domain/tradingDay';
+import { presetOf, PRESETS } from '../../../domain/firm/presets';
+import { readClockTime, readTimezone, tradingDayAt, type DayReset } from '../../../domain/tradingDay';
 import { useNow } from '../../hooks/useNow';
 import { useProblemText } from '../../i18n';
 import type { RulesDraft } from '../../utils/rulesDraft';
 import { useWhen } from '../account';
 import { FieldButton, PickerSheet, Row, Stack, Text, TimeField, type PickerOption } from '../ui';
 import { fieldWidths } from './fields';
-import { zoneLabel } from './useRuleWording';
+import { resetLabel, zoneLabel } from './useRuleWording';
 
 /** The likely zones first. Hermes cannot list zones, so the names come from a package. */
 function zoneOptions(chosen: string, now: number): PickerOption<string>[] {
@@ -26,6 +26,19 @@ function zoneOptions(chosen: string, now: number): PickerOption<string>[] {
       label: zoneLabel(zone.name),
       detail: `UTC${zone.formatOffset(now, 'narrow')}`,
     }));
+}
+
+/** The firm's daily floor is measured from this reset, and so is wrong with any other. */
+function FirmResetWarning({ reset }: { reset: DayReset }) {
+  const { t } = useTranslation('rules');
+  const { on, programme } = useWatch<RulesDraft, 'firm'>({ name: 'firm' });
+  const preset = on ? presetOf(programme) : undefined;
+  if (!preset?.daily || resetLabel(preset.reset) === resetLabel(reset)) return null;
+  return (
+    <Text variant="caption" tone="warning">
+      {t('day.notTheFirms', { reset: resetLabel(preset.reset) })}
+    </Text>
+  );
 }
 
 export function ResetFields() {
@@ -62,6 +75,7 @@ export function ResetFields() {
       {isComplete && (
         <Text variant="caption">{t('day.next', { when: when(tradingDayAt(now, reset).end) })}</Text>
       )}
+      <FirmResetWarning reset={reset} />
       <PickerSheet
         visible={zones !== null}
         title={t('day.zone')}

@@ -31,7 +31,10 @@ export function RuleChanges({ accountId, before, after, contested }: RuleChanges
           </Text>
           {contested?.includes(topic) && <Badge tone="warning" label={t('conflict.contested')} />}
         </Row>
-        <Text variant="strong">{t('change', { from, to })}</Text>
+        <Text variant="strong">
+          <Text tone="neutral">{from}</Text>
+          {topic === 'firm' ? '\n' : ' '}→ {to}
+        </Text>
       </Stack>
     );
   });

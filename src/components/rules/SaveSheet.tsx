@@ -10,7 +10,7 @@ import { ConfirmSheet, Notice, Stack, Text } from '../ui';
 import { Consequences } from './Consequences';
 import { Levels } from './Outlook';
 import { BackstopSwitch } from './Safeguards';
-import { zoneLabel } from './useRuleWording';
+import { resetLabel } from './useRuleWording';
 
 interface SaveSheetProps {
   accountId: string;
@@ -30,10 +30,11 @@ export function SaveSheet({ accountId, saved, input, question, save }: SaveSheet
   const { t } = useTranslation(['rules', 'common']);
   const format = useFormat();
   const preview = useRulesPreview(accountId, input, true).preview ?? question;
-  const account = useAccount(accountId, ({ startBalance, currency, protection }) => ({
+  const account = useAccount(accountId, ({ startBalance, currency, protection, daysTraded }) => ({
     startBalance,
     currency,
     canClose: protection !== 'watch_only',
+    mayHaveTraded: daysTraded !== 0,
   }));
   const rules = rulesInputSchema.safeParse(input).data;
   if (!account || !rules) return null;
@@ -41,6 +42,8 @@ export function SaveSheet({ accountId, saved, input, question, save }: SaveSheet
   const stakes = stakesOf(preview, account.canClose);
   const preset = presetOf(rules.firm?.programme);
   const isNewFirm = rules.firm !== null && rules.firm.programme !== saved?.firm?.programme;
+  const lacksPeak =
+    rules.firm?.overall?.trail === 'equity' && !rules.firm.overall.peak && account.mayHaveTraded;
   const startBalance = rules.startBalance ?? account.startBalance;
   return (
     <ConfirmSheet
@@ -64,13 +67,14 @@ export function SaveSheet({ accountId, saved, input, question, save }: SaveSheet
           <Text variant="caption">
             {t('confirm.basis', {
               amount: format.money(startBalance, account.currency),
-              reset: `${rules.dayResetTime} ${zoneLabel(rules.timezone)}`,
+              reset: resetLabel(rules),
             })}
           </Text>
         )}
       </Stack>
       {isNewFirm && (
         <>
+          {lacksPeak && <Notice tone="warning" message={t('confirm.peak')} />}
           <BackstopSwitch />
           <Text variant="caption">{t('confirm.caveat')}</Text>
         </>

@@ -9,7 +9,8 @@ import { isBlank, type RulesDraft } from '../../utils/rulesDraft';
 import { Chip, Row, Stack } from '../ui';
 import { NumberField } from './fields';
 
-export function StartBalanceField({ accountId }: { accountId: string }) {
+/** If it is `needed` and the account has none, the first deposit is filled in. */
+export function StartBalanceField({ accountId, needed }: { accountId: string; needed: boolean }) {
   const { t } = useTranslation(['rules', 'firm']);
   const format = useFormat();
   const { control, getValues, setValue } = useFormContext<RulesDraft>();
@@ -22,9 +23,9 @@ export function StartBalanceField({ accountId }: { accountId: string }) {
 
   // The deposit is known only once the history has been read, which can be after this field appears.
   useEffect(() => {
-    if (stored || !depositText || !isBlank(getValues('startBalance'))) return;
+    if (!needed || stored || !depositText || !isBlank(getValues('startBalance'))) return;
     setValue('startBalance', depositText, { shouldValidate: true });
-  }, [stored, depositText, getValues, setValue]);
+  }, [needed, stored, depositText, getValues, setValue]);
 
   const amount = format.money(typed, currency);
   return (

@@ -2,12 +2,15 @@ import { useTranslation } from 'react-i18next';
 import { presetOf } from '../../../domain/firm/presets';
 import type { FirmRules } from '../../../domain/firm/schema';
 import type { LimitMode, Rules } from '../../../domain/rules';
+import type { DayReset } from '../../../domain/tradingDay';
 import { useAccount } from '../../hooks/data';
 import { programmeName } from '../../utils/firmFigures';
 import { useFormat } from '../../utils/format';
 import type { RuleTopic } from '../../utils/rulesDraft';
 
 export const zoneLabel = (zone: string) => zone.replaceAll('_', ' ');
+
+export const resetLabel = ({ dayResetTime, timezone }: DayReset) => `${dayResetTime} ${zoneLabel(timezone)}`;
 
 /** Rules in words. Each topic is a list of phrases, so that a change can show just those that differ. */
 export function useRuleWording(accountId: string) {
@@ -51,7 +54,7 @@ export function useRuleWording(accountId: string) {
     perTrade: [limit(rules.perTradeMax, rules.perTradeMode)],
     streak: [rules.streakCount === null ? t('off') : String(rules.streakCount)],
     cooldown: [`${rules.cooldownMinutes} ${t('minutes')}`],
-    reset: [`${rules.dayResetTime} ${zoneLabel(rules.timezone)}`],
+    reset: [resetLabel(rules)],
     firm: rules.firm ? [nameOf(rules.firm), ...wordFirm(rules.firm)] : [],
     backstop: [onOrOff(rules.backstop)],
     commitMode: [onOrOff(rules.commitMode)],

@@ -4,7 +4,6 @@ import type { RuleSet, RulesInput, RulesPreview } from '../../../domain/rules';
 import type { RulesDraft } from '../../utils/rulesDraft';
 import { useEdit, useServices } from '../data';
 import type { DraftControls } from './useRulesDraft';
-import { useFetchPreview } from './useRulesPreview';
 
 function needsConfirming(preview: RulesPreview, input: RulesInput, saved: RuleSet | null): boolean {
   const actsAtOnce = preview.wouldClose.length > 0 || preview.wouldLock !== null;
@@ -22,12 +21,11 @@ export function useRulesSave(
   onSaved: (version: RuleSet) => void,
 ) {
   const { rules } = useServices();
-  const fetchPreview = useFetchPreview(accountId);
   const [question, setQuestion] = useState<RulesPreview | null>(null);
 
   const edit = useEdit(async (confirmed: boolean) => {
     if (!confirmed) {
-      const preview = await fetchPreview(input);
+      const preview = await rules.preview(accountId, input);
       if (needsConfirming(preview, input, saved)) return setQuestion(preview);
     }
     const version = await rules.save(accountId, { ...input, baseVersion });

@@ -1,9 +1,9 @@
 import Hash from 'lucide-react-native/icons/hash';
-import KeyRound from 'lucide-react-native/icons/key-round';
 import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ACCOUNT_KINDS } from '../../../domain/account';
 import { presetOf } from '../../../domain/firm/presets';
+import { FIELD_KINDS } from '../../components/auth';
 import { FirmPolicy, ProgrammeField } from '../../components/firm';
 import { Card, Divider, FieldFrame, FormField, Segmented, Stack } from '../../components/ui';
 import { ServerField } from './ServerField';
@@ -16,20 +16,21 @@ export function FirmFields({ disabled }: { disabled: boolean }) {
     field: { value: programme, onChange: setProgramme },
     fieldState,
   } = useController<ConnectDraft, 'programme'>({ name: 'programme' });
+  const hasFirm = kind !== 'personal';
   return (
-    <Card>
-      <Stack gap="lg">
-        <FieldFrame label={t('kind')}>
-          <Segmented
-            label={t('kind')}
-            options={ACCOUNT_KINDS.map((value) => ({ value, label: t(`common:kind.${value}`) }))}
-            value={kind}
-            onChange={setKind}
-            disabled={disabled}
-          />
-        </FieldFrame>
-        {kind !== 'personal' && (
-          <>
+    <>
+      <Card>
+        <Stack gap="lg">
+          <FieldFrame label={t('kind')}>
+            <Segmented
+              label={t('kind')}
+              options={ACCOUNT_KINDS.map((value) => ({ value, label: t(`common:kind.${value}`) }))}
+              value={kind}
+              onChange={setKind}
+              disabled={disabled}
+            />
+          </FieldFrame>
+          {hasFirm && (
             <ProgrammeField
               value={programme}
               onChange={setProgramme}
@@ -37,11 +38,11 @@ export function FirmFields({ disabled }: { disabled: boolean }) {
               error={fieldState.error && t('programme.missing')}
               disabled={disabled}
             />
-            {programme !== '' && <FirmPolicy preset={presetOf(programme)} />}
-          </>
-        )}
-      </Stack>
-    </Card>
+          )}
+        </Stack>
+      </Card>
+      {hasFirm && programme !== '' && <FirmPolicy preset={presetOf(programme)} />}
+    </>
   );
 }
 
@@ -79,9 +80,7 @@ export function LoginFields({ disabled, onSubmit }: { disabled: boolean; onSubmi
           name="password"
           label={t('password.label')}
           hint={t('password.hint')}
-          icon={KeyRound}
-          secret
-          autoComplete="off"
+          {...FIELD_KINDS.brokerPassword}
         />
         <Divider />
         <FormField

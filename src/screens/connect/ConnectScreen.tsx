@@ -62,11 +62,11 @@ function ConnectForm({ earlier }: { earlier: Account | undefined }) {
   return (
     <Page back scroll={false} title={t('title')} subtitle={t('subtitle')} footer={footer}>
       <PageScroll ref={scroll}>
+        <GoodToKnow />
         <FormProvider {...form}>
           <FirmFields disabled={busy} />
           <LoginFields disabled={busy} onSubmit={submit} />
         </FormProvider>
-        <GoodToKnow />
       </PageScroll>
       {guardSheet}
     </Page>

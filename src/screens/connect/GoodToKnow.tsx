@@ -2,7 +2,7 @@ import Activity from 'lucide-react-native/icons/activity';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import Scale from 'lucide-react-native/icons/scale';
 import { useTranslation } from 'react-i18next';
-import { ListRow, RowGroup } from '../../components/ui';
+import { IconTile, Row, Stack, Text } from '../../components/ui';
 
 const POINTS = [
   { name: 'password', icon: LockKeyhole, tone: 'accent' },
@@ -13,10 +13,17 @@ const POINTS = [
 export function GoodToKnow() {
   const { t } = useTranslation('connect');
   return (
-    <RowGroup>
+    <Stack gap="sm" role="list">
       {POINTS.map(({ name, ...look }) => (
-        <ListRow key={name} {...look} title={t(`know.${name}.title`)} detail={t(`know.${name}.detail`)} />
+        <Row key={name} gap="md" role="listitem">
+          <IconTile {...look} size={32} round />
+          <Stack grow>
+            <Text variant="caption" tone="neutral">
+              {t(`know.${name}`)}
+            </Text>
+          </Stack>
+        </Row>
       ))}
-    </RowGroup>
+    </Stack>
   );
 }

@@ -23,9 +23,11 @@ export function ServerField(props: Pick<FieldProps, 'disabled' | 'onSubmitEditin
     placeholderData: keepPreviousData,
   });
 
-  const names = data?.items.map(({ name }) => name);
-  const isUnknown = typed !== '' && typed === sought && !isPlaceholderData && names?.length === 0;
-  const suggestions = !names || names.includes(typed) ? [] : names.slice(0, MOST_SUGGESTIONS);
+  const names = data?.items.map(({ name }) => name) ?? [];
+  const isUnknown = typed !== '' && typed === sought && !isPlaceholderData && data?.items.length === 0;
+  // Before anything is typed, the first few names of a long catalogue would help nobody.
+  const helps = typed === '' ? names.length <= MOST_SUGGESTIONS : !names.includes(typed);
+  const suggestions = helps ? names.slice(0, MOST_SUGGESTIONS) : [];
 
   function choose(name: string) {
     setValue('server', name, { shouldDirty: true, shouldValidate: true });

@@ -65,12 +65,12 @@ export function RulesEditor({ accountId, saved }: { accountId: string; saved: Ru
   return (
     <FormProvider {...draft.form}>
       <PageScroll>
-        {trouble !== 'no_rules' && <TroubleNotice accountId={accountId} />}
-        {saved ? (
-          <WaitingNotice saved={saved} onCancelled={draft.continueFrom} />
-        ) : (
+        {trouble === 'no_rules' ? (
           <FirstRulesNotice programme={input.firm?.programme} />
+        ) : (
+          <TroubleNotice accountId={accountId} />
         )}
+        {saved && <WaitingNotice saved={saved} onCancelled={draft.continueFrom} />}
         <Stack gap="xxl">
           <Stack>
             <RulesHeading accountId={accountId} saved={saved} onCopy={draft.copyFrom} />
