@@ -26,6 +26,8 @@ export const tradeRoutes: Routes = async (app, context) => {
         querystring: tradePageQuerySchema,
         response: { 200: pageOf(tradeSchema) },
       },
+      // Checking a page's 10,000 fields against the schema again would take a third of its time.
+      serializerCompiler: () => JSON.stringify,
     },
     async ({ user, query }) => {
       if (query.cursor === null) await catchUpWith(context, user.id, query.accountId);

@@ -4,8 +4,8 @@ import type { Queryable, Transaction } from '../../db/client';
 import { deals } from '../../db/schema/ledger';
 import type { Deal } from '../broker';
 import { inDealOrder } from '../ledger/deals';
+import { mapInTurns } from '../turns';
 import { insertMany, type RowOf } from './insertMany';
-import { mapInTurns } from './turns';
 
 /** The position identifier of a deposit, a charge and the like. */
 export const NO_POSITION = '0';

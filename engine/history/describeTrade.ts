@@ -12,7 +12,7 @@ import { guessSymbol, moneyPerPriceOf, type SymbolFacts } from './scale';
 
 const PIP_DECIMALS = 4;
 
-export type TradeFigures = Omit<Trade, 'accountId' | 'currency' | 'forensicsPending'>;
+type TradeFigures = Omit<Trade, 'accountId' | 'currency' | 'forensicsPending'>;
 
 const text = (value: Decimal | null | undefined): string | null => value?.toString() ?? null;
 

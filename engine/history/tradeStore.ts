@@ -4,12 +4,12 @@ import { trades } from '../../db/schema/ledger';
 import { keepingSums } from '../../db/tradeSums';
 import type { Deal } from '../broker';
 import { isFlat, tradesOfPosition } from '../ledger/trades';
+import { mapInTurns } from '../turns';
 import { describeTrade } from './describeTrade';
 import { lifeOf } from './excursion';
 import { insertMany, type RowOf } from './insertMany';
 import { loadNotes, Notebook } from './noteStore';
 import type { SymbolFacts } from './scale';
-import { mapInTurns } from './turns';
 
 const LOOKUP_TRIES = 3;
 

@@ -1,6 +1,7 @@
 import { text } from 'node:stream/consumers';
 import { parse } from 'csv-parse/sync';
 import fc from 'fast-check';
+import { tradeSchema } from '../../../domain/trade';
 import { tradeFilterSchema } from '../../../domain/tradeFilter';
 import { openLedgers, roundTrip } from '../../../test/ledger';
 import { streamTradesAsCsv } from '../csv';
@@ -102,6 +103,13 @@ test('under any filter, the pages, totals and curve agree with a plain count', a
     expect(curve.map(({ pnl }) => cents(pnl))).toEqual(curve.map(({ time }) => sumUntil(Date.parse(time))));
   };
   await fc.assert(fc.asyncProperty(filters, check), { seed: 11, numRuns: 60, examples: [[{}]] });
+});
+
+test('a listed trade has exactly the published fields', async () => {
+  const account = await ledgers.addAccount();
+  await account.record([...roundTrip(1, NOON), roundTrip(2, NOON)[1]]);
+  const listed = await allPages(await select(account), 1);
+  expect(tradeSchema.array().length(2).parse(listed)).toEqual(listed);
 });
 
 test('totals follow their definitions, and currencies are never added', async () => {

@@ -10,6 +10,7 @@ import {
   isTradeDeal,
   sideOfDeal,
 } from '../../ledger/deals';
+import { mapInTurns } from '../../turns';
 import { DAY, type BrokerClock } from '../clock';
 import type { CallParams } from '../protocol';
 import { accountRecord, dealRecord, orderRecord } from '../records';
@@ -120,10 +121,9 @@ export class DealHistory {
     return [...byTicket.values()].sort(inDealOrder);
   }
 
-  private readDeals(selection: Selection): Promise<Deal[]> {
-    return this.reader.list({ name: 'history_deals_get', ...selection }, (row) =>
-      toDeal(dealRecord.parse(row), this.clock),
-    );
+  private async readDeals(selection: Selection): Promise<Deal[]> {
+    const rows = await this.reader.list({ name: 'history_deals_get', ...selection }, (row) => row);
+    return mapInTurns(rows, (row) => toDeal(dealRecord.parse(row), this.clock));
   }
 
   private async waitForDownload(): Promise<void> {
