@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { nextExitsOf } from '../../../domain/plans/nextExits';
 import { LEVEL_KINDS, type ExitPlan } from '../../../domain/plans/schema';
-import { useAccount } from '../../hooks/data';
+import { usePosition } from '../../hooks/plans/usePosition';
 import { space } from '../../theme';
 import { useFormat } from '../../utils/format';
 import { Figure, Stack, Well } from '../ui';
@@ -12,10 +12,10 @@ export function NextExits({ plan }: { plan: ExitPlan }) {
   const { t } = useTranslation('plans');
   const format = useFormat();
   const words = usePlanWording();
-  const position = useAccount(plan.accountId, ({ positions }) => {
-    const found = positions.find(({ id }) => id === plan.positionId);
-    return found && { digits: found.digits, trailingStop: found.trailingStop };
-  });
+  const position = usePosition(plan.accountId, plan.positionId, ({ digits, trailingStop }) => ({
+    digits,
+    trailingStop,
+  }));
   if (!position) return null;
 
   const exits = nextExitsOf(plan, position.trailingStop);

@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
-import { useAccount, useDisabledReason, usePlans } from '../../hooks/data';
+import { useDisabledReason, usePlans } from '../../hooks/data';
+import { usePosition } from '../../hooks/plans/usePosition';
 import { Button, Divider, IconButton, Row, Stack, Text } from '../ui';
 import { NextExits } from './NextExits';
 import { PlanTerms } from './PlanTerms';
@@ -12,10 +13,7 @@ export function PositionPlanSummary({ accountId, positionId }: { accountId: stri
   const navigation = useNavigation();
   const disabled = useDisabledReason() !== undefined;
   const plan = usePlans(accountId).find((own) => own.status === 'attached' && own.positionId === positionId);
-  const closing = useAccount(
-    accountId,
-    ({ positions }) => positions.find(({ id }) => id === positionId)?.closing,
-  );
+  const closing = usePosition(accountId, positionId, (position) => position.closing);
   const onPress = () =>
     navigation.navigate('PlanBuilder', { accountId, positionId, ...(plan && { planId: plan.id }) });
 
@@ -34,7 +32,7 @@ export function PositionPlanSummary({ accountId, positionId }: { accountId: stri
 
   const filled = plan.levels.filter((level) => level.filled).length;
   return (
-    <Stack gap="sm">
+    <Stack>
       <Divider />
       <Row>
         <Stack gap="none" grow>

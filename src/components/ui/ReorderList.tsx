@@ -60,6 +60,8 @@ export function ReorderList<Item extends { id: string }>({
 }: ReorderListProps<Item>) {
   const { t } = useTranslation();
   const motion = useSharedValue<Motion>({ heldId: null, slid: {} });
+  // A gesture's own translation leaves out the way to its activation, which a fast pointer makes long.
+  const grabbedAt = useSharedValue(0);
   const [heights, setHeights] = useState<PointsById>({});
   // Slides are never reset, since the UI thread could do that a frame apart from the new order. Instead,
   // the render that reorders the rows also offsets each by as much as it has slid.
@@ -95,14 +97,15 @@ export function ReorderList<Item extends { id: string }>({
     return Gesture.Pan()
       .enabled(!fixed)
       .minDistance(4)
+      .onBegin(({ absoluteY }) => grabbedAt.set(absoluteY))
       .onStart(() => scheduleOnRN(setLiftedId, id))
-      .onUpdate(({ translationY }) => {
-        const { shifts, travel } = arrangeRows(sizes, from, translationY);
+      .onUpdate(({ absoluteY }) => {
+        const { shifts, travel } = arrangeRows(sizes, from, absoluteY - grabbedAt.get());
         shifts[from] = travel;
         motion.set({ heldId: id, slid: slidBy(shifts) });
       })
-      .onEnd(({ translationY }, released) => {
-        const { shifts, to } = arrangeRows(sizes, from, released ? translationY : 0);
+      .onEnd(({ absoluteY }, released) => {
+        const { shifts, to } = arrangeRows(sizes, from, released ? absoluteY - grabbedAt.get() : 0);
         const slid = slidBy(shifts);
         motion.set({ heldId: null, slid });
         scheduleOnRN(drop, to, slid);

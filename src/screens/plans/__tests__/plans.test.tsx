@@ -170,7 +170,9 @@ describe('the builder', () => {
     await type('Trail distance', '9');
     await editElsewhere({ trailDistancePips: '7' });
     expect(field('Trail distance')).toHaveDisplayValue('9');
+    await press('Remove Take-profit 1');
     await press('Discard mine and reload');
+    expect(field('Take-profit 1: Distance from entry')).toHaveDisplayValue('10');
     expect(field('Trail distance')).toHaveDisplayValue('7');
 
     await type('Trail distance', '9');
@@ -190,6 +192,13 @@ describe('the builder', () => {
     expect(await screen.findByLabelText('Password')).toBeOnTheScreen();
   });
 
+  test('says that a plan cannot act while the broker is out of sight, and not that its position is gone', async () => {
+    const fake = await open('plans/builder?positionId=5001');
+    await act(async () => fake.changeAccount(ACCOUNT_ID, { protection: 'blind', positions: [] }));
+    await sees(/no plan is running/);
+    expect(screen.queryByText('This position is no longer open.')).toBeNull();
+  });
+
   test('says so when a link names no plan', async () => {
     await open('plans/builder?planId=nothing');
     await press('See your plans');
@@ -200,7 +209,7 @@ describe('the builder', () => {
 describe('the Plans tab', () => {
   test('cancels after a question, uses a past plan again in one tap, and does neither offline', async () => {
     const fake = await open('plans', withFirstFilled(attached()));
-    await sees('On open positions', /^TP \+10\spips · 50% · filled/, '1.10300');
+    await sees('On open positions', /^TP at \+10\spips/, '50% · filled', '1.10300');
     await press('Cancel plan: EURUSD · Buy');
     await sees(/^The position stays open/);
     fake.fail('timeout', 'DELETE');

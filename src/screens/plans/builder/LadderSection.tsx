@@ -18,16 +18,12 @@ import { useErrorText, useProblemText } from '../../../i18n';
 import { space } from '../../../theme';
 import { useFormat } from '../../../utils/format';
 import { NUMBER_INPUT } from './NumberField';
+import { usePreview } from './PreviewContext';
 import { PriceLadder } from './PriceLadder';
 import { useLadderSteps } from './useLadderSteps';
 import { useOutcomes } from './useOutcomes';
 import type { PlanEditor } from './usePlanEditor';
 import type { PlanPreview, WorkedPreview } from './usePlanPreview';
-
-interface LadderProps {
-  editor: PlanEditor;
-  preview: PlanPreview;
-}
 
 const Prompt = ({ text }: { text: string }) => (
   <Text tone="muted" align="center">
@@ -64,11 +60,12 @@ function SupposedTrade({ lots, entry, symbol }: PlanPreview['supposed'] & { symb
   );
 }
 
-function WorkedLadder({ editor, preview, worked }: LadderProps & { worked: WorkedPreview }) {
+function WorkedLadder({ worked, isOpen }: { worked: WorkedPreview; isOpen: boolean }) {
   const { t } = useTranslation('plans');
   const format = useFormat();
-  const steps = useLadderSteps(worked, { currency: preview.currency, isOpen: editor.position !== undefined });
-  const outcomes = useOutcomes(worked.ladder, preview.currency);
+  const { currency } = usePreview();
+  const steps = useLadderSteps(worked, { currency, isOpen });
+  const outcomes = useOutcomes(worked.ladder, currency);
   const { rungs, trailStartsAt, lotsWithoutStop, lotsWithoutTarget } = worked.ladder;
   if (rungs.length === 0 && !trailStartsAt) return <Prompt text={t('ladder.needsLevels')} />;
   return (
@@ -91,9 +88,10 @@ function WorkedLadder({ editor, preview, worked }: LadderProps & { worked: Worke
   );
 }
 
-function LadderBody({ editor, preview }: LadderProps) {
+function LadderBody({ editor }: { editor: PlanEditor }) {
   const { t } = useTranslation(['plans', 'common']);
   const errorText = useErrorText();
+  const { supposed, worked } = usePreview();
   const { data: symbol, error, refetch } = editor.symbol;
 
   if (editor.values.symbol === '') return <Prompt text={t('ladder.needsSymbol')} />;
@@ -106,9 +104,9 @@ function LadderBody({ editor, preview }: LadderProps) {
   }
   return (
     <>
-      {!editor.position && <SupposedTrade {...preview.supposed} symbol={symbol} />}
-      {preview.worked ? (
-        <WorkedLadder {...{ editor, preview }} worked={preview.worked} />
+      {!editor.position && <SupposedTrade {...supposed} symbol={symbol} />}
+      {worked ? (
+        <WorkedLadder isOpen={editor.position !== undefined} worked={worked} />
       ) : (
         <Prompt text={t('ladder.needsTrade')} />
       )}
@@ -116,13 +114,13 @@ function LadderBody({ editor, preview }: LadderProps) {
   );
 }
 
-export function LadderSection(props: LadderProps) {
+export function LadderSection({ editor }: { editor: PlanEditor }) {
   const { t } = useTranslation('plans');
   return (
     <Stack>
       <SectionHeading title={t('ladder.title')} subtitle={t('ladder.subtitle')} />
       <Card style={styles.card}>
-        <LadderBody {...props} />
+        <LadderBody editor={editor} />
       </Card>
     </Stack>
   );

@@ -8,15 +8,15 @@ import type { LevelKind } from '../../../../domain/plans/schema';
 import { LEVEL_TONES, usePlanWording } from '../../../components/plans';
 import { Badge, Card, IconButton, Notice, Row, Segmented, Stack, Text } from '../../../components/ui';
 import { space, useBreakpoint } from '../../../theme';
+import { useFormat } from '../../../utils/format';
 import { NumberField } from './NumberField';
+import { usePreview } from './PreviewContext';
 import type { PlanEditor } from './usePlanEditor';
 
 interface LevelRowProps {
   editor: PlanEditor;
   kind: LevelKind;
   index: number;
-  /** Something to know that does not stop the save. */
-  warning?: string;
   grip: ReactNode;
   lifted: boolean;
   onRemove: () => void;
@@ -24,7 +24,17 @@ interface LevelRowProps {
 
 const UNITS = ['pips', 'price'] as const;
 
-export function LevelRow({ editor, kind, index, warning, grip, lifted, onRemove }: LevelRowProps) {
+/** The real fill may be elsewhere, so this does not stop a save. */
+function WrongSideWarning({ field }: { field: string }) {
+  const { t } = useTranslation('plans');
+  const format = useFormat();
+  const { worked } = usePreview();
+  if (!worked?.wrongAtEntry[field]) return null;
+  const price = format.price(worked.trade.entry, worked.digits);
+  return <Notice tone="warning" message={t('levels.wrongAtEntry', { price })} />;
+}
+
+export function LevelRow({ editor, kind, index, grip, lifted, onRemove }: LevelRowProps) {
   const { t } = useTranslation('plans');
   const words = usePlanWording();
   const { narrow } = useBreakpoint();
@@ -32,6 +42,7 @@ export function LevelRow({ editor, kind, index, warning, grip, lifted, onRemove 
     control: editor.form.control,
     name: `${kind}.${index}.triggerUnit`,
   });
+  const trigger = `${kind}.${index}.trigger` as const;
   const filled = editor.isFilled(kind, index);
   const name = words.levelName(kind, index);
   const inFull = (field: string) => t('levels.field', { name, field });
@@ -69,13 +80,13 @@ export function LevelRow({ editor, kind, index, warning, grip, lifted, onRemove 
       <Stack gap="sm" style={styles.body}>
         <Row align="flex-start">
           <NumberField
-            name={`${kind}.${index}.trigger`}
+            name={trigger}
             unit={unit.value === 'pips' ? 'pips' : undefined}
             {...labelled(t(`levels.trigger.${unit.value}`))}
           />
           <NumberField name={`${kind}.${index}.closePct`} unit="%" {...labelled(t('levels.close'))} />
         </Row>
-        {warning ? <Notice tone="warning" message={warning} /> : null}
+        {!editor.problems[trigger] && <WrongSideWarning field={trigger} />}
       </Stack>
     </Card>
   );

@@ -5,11 +5,9 @@ import type { Decimal } from '../../../../domain/decimal';
 import { MAX_LEVELS_OF_A_KIND, type LevelKind } from '../../../../domain/plans/schema';
 import { usePlanWording } from '../../../components/plans';
 import { Button, LimitMeter, ReorderList, Row, Stack, Text } from '../../../components/ui';
-import { useFormat } from '../../../utils/format';
 import { LevelRow } from './LevelRow';
 import { emptyRow, totalShareOf } from './planForm';
 import type { PlanEditor } from './usePlanEditor';
-import type { PlanPreview } from './usePlanPreview';
 
 function RunningTotal({ kind, total }: { kind: LevelKind; total: Decimal }) {
   const { t } = useTranslation('plans');
@@ -37,25 +35,12 @@ function RunningTotal({ kind, total }: { kind: LevelKind; total: Decimal }) {
   );
 }
 
-interface LevelSectionProps {
-  editor: PlanEditor;
-  preview: PlanPreview;
-  kind: LevelKind;
-}
-
-export function LevelSection({ editor, preview: { worked }, kind }: LevelSectionProps) {
+export function LevelSection({ editor, kind }: { editor: PlanEditor; kind: LevelKind }) {
   const { t } = useTranslation(['plans', 'problems']);
-  const format = useFormat();
   const words = usePlanWording();
   const { fields, append, remove, move } = useFieldArray({ control: editor.form.control, name: kind });
   const rows = editor.values[kind];
   const full = fields.length >= MAX_LEVELS_OF_A_KIND;
-
-  function warningFor(index: number) {
-    const field = `${kind}.${index}.trigger`;
-    if (!worked?.wrongAtEntry[field] || editor.problems[field]) return undefined;
-    return t('levels.wrongAtEntry', { price: format.price(worked.trade.entry, worked.digits) });
-  }
 
   return (
     <Stack>
@@ -67,11 +52,7 @@ export function LevelSection({ editor, preview: { worked }, kind }: LevelSection
           onMove={move}
           disabled={editor.disabled}
           renderItem={({ index, grip, lifted }) => (
-            <LevelRow
-              {...{ editor, kind, index, grip, lifted }}
-              warning={warningFor(index)}
-              onRemove={() => remove(index)}
-            />
+            <LevelRow {...{ editor, kind, index, grip, lifted }} onRemove={() => remove(index)} />
           )}
         />
       )}

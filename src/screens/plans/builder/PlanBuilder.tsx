@@ -10,17 +10,16 @@ import { LadderSection } from './LadderSection';
 import { LevelSection } from './LevelSection';
 import { MovingStopsSection } from './MovingStopsSection';
 import { PlanChangeNotice, QueueNotice } from './PlanNotices';
+import { PreviewProvider } from './PreviewContext';
 import { SaveBar } from './SaveBar';
 import { TradeSection } from './TradeSection';
 import { usePlanEditor, type EditorStart } from './usePlanEditor';
-import { usePlanPreview } from './usePlanPreview';
 
 export function PlanBuilder({ onSaved, ...start }: EditorStart & { onSaved: () => void }) {
   const { t } = useTranslation('plans');
   const { accountId, plan } = start;
   const accountLabel = useAccount(accountId, ({ label }) => label);
   const editor = usePlanEditor(start);
-  const preview = usePlanPreview(editor);
   const { guardSheet, allowLeaving } = useLeaveGuard(editor.form.formState.isDirty);
   const scroll = useRef<ScrollView>(null);
 
@@ -34,29 +33,31 @@ export function PlanBuilder({ onSaved, ...start }: EditorStart & { onSaved: () =
 
   const saveLabel = t(plan && !editor.edited ? 'builder.saveAsNew' : 'builder.save');
   return (
-    <Page
-      back
-      title={t(plan ? 'builder.edit' : 'builder.new')}
-      subtitle={accountLabel}
-      scroll={false}
-      pinned={plan && <PlanChangeNotice editor={editor} plan={plan} />}
-      footer={<SaveBar {...{ editor, preview }} label={saveLabel} onSave={save} />}
-    >
-      <PageScroll ref={scroll}>
-        <IdlePlansNotice accountId={accountId} />
-        <Stack gap="xxl">
-          <Stack>
-            <TradeSection editor={editor} />
-            <QueueNotice editor={editor} />
+    <PreviewProvider editor={editor}>
+      <Page
+        back
+        title={t(plan ? 'builder.edit' : 'builder.new')}
+        subtitle={accountLabel}
+        scroll={false}
+        pinned={plan && <PlanChangeNotice editor={editor} plan={plan} />}
+        footer={<SaveBar editor={editor} label={saveLabel} onSave={save} />}
+      >
+        <PageScroll ref={scroll}>
+          <IdlePlansNotice accountId={accountId} />
+          <Stack gap="xxl">
+            <Stack>
+              <TradeSection editor={editor} />
+              <QueueNotice editor={editor} />
+            </Stack>
+            {LEVEL_KINDS.map((kind) => (
+              <LevelSection key={kind} editor={editor} kind={kind} />
+            ))}
+            <MovingStopsSection editor={editor} />
+            <LadderSection editor={editor} />
           </Stack>
-          {LEVEL_KINDS.map((kind) => (
-            <LevelSection key={kind} {...{ editor, preview, kind }} />
-          ))}
-          <MovingStopsSection editor={editor} />
-          <LadderSection {...{ editor, preview }} />
-        </Stack>
-      </PageScroll>
-      {guardSheet}
-    </Page>
+        </PageScroll>
+        {guardSheet}
+      </Page>
+    </PreviewProvider>
   );
 }

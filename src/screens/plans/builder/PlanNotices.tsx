@@ -1,10 +1,13 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ExitPlan } from '../../../../domain/plans/schema';
 import { Notice } from '../../../components/ui';
 import { useFormat } from '../../../utils/format';
 import { formOf } from './planForm';
 import type { PlanEditor } from './usePlanEditor';
+
+/** Leaves the position out, since the editor follows an attachment by itself. */
+const termsOf = (values: object | undefined) => JSON.stringify({ ...values, positionId: null });
 
 const countFilled = (levels: { filled: boolean }[]) => levels.filter(({ filled }) => filled).length;
 
@@ -13,20 +16,13 @@ export function PlanChangeNotice({ editor, plan }: { editor: PlanEditor; plan: E
   const { t } = useTranslation('plans');
   const format = useFormat();
   const { form, edited, busy } = editor;
-  const { isDirty } = form.formState;
-  // The editor follows an attachment and a fill by itself.
-  const version = JSON.stringify({ ...formOf(plan, format), positionId: null });
-  const [loaded, setLoaded] = useState(version);
-  const outdated = loaded !== version && !busy;
+  const { isDirty, defaultValues } = form.formState;
+  const latest = formOf(plan, format);
+  const outdated = !busy && termsOf(latest) !== termsOf(defaultValues);
 
-  function reload() {
-    form.reset(formOf(plan, format));
-    setLoaded(version);
-  }
-  const follow = useEffectEvent(reload);
   useEffect(() => {
-    if (outdated && !isDirty) follow();
-  }, [outdated, isDirty]);
+    if (outdated && !isDirty) form.reset(latest);
+  });
 
   if (!edited) return <Notice tone="warning" message={t('builder.finished')} />;
   const lacksAFill = countFilled(editor.levels) < countFilled(plan.levels);
@@ -35,7 +31,7 @@ export function PlanChangeNotice({ editor, plan }: { editor: PlanEditor; plan: E
     <Notice
       tone="warning"
       message={t('builder.changed')}
-      action={{ label: t('builder.reload'), onPress: reload }}
+      action={{ label: t('builder.reload'), onPress: () => form.reset(latest) }}
     />
   );
 }

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, Notice, Row, Stack, Text } from '../../../components/ui';
 import { useProblemText } from '../../../i18n';
 import { useFormat } from '../../../utils/format';
+import { usePreview } from './PreviewContext';
 import { useOutcomes } from './useOutcomes';
 import type { PlanEditor } from './usePlanEditor';
 import type { PlanPreview, WorkedPreview } from './usePlanPreview';
@@ -29,14 +30,14 @@ function Totals({ worked: { ladder, trade }, currency }: PlanPreview & { worked:
 
 interface SaveBarProps {
   editor: PlanEditor;
-  preview: PlanPreview;
   label: string;
   onSave: () => void;
 }
 
-export function SaveBar({ editor, preview, label, onSave }: SaveBarProps) {
+export function SaveBar({ editor, label, onSave }: SaveBarProps) {
   const { t } = useTranslation('plans');
   const problemText = useProblemText();
+  const preview = usePreview();
   const { problems, submitted, failure, disabledReason, disabled, busy } = editor;
   const worked = preview.worked?.ladder.rungs.length ? preview.worked : null;
   const isBlocked = submitted && Object.keys(problems).length > 0;

@@ -4,7 +4,6 @@ import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import type { Position } from '../../../../domain/account';
 import { usePlanWording } from '../../../components/plans';
 import { Card, FieldButton, FieldFrame, PickerSheet, Row, Segmented } from '../../../components/ui';
 import { useAccount } from '../../../hooks/data';
@@ -14,7 +13,7 @@ import { useFormat } from '../../../utils/format';
 import { SymbolSearch } from '../../chart/SymbolSearch';
 import { NumberField } from './NumberField';
 import { tradeOf, type PlanForm } from './planForm';
-import type { PlanEditor } from './usePlanEditor';
+import type { PlanEditor, PositionFacts } from './usePlanEditor';
 
 type TradeChoice = Partial<Pick<PlanForm, 'positionId' | 'symbol' | 'side'>>;
 
@@ -22,7 +21,7 @@ function usePositionOption() {
   const { t } = useTranslation('plans');
   const format = useFormat();
   const words = usePlanWording();
-  return (position: Position | undefined) => {
+  return (position: PositionFacts | undefined) => {
     if (!position) return { value: null, label: t('trade.next'), detail: t('trade.nextHint') };
     const { id, volume, openPrice, digits } = position;
     const fill = t('filledAt', { lots: format.lots(volume), price: format.price(openPrice, digits) });

@@ -117,14 +117,8 @@ export const problemsAt = (prices: PlanPrices | null, side: Side, levels: FormLe
     levels,
   );
 
-interface FormSetting {
-  accountId: string;
-  attached: ExitPlan | undefined;
-  prices: PlanPrices | null;
-}
-
 /** Rows are read one by one, so that a half-typed row hides neither the others' problems nor their preview. */
-export function readPlanForm(form: PlanForm, { accountId, attached, prices }: FormSetting) {
+export function readPlanForm(form: PlanForm, accountId: string, attached: ExitPlan | undefined) {
   const levels: FormLevel[] = [];
   const unreadable: FieldProblems = {};
   const unmatched = new Set(attached?.levels);
@@ -152,12 +146,8 @@ export function readPlanForm(form: PlanForm, { accountId, attached, prices }: Fo
     ...trail,
   });
 
-  const problems = {
-    ...byFormField(problemsIn(error), levels),
-    ...problemsAt(prices, side, levels),
-    ...unreadable,
-  };
+  const problems = { ...byFormField(problemsIn(error), levels), ...unreadable };
   // A plan is not empty while something in it is half typed.
   if (Object.keys(unreadable).length > 0) delete problems.levels;
-  return { levels, problems, input: Object.keys(problems).length === 0 ? data : undefined };
+  return { levels, problems, input: data };
 }

@@ -1,13 +1,16 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useForm, useWatch, type FieldPath } from 'react-hook-form';
+import type { Position } from '../../../../domain/account';
 import { dec } from '../../../../domain/decimal';
 import { priceInput } from '../../../../domain/fields';
 import { isOpenPlan, LEVEL_KINDS, type ExitPlan, type LevelKind } from '../../../../domain/plans/schema';
 import type { FieldProblems } from '../../../../domain/problems';
 import { useAccount, usePlans, useServices } from '../../../hooks/data';
+import { usePosition } from '../../../hooks/plans/usePosition';
 import { useSavePlan } from '../../../hooks/plans/useSavePlan';
-import { byFormField, readPlanForm, tradeOf, type PlanForm } from './planForm';
+import { protectionOf } from '../../../utils/accountStanding';
+import { byFormField, problemsAt, readPlanForm, tradeOf, type PlanForm } from './planForm';
 
 export interface EditorStart {
   accountId: string;
@@ -24,6 +27,18 @@ const typedFieldsOf = (values: PlanForm): FieldPath<PlanForm>[] => [
   'trailDistancePips',
   'trailActivationPips',
 ];
+
+/** What no tick changes. */
+const factsOf = ({ id, symbol, side, volume, openPrice, digits, pipSize }: Position) => ({
+  id,
+  symbol,
+  side,
+  volume,
+  openPrice,
+  digits,
+  pipSize,
+});
+export type PositionFacts = ReturnType<typeof factsOf>;
 
 function useSymbolDetail(accountId: string, name: string) {
   const { symbols } = useServices();
@@ -48,32 +63,32 @@ export function usePlanEditor({ accountId, plan, defaultValues }: EditorStart) {
   const edited = plan && isOpenPlan(plan) ? plan : undefined;
   const attached = edited?.status === 'attached' ? edited : undefined;
   const positionId = attached?.positionId ?? typed.positionId;
-  const position = useAccount(accountId, ({ positions }) => positions.find(({ id }) => id === positionId));
+  const position = usePosition(accountId, positionId, factsOf);
   const values = position ? { ...typed, ...tradeOf(position) } : typed;
+  const blind = useAccount(accountId, protectionOf) === 'blind';
   const otherPlans = usePlans(accountId).filter((other) => isOpenPlan(other) && other.id !== plan?.id);
   const symbol = useSymbolDetail(accountId, values.symbol);
   const pipSize =
     priceInput.safeParse(values.pipSize).data ?? symbol.data?.pipSize ?? position?.pipSize ?? null;
-  const prices =
-    position && pipSize
-      ? {
-          entry: dec(attached?.entryPrice ?? position.openPrice),
-          current: dec(position.currentPrice),
-          pipSize,
-        }
-      : null;
+  const entry = position && dec(attached?.entryPrice ?? position.openPrice);
 
-  const { levels, input, ...read } = readPlanForm(values, { accountId, attached, prices });
+  const { levels, input, problems: asTyped } = readPlanForm(values, accountId, attached);
+  const onPosition = usePosition(accountId, positionId, ({ currentPrice }) =>
+    entry && pipSize
+      ? problemsAt({ entry, current: dec(currentPrice), pipSize }, values.side, levels)
+      : undefined,
+  );
+  const known: FieldProblems = { ...(onPosition ?? problemsAt(null, values.side, levels)), ...asTyped };
+  if (positionId !== null && !position && !blind) known.positionId = 'unknown_position';
   const refused = refusal?.of === JSON.stringify(values) ? refusal : undefined;
-  const problems = { ...refused?.problems, ...read.problems };
-  if (positionId !== null && !position) problems.positionId = 'unknown_position';
+  const problems = { ...refused?.problems, ...known };
 
   /** Answers what stood in the way, or null once the plan is saved. */
   async function save(): Promise<FieldProblems | null> {
     setSubmitted(true);
     setRefusal(undefined);
-    let found = problems;
-    if (input) {
+    let found = known;
+    if (input && Object.keys(known).length === 0) {
       const result = await saving.run(input, edited?.id);
       if (result.ok) return null;
       found = byFormField(result.error.fieldCodes, levels);
@@ -86,7 +101,7 @@ export function usePlanEditor({ accountId, plan, defaultValues }: EditorStart) {
 
   return {
     ...{ accountId, form, values, levels, problems, submitted, save },
-    ...{ edited, attached, otherPlans, positionId, position, symbol, pipSize, prices },
+    ...{ edited, attached, otherPlans, positionId, position, symbol, pipSize, entry },
     isFilled: (kind: LevelKind, row: number) =>
       levels.some((level) => level.filled && level.kind === kind && level.row === row),
     busy: saving.busy,

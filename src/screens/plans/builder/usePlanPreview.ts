@@ -1,10 +1,11 @@
 import { startTransition, useState } from 'react';
-import { dec, floorToStep } from '../../../../domain/decimal';
+import { dec, floorToStep, type Decimal } from '../../../../domain/decimal';
 import { optionalInput, priceInput } from '../../../../domain/fields';
 import type { Quote } from '../../../../domain/market';
 import { ladderOf, type LadderTrade } from '../../../../domain/plans/ladder';
 import type { VolumeRules } from '../../../../domain/plans/levels';
 import { useAccount, useQuotes } from '../../../hooks/data';
+import { usePosition } from '../../../hooks/plans/usePosition';
 import { problemsAt } from './planForm';
 import type { PlanEditor } from './usePlanEditor';
 
@@ -12,6 +13,15 @@ const entryInput = optionalInput(priceInput);
 
 const isTradable = (lots: string, { volumeMin, volumeStep }: VolumeRules) =>
   dec(lots).gte(volumeMin) && floorToStep(dec(lots), volumeStep).eq(lots);
+
+const freshTrade = (entry: Decimal, lots: Decimal): LadderTrade => ({
+  entry,
+  current: entry,
+  base: lots,
+  held: lots,
+  trailStop: null,
+  breakEvenActive: false,
+});
 
 /** The trade that a plan with no position is shown on: typed lots, at a typed price or the market's. */
 function useSupposedTrade({ accountId, values, position, symbol: { data: symbol } }: PlanEditor) {
@@ -28,10 +38,7 @@ function useSupposedTrade({ accountId, values, position, symbol: { data: symbol 
   const price = entry.success ? (entry.data ?? market) : null;
 
   return {
-    trade:
-      price && lots.data && !offStep
-        ? { entry: dec(price), current: dec(price), base: dec(lots.data), held: dec(lots.data) }
-        : null,
+    trade: price && lots.data && !offStep ? freshTrade(dec(price), dec(lots.data)) : null,
     lots: { text: lotsText, setText: setLotsText, problem: lots.error?.issues[0]?.message, offStep },
     entry: {
       text: entryText,
@@ -43,23 +50,26 @@ function useSupposedTrade({ accountId, values, position, symbol: { data: symbol 
 }
 
 export function usePlanPreview(editor: PlanEditor) {
-  const { accountId, values, levels, attached, position, prices, pipSize } = editor;
+  const { accountId, values, levels, attached, positionId, entry, pipSize } = editor;
   const { side } = values;
   const symbol = editor.symbol.data;
   const currency = useAccount(accountId, (account) => account.currency);
   const { trade: supposedTrade, ...supposed } = useSupposedTrade(editor);
+  const live = usePosition(accountId, positionId, (position) => position);
 
-  const sized =
-    position && prices
-      ? { ...prices, base: dec(attached?.volume ?? position.volume), held: dec(position.volume) }
+  const trade: LadderTrade | null =
+    live && entry
+      ? {
+          entry,
+          current: dec(live.currentPrice),
+          base: dec(attached?.volume ?? live.volume),
+          held: dec(live.volume),
+          trailStop: attached && live.trailingStop ? dec(live.trailingStop) : null,
+          breakEvenActive: attached?.breakEvenActive ?? false,
+        }
       : supposedTrade;
-  if (!sized || !symbol || !pipSize) return { supposed, currency, worked: null };
+  if (!trade || !symbol || !pipSize) return { supposed, currency, worked: null };
 
-  const trade: LadderTrade = {
-    ...sized,
-    trailStop: attached && position?.trailingStop ? dec(position.trailingStop) : null,
-    breakEvenActive: attached?.breakEvenActive ?? false,
-  };
   const wrongAtEntry = problemsAt({ entry: trade.entry, pipSize }, side, levels);
   const trailPips = (text: string) => (values.trailing ? (priceInput.safeParse(text).data ?? null) : null);
   const plan = {
