@@ -4,6 +4,7 @@ import { freePort } from '../../dev/stack/ports';
 import { httpClient } from '../../dev/clients/http';
 import { scripts } from '../../package.json';
 import { createTestDatabase } from '../../test/database';
+import { dumpDatabase } from '../../test/dump';
 import { describeWithMarketData, readRecordedTicks } from '../../test/marketData';
 import { eventually, readUntil, traderAt } from '../support';
 import { clientsOf } from '../support/clients';
@@ -83,6 +84,12 @@ test('the printed test login has three accounts in different states, with weeks 
       (trades) => trades.length > 20 && trades.at(-1).closeTime < twoWeeksAgo,
     );
   }
+});
+
+test("no password shows in the database, the simulated broker's part included", async () => {
+  const dump = JSON.stringify(await dumpDatabase(database.url));
+  expect(dump).toContain('FTMO 100K challenge');
+  expect(dump.match(/holdline-demo|demo-trader|demo-investor/g)).toBeNull();
 });
 
 describeWithMarketData('the gold ticks of a payrolls release, with no client connected', () => {

@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import { z } from 'zod';
 import { OrderState, Retcode, seconds, type Deal } from './records';
 
@@ -16,6 +17,10 @@ export const fields = <Shape extends z.ZodRawShape>(shape: Shape) =>
 export const number = z.coerce.number();
 export const text = z.union([z.string(), z.number().transform(String)]);
 export const ticket = text.pipe(z.string().trim().regex(/^\d+$/, 'Expected digits'));
+/** The broker knows passwords by their digests alone, since it shares a database with Holdline, where none may show. */
+export const passwordDigest = text.transform((password) =>
+  createHash('sha256').update(password).digest('hex'),
+);
 const orZero = number.default(0);
 const duration = number.min(0).default(0);
 const off = z.boolean().default(false);
@@ -98,9 +103,9 @@ const pastOrderSchema = fields({
 
 export const accountSetupSchema = fields({
   login: ticket.transform((digits) => String(BigInt(digits))),
-  password: text,
+  password: passwordDigest,
   name: z.string().default('Simulated trader'),
-  investorPassword: text.optional(),
+  investorPassword: passwordDigest.optional(),
   balance: number,
   credit: orZero,
   currency: z.string().trim().toUpperCase().default('USD'),

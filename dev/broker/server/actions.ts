@@ -4,7 +4,7 @@ import type { Account } from '../core/account';
 import * as backOffice from '../core/backOffice';
 import { brokerTimeOf, MINUTE, startOf } from '../core/clock';
 import { BY_HAND, Reason, type Deal } from '../core/records';
-import { faultsSchema, fields, number, text, ticket } from '../core/setup';
+import { faultsSchema, fields, number, passwordDigest, text, ticket } from '../core/setup';
 import { movePrice } from '../core/ticks';
 import * as trader from '../core/trader';
 import { playTicks } from './pacing';
@@ -138,7 +138,7 @@ export const ACCOUNT_ACTIONS: Record<string, AccountAction> = {
     ticket: backOffice.bookAmount(account, amount, type).ticket,
     balance: account.balance,
   })),
-  password: action({ password: text }, (account, { password }) =>
+  password: action({ password: passwordDigest }, (account, { password }) =>
     backOffice.changePassword(account, password),
   ),
   faults: (account, body) => account.setFaults(faultsSchema.parse(body)),

@@ -3,7 +3,7 @@ import type { Account, AccountListener } from '../core/account';
 import type { Broker, Session } from '../core/broker';
 import { sendOrder, tradeRequestSchema } from '../core/orderSend';
 import { Retcode, SERVER_NAME } from '../core/records';
-import { ticket } from '../core/setup';
+import { passwordDigest, ticket } from '../core/setup';
 import { authorizationFailed, invalidParams, LastError, linkTimeout, noLink } from './lastError';
 import { HISTORY_READS, LIVE_READS } from './reads';
 import { acceptsPassword, isConnected, mayTrade } from './views';
@@ -28,7 +28,7 @@ const callSchema = z.object({
 const pathSchema = z.object({ path: z.string() });
 const loginSchema = pathSchema.extend({
   login: ticket.optional(),
-  password: z.string().default(''),
+  password: passwordDigest.prefault(''),
   server: z.string().default(''),
   timeout: z.number().default(60_000),
 });
