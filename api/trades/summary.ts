@@ -1,6 +1,5 @@
 import { sql, sum, type SQL } from 'drizzle-orm';
 import type { Database } from '../../db/client';
-import { accounts } from '../../db/schema/accounts';
 import { trades, tradeSums } from '../../db/schema/ledger';
 import { eachSum, PERIOD_HOURS, type SumColumn } from '../../db/tradeSums';
 import { sumOf, ZERO, type Decimal } from '../../domain/decimal';
@@ -16,7 +15,7 @@ const FEW_TRADES = 250;
 
 /** Whole summed periods of `hours`, or with null a remainder that is read trade by trade. */
 type Piece = Period & { hours: number | null };
-type Step = Record<SumColumn | 'currency', string> & { time: number };
+type Step = Record<SumColumn, string> & { time: number };
 
 /** Tiles a period with the longest sums that fit, which leaves under an hour of single trades at each end. */
 function piecesOf({ start, end }: Period, [hours, ...shorter]: number[]): Piece[] {
@@ -53,13 +52,13 @@ async function tradedPeriod(db: Database, selection: Selection) {
 function selectPiece(db: Database, selection: Selection, piece: Piece): SQL {
   if (piece.hours) {
     return sql`
-      select account_id, start + hours * interval '1 hour' - interval '1 ms' as time, ${eachSum((column) => column)}
+      select start + hours * interval '1 hour' - interval '1 ms' as time, ${eachSum((column) => column)}
       from ${tradeSums}
       where ${matchingSums(selection)} and hours = ${piece.hours} and ${within(tradeSums.start, piece)}`;
   }
   const { runs, inRun } = runsOf(db, selection);
   return sql`
-    select ${trades.accountId}, close_time as time, ${eachSum((column, share) => `${share} as ${column}`)}
+    select close_time as time, ${eachSum((column, share) => `${share} as ${column}`)}
     from ${runs} join ${trades} on ${inRun} and ${within(trades.closeTime, piece)}`;
 }
 
@@ -94,8 +93,8 @@ function totalsOf(currency: string, steps: Step[]): TradeTotals {
   };
 }
 
-/** Totals and the cumulative curve, for each currency apart, most trades first. */
-export async function summariseTrades(db: Database, selection: Selection): Promise<TradeTotals[]> {
+/** The selection's sums over up to `MOST_CURVE_STEPS` stretches of time, oldest first. */
+async function stepsOf(db: Database, selection: Selection): Promise<Step[]> {
   const traded = await tradedPeriod(db, selection);
   if (!traded) return [];
   const lengthMs = traded.end - traded.start;
@@ -106,18 +105,24 @@ export async function summariseTrades(db: Database, selection: Selection): Promi
     selectPiece(db, selection, piece),
   );
 
-  const { rows: steps } = await db.execute<Step>(sql`
-    select currency, (extract(epoch from max(time)) * 1000)::float8 as time,
+  const { rows } = await db.execute<Step>(sql`
+    select (extract(epoch from max(time)) * 1000)::float8 as time,
       ${eachSum((column) => `sum(${column}) as ${column}`)}
-    from (${sql.join(pieces, sql` union all `)}) as pieces join ${accounts} on ${accounts.id} = account_id
+    from (${sql.join(pieces, sql` union all `)}) as pieces
     where trades > 0
-    group by currency, date_bin(${`${Math.ceil(lengthMs / MOST_CURVE_STEPS)} ms`}, time, 'epoch')
+    group by date_bin(${`${Math.ceil(lengthMs / MOST_CURVE_STEPS)} ms`}, time, 'epoch')
     order by 2`);
-  const totals = [...new Set(steps.map((step) => step.currency))].map((currency) =>
-    totalsOf(
-      currency,
-      steps.filter((step) => step.currency === currency),
-    ),
-  );
+  return rows;
+}
+
+/** Totals and the cumulative curve, for each currency apart, most trades first. */
+export async function summariseTrades(db: Database, selection: Selection): Promise<TradeTotals[]> {
+  const all = [...selection.accounts];
+  const totals = [];
+  for (const currency of new Set(all.map(([, account]) => account.currency))) {
+    const accounts = new Map(all.filter(([, account]) => account.currency === currency));
+    const steps = await stepsOf(db, { ...selection, accounts });
+    if (steps.length > 0) totals.push(totalsOf(currency, steps));
+  }
   return totals.sort((a, b) => b.trades - a.trades);
 }

@@ -3,20 +3,26 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { dec } from '../../../domain/decimal';
 import type { TradeTotals } from '../../../domain/trade';
-import { space, toneOfAmount, useBreakpoint } from '../../theme';
+import { space, useBreakpoint } from '../../theme';
 import { useFormat } from '../../utils/format';
-import { ChipRow, Divider, Figure, HeroCard, Row, Stack, Text } from '../ui';
+import { NetResult } from '../trade';
+import { ChipRow, Divider, Figure, HeroCard, Row, Stack } from '../ui';
 import { PnlCurve } from './PnlCurve';
 
-const THREE_COLUMNS_FROM = 380;
+/** Roughly the window's width that three columns of these figures need, margins included. */
+const widthNeededBy = (columns: { label: string; value: string }[][]) =>
+  columns.reduce(
+    (width, figures) =>
+      width + Math.max(...figures.flatMap(({ label, value }) => [6.2 * label.length, 8.6 * value.length])),
+    98,
+  );
 
 /** Shows one currency at a time: amounts in different ones are never added. */
 export function TotalsCard({ byCurrency }: { byCurrency: TradeTotals[] }) {
   const { t } = useTranslation(['history', 'common']);
   const format = useFormat();
-  const { narrow, wide } = useBreakpoint();
+  const { wide } = useBreakpoint();
   const { width, fontScale } = useWindowDimensions();
-  const cramped = !wide && width / fontScale < THREE_COLUMNS_FROM;
   const [chosen, setChosen] = useState<string>();
   const totals = byCurrency.find(({ currency }) => currency === chosen) ?? byCurrency[0];
   if (!totals) return null;
@@ -49,21 +55,13 @@ export function TotalsCard({ byCurrency }: { byCurrency: TradeTotals[] }) {
     [winRate, captured],
     [costs, slippage],
   ];
+  const cramped = width / fontScale < widthNeededBy(columns);
 
   return (
     <HeroCard role="region" aria-label={t('totals.title')}>
       <Stack>
         <Row wrap justify="space-between" align="flex-start">
-          <Stack gap="none">
-            <Text variant="label">{t('totals.net')}</Text>
-            <Text
-              variant={narrow || (mixed && !wide) ? 'title' : 'hero'}
-              tone={toneOfAmount(totals.netPnl)}
-              numeric
-            >
-              {format.signedMoney(totals.netPnl, currency)}
-            </Text>
-          </Stack>
+          <NetResult amount={totals.netPnl} currency={currency} crowded={mixed} />
           {mixed && (
             <View style={styles.yielding}>
               <ChipRow
@@ -79,9 +77,9 @@ export function TotalsCard({ byCurrency }: { byCurrency: TradeTotals[] }) {
         <Divider />
         <View style={[styles.figures, cramped && styles.stacked]}>
           {columns.map((figures, index) => (
-            <Stack key={index} style={wide || cramped ? styles.pair : styles.yielding} grow={wide}>
+            <Stack key={index} style={cramped ? styles.pair : styles.yielding} grow={wide && !cramped}>
               {figures.map((figure) => (
-                <Stack key={figure.label} grow={wide || cramped}>
+                <Stack key={figure.label} grow={cramped}>
                   <Figure {...figure} />
                 </Stack>
               ))}

@@ -50,9 +50,11 @@ export const TradeRow = memo(function TradeRow({ trade, accountLabel }: TradeRow
         <Text variant="strong" weight="heavy" tone={tone} numeric>
           {format.signedMoney(trade.pnl, trade.currency)}
         </Text>
-        <Text variant="detail" numeric>
-          {t('pips', { pips: format.signedPips(trade.pips) })}
-        </Text>
+        {trade.pips !== null && (
+          <Text variant="detail" numeric>
+            {t('pips', { pips: format.signedPips(trade.pips) })}
+          </Text>
+        )}
       </View>
     </Card>
   );

@@ -6,12 +6,12 @@ import { toneOfAmount, useBreakpoint } from '../../theme';
 import { useFormat } from '../../utils/format';
 import { wordClose, wordPips, wordSize } from '../../utils/tradeWording';
 import { Badge, Figure, HeroCard, Row, Stack, Text, Well } from '../ui';
+import { NetResult } from './NetResult';
 
 export function ResultCard({ trade }: { trade: Trade }) {
   const { t } = useTranslation(['trade', 'common']);
   const format = useFormat();
-  const { narrow, wide } = useBreakpoint();
-  const tone = toneOfAmount(trade.pnl);
+  const { wide } = useBreakpoint();
   const { openTime, digits, legs } = trade;
   const when = (at: string) => `${format.date(at)}\n${format.time(at, { seconds: true })}`;
 
@@ -32,7 +32,7 @@ export function ResultCard({ trade }: { trade: Trade }) {
   ];
 
   return (
-    <HeroCard tone={tone}>
+    <HeroCard tone={toneOfAmount(trade.pnl)}>
       <Stack>
         <Row wrap>
           <Text variant="heading" headingLevel={2} style={styles.grown}>
@@ -42,10 +42,7 @@ export function ResultCard({ trade }: { trade: Trade }) {
           <Badge tone="accent" label={wordSize(trade, t, format)} />
         </Row>
         <Stack gap="none">
-          <Text variant="label">{t('net')}</Text>
-          <Text variant={narrow ? 'title' : 'hero'} tone={tone} numeric>
-            {format.signedMoney(trade.pnl, trade.currency)}
-          </Text>
+          <NetResult amount={trade.pnl} currency={trade.currency} />
           {trade.pips !== null && (
             <Text variant="subheading" tone="muted" numeric>
               {wordPips(format.signedPips(trade.pips), t)}

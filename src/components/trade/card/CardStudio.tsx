@@ -46,9 +46,7 @@ export function CardStudio({ trade }: { trade: Trade }) {
       base64: await takeBase64(draw),
     }));
 
-  const shareButton = (
-    <Button label={t('card.share')} icon={Share2} busy={busy} onPress={() => void shareImage()} />
-  );
+  const shareButton = <Button label={t('card.share')} icon={Share2} busy={busy} onPress={shareImage} />;
 
   return (
     <Page title={t('card.title')} back footer={!wide && shareButton}>

@@ -51,7 +51,13 @@ export function TicketTemplate({ facts }: TemplateProps) {
         marginHorizontal={PAPER.inset + PAPER.padding}
       >
         <Box height={PAPER.stub} alignItems="center" justifyContent="center" gap={3}>
-          <Instrument facts={facts} size={18} color={colors.text} pill={palette.steel[200]} />
+          <Instrument
+            facts={facts}
+            size={18}
+            color={colors.text}
+            pill={palette.steel[200]}
+            justify="center"
+          />
           <Ink
             size={sizeToFit(facts.headline, RIGHT - LEFT - 2 * PAPER.padding, 44)}
             weight="heavy"

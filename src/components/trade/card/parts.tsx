@@ -27,15 +27,24 @@ export function Instrument({
   size,
   color,
   pill,
+  justify,
 }: {
   facts: CardFacts;
   size: number;
   color: string;
   pill: string;
+  justify?: 'center';
 }) {
   return (
-    <Box flexDirection="row" alignItems="center" gap={10}>
-      <Ink size={sizeToFit(facts.symbol, 125, size)} weight="heavy" color={color}>
+    <Box
+      flexDirection="row"
+      flexWrap="wrap"
+      alignItems="center"
+      justifyContent={justify}
+      columnGap={10}
+      rowGap={4}
+    >
+      <Ink size={sizeToFit(facts.symbol, 260, size)} weight="heavy" color={color}>
         {facts.symbol}
       </Ink>
       <Box paddingVertical={4} paddingHorizontal={10} borderRadius={12} backgroundColor={pill}>
