@@ -77,8 +77,8 @@ export const PLANTED_FAULTS: PlantedFault[] = [
   {
     name: 'The trailing stop follows the price back',
     file: 'plans/runningPlan.ts',
-    replace: 'if (trailStop && !isBetter(side, stop, trailStop)) return;',
-    by: '',
+    replace: 'trailStopAfter(trail, trailStop, price)',
+    by: 'trailStopAfter(trail, null, price)',
     caughtBy: 'trail_loosened',
   },
   {

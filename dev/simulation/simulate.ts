@@ -8,7 +8,7 @@ import type { Counts } from './coverage';
 import { Violation, type Check } from './referee/violation';
 import { World, type Trace } from './world';
 
-export const DAYS_A_SEED = 4;
+export const DAYS_A_SEED = 7;
 
 const ACTIONS: [weight: number, act: (world: World) => void][] = [
   [30, market.burst],
@@ -55,15 +55,14 @@ async function act(world: World): Promise<void> {
 const isNearRepeatedHour = (time: number) =>
   brokerTimeOf(time + 2 * HOUR) - brokerTimeOf(time - 2 * HOUR) < 4 * HOUR;
 
-/** Quiet hours cost nothing on a virtual clock, so a day is one short, crowded session, often across the reset. */
-async function liveDay(world: World, end: number): Promise<void> {
+/** A short, crowded spell of trading before `end`, or across the next reset. */
+async function runSession(world: World, end: number): Promise<void> {
   const { dice } = world;
   const atReset = world.referee.rulebook.day.end - dice.duration(100, 2 * MINUTE);
   const start = dice.chance(0.3) ? atReset : dice.whole(world.now, end);
   world.pass(Math.max(start - world.now, 0));
   while (isNearRepeatedHour(world.now)) world.pass(HOUR);
   for (let left = dice.duration(1, 40); left > 0; left--) await act(world);
-  world.pass(Math.max(end - world.now, 0));
 }
 
 export interface Failure {
@@ -82,7 +81,12 @@ export async function simulate(seed: number, counts: Counts, trace?: Trace): Pro
     world.engine.start();
     world.settle();
     app.saveRules(world, scenario.rules);
-    for (let day = 1; day <= DAYS_A_SEED; day++) await liveDay(world, scenario.startsAt + day * DAY);
+    for (let day = 1; day <= DAYS_A_SEED; day++) {
+      const end = scenario.startsAt + day * DAY;
+      // Quiet days carry positions, plans and locks beyond the deals that the guard holds.
+      if (world.dice.chance(0.5)) await runSession(world, end);
+      world.pass(Math.max(end - world.now, 0));
+    }
     return null;
   } catch (error) {
     if (error instanceof Violation) return { check: error.check, message: error.message };

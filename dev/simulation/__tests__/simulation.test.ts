@@ -17,7 +17,7 @@ test('300 seeds meet every rule and every fault, and break no check', async () =
   expect(await simulate()).toEqual({
     exitCode: 0,
     output: expect.stringMatching(
-      /^Rules fired[^T]*Trading met[^T]*1200 account-days, \d+ steps, 0 violations/,
+      /^Rules fired[^T]*Trading met[^T]*2100 account-days, \d+ steps, 0 violations/,
     ),
   });
 }, 300_000);

@@ -34,7 +34,18 @@ export class Sight {
 
   /** It has been shown every deal too. */
   get isClear(): boolean {
-    return this.seesPositions && this.hasHistory && this.untold.size === 0 && this.figuresAwaited === 0;
+    const knowsDay = this.hasHistory && this.untold.size === 0 && this.figuresAwaited === 0;
+    return this.seesPositions && knowsDay && this.hasPrices;
+  }
+
+  /** False while a position has had only broken quotes. */
+  private get hasPrices(): boolean {
+    const { account } = this.world;
+    for (const { symbol, time_update_msc: changedAt } of account.positions.values()) {
+      const { quote, latest } = account.instrument(symbol);
+      if (quote !== latest && quote.time < changedAt) return false;
+    }
+    return true;
   }
 
   untoldDealsOf({ position }: Trade): Deal[] {

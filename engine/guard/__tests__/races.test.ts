@@ -49,6 +49,18 @@ test('a quote that broke before a position opened does not hide its price', () =
   expect(desk.closes).toEqual(['1 per_trade']);
 });
 
+test('a stop that the trader sets while the backstop is on its way is put back', () => {
+  const desk = deskWith({ perTradeMax: 500, backstop: true });
+  desk.answer = () => 'hold';
+  desk.open('buy', 1);
+  desk.positions[0].sl = 1.099;
+  desk.publish();
+  desk.answer = () => undefined;
+  desk.reply(desk.held[0], desk.execute(desk.held[0].request));
+  desk.pass(5_000);
+  expect(desk.requests.map(({ sl }) => sl)).toEqual([1.0945, 1.099]);
+});
+
 describe('on a netting account', () => {
   function withCloseOnItsWay() {
     const desk = deskWith({ perTradeMax: 100 }, NETTING);
@@ -129,6 +141,18 @@ describe('on a netting account', () => {
     expect([desk.closes, desk.volumes]).toEqual([['2 locked'], [1]]);
   });
 
+  test("an older order that fills together with a streak's last loss stays, even if that loss was a still older order", () => {
+    const desk = deskWith({ streakCount: 2 }, NETTING);
+    const [first, second] = [desk.placeOrder('sell', 1), desk.placeOrder('sell', 2)];
+    desk.trade(-10);
+    const id = desk.open('buy', 1);
+    desk.lag('positions', 'deals', 'balance');
+    desk.close(id, { profit: -10, order: first });
+    desk.fillOrder(second);
+    desk.catchUp();
+    expect([desk.view.lockState, desk.volumes]).toEqual(['paused_streak', [2]]);
+  });
+
   test("the start equity is estimated from the broker's running average entry", () => {
     const desk = new Desk(NETTING);
     desk.close(desk.open('buy', 2), { volume: 1 });
@@ -149,6 +173,28 @@ test("a deal made before the reset that comes after it is part of the day's star
   desk.pass(600);
   desk.catchUp();
   expect(desk.view.day).toMatchObject({ startBalance: '10300', startEquity: '10300', realizedPnl: '0' });
+});
+
+describe('after a reset that we missed, a percentage limit', () => {
+  function backAt(pips, quotesAtReset) {
+    const desk = deskWith({ dailyLossLimit: 2, dailyLossMode: 'pct', perTradeMax: 2, perTradeMode: 'pct' });
+    desk.open('buy', 1);
+    desk.loseFeed();
+    desk.pass(13 * HOUR);
+    desk.pips(pips);
+    Object.assign(desk, { quotesAtReset, historyHangs: !quotesAtReset }).reconnect();
+    return desk;
+  }
+
+  test('is of the start equity, not of the balance', () => {
+    expect(backAt(-20.5, [{ symbol: 'EURUSD', bid: 1.105, ask: 1.105 }]).closes).toEqual([]);
+  });
+
+  test('waits a second at most for it', () => {
+    const desk = backAt(-20.5, null);
+    desk.pass(1_000);
+    expect(desk.closes).toEqual(['1 per_trade']);
+  });
 });
 
 describe('a plan', () => {
@@ -180,6 +226,25 @@ describe('a plan', () => {
     desk.pips(-10);
     desk.start().pass(3_000);
     expect(desk.closes).toEqual(['0.3 sl_level']);
+  });
+
+  test('notes a level that is reached while a share closes all that is left', () => {
+    const desk = deskWith({}, NETTING);
+    const id = desk.open('buy', 1);
+    desk.plan({
+      positionId: id,
+      levels: [
+        ['tp', 10, 30],
+        ['tp', 20, 30],
+      ],
+    });
+    desk.close(id, { volume: 0.9 });
+    desk.answer = () => 10006;
+    desk.pips(10, 20, 15);
+    desk.open('buy', 2);
+    desk.answer = () => undefined;
+    desk.pass(1_000);
+    expect(desk.closes).toEqual(['0.6 tp_level']);
   });
 
   test('whose attachment a crash lost does not fire its first level again', () => {

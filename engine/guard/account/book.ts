@@ -15,6 +15,7 @@ import { Holding, isSame, positionKey, type Market } from './holding';
 import { AwaitedDeals, volumeAfterDeals } from './lateNews';
 
 const MAX_WATCHED_SPANS = 20;
+const ORDERS_REMEMBERED = 1_000;
 /** The ticks of a snapshot's own poll follow it within this time. */
 const SAME_POLL_MS = 50;
 
@@ -32,12 +33,12 @@ export class Book {
    * Set while a snapshot that shows a trade is ahead of the ticks that led up to it. Its balance with their
    * prices would make an equity that never was, so the total stays at the broker's own figure meanwhile.
    */
-  ahead: { ofTicksUpTo: number; until: number } | null = null;
+  ahead: { tradedAt: number | null; until: number } | null = null;
 
   private byKey = new Map<string, Holding>();
   private readonly markets = new Map<string, Market>();
-  /** A snapshot has moved the price of a position that had no tick yet. */
-  private ticksExpectedUntil = 0;
+  /** When the latest pending orders were placed, by ticket. They stay here after they fill. */
+  private readonly ordersPlacedAt = new Map<string, number>();
   /** When the feed last spoke; null while it is down. */
   private heardAt: number | null = null;
 
@@ -57,6 +58,10 @@ export class Book {
   /** Of any symbol that has been held since the engine started. */
   worthOf(symbol: string): SymbolWorth | null {
     return this.markets.get(symbol)?.worth ?? null;
+  }
+
+  ordersPlacedBefore(time: number): string[] {
+    return [...this.ordersPlacedAt].flatMap(([ticket, placedAt]) => (placedAt < time ? ticket : []));
   }
 
   /** Gone from the broker, with no deal of it still to come. */
@@ -110,21 +115,26 @@ export class Book {
       const { price } = holding;
       holding.reconcile(position, volume, now);
       if (wasWatching && !holding.quote && holding.price !== price) {
-        if (known) this.ticksExpectedUntil = now + SAME_POLL_MS;
-        if (isBetter(holding.side, holding.price, price)) holding.priceSettlesAt = now + SAME_POLL_MS;
+        if (known || isBetter(holding.side, holding.price, price))
+          holding.priceSettlesAt = now + SAME_POLL_MS;
       }
       this.byKey.set(holding.key, holding);
     }
     for (const [key, holding] of before)
       if (!this.byKey.has(key)) this.awaited.noteShrunk(holding, ZERO, now);
     this.awaited.settle(newDeals, now);
+    if (this.ordersPlacedAt.size > ORDERS_REMEMBERED) this.ordersPlacedAt.clear();
+    for (const { pending, ticket, setupTime } of snapshot.orders)
+      if (pending) this.ordersPlacedAt.set(ticket, setupTime);
 
     this.holdings = [...this.byKey.values()];
     const overdue = this.holdings.map((holding) => holding.ticksOverdueAt).filter((time) => time > now);
-    if (!overdue.some(Number.isFinite) && now >= this.ticksExpectedUntil) this.ahead = null;
+    const expectsTicks =
+      overdue.some(Number.isFinite) || this.holdings.some((held) => held.priceSettlesAt > now);
+    if (!expectsTicks) this.ahead = null;
     else if (hasTraded) {
-      const ofTicksUpTo = newDeals.reduce((latest, deal) => Math.max(latest, deal.time), 0) || Infinity;
-      this.ahead = { ofTicksUpTo, until: now + SAME_POLL_MS };
+      const tradedAt = newDeals.reduce((latest, deal) => Math.max(latest, deal.time), 0) || null;
+      this.ahead = { tradedAt, until: now + SAME_POLL_MS };
     }
     const pollEndsAt = this.ahead && this.ahead.until > now ? this.ahead.until : Infinity;
     this.reconcileAt = Math.min(this.awaited.expiresAt, pollEndsAt, ...overdue);
@@ -138,10 +148,10 @@ export class Book {
     market.brokenAt = isUsableQuote(tick) ? null : tick.time;
     if (market.brokenAt !== null) return false;
     market.quote = tick;
-    const { ahead } = this;
-    if (ahead && (tick.time > ahead.ofTicksUpTo || now >= ahead.until)) this.ahead = null;
     for (const holding of market.held) holding.onTick(tick);
     for (const holding of market.converted) holding.revalue();
+    const { ahead } = this;
+    if (ahead && (now >= ahead.until || this.hasCaughtUp(tick, ahead.tradedAt))) this.ahead = null;
     return ahead !== null || market.held.length + market.converted.length > 0;
   }
 
@@ -165,6 +175,12 @@ export class Book {
       market.quote = null;
       market.brokenAt = null;
     }
+  }
+
+  /** A trade whose deal is late has no time yet, so only the prices can tell. */
+  private hasCaughtUp(tick: Tick, tradedAt: number | null): boolean {
+    if (tradedAt !== null) return tick.time > tradedAt;
+    return this.holdings.every(({ price, position }) => price.eq(position.currentPrice));
   }
 
   private open(position: BrokerPosition, currencyDigits: number): Holding {

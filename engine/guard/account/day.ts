@@ -9,10 +9,14 @@ import { estimateFloating, positionsCarriedOver } from './openingEstimate';
 
 /** A step that comes later than this after the reset no longer holds the reset's prices. */
 const RESET_SEEN_WITHIN_MS = 5_000;
+/** After a reset that we missed, limits that depend on the start equity wait this long for its estimate. */
+const ESTIMATE_WAIT_MS = 1_000;
 
 export interface DayFigures {
   day: DayMemory;
   start: DayStart;
+  /** `start.equity` is only the balance, and a better figure is about to come. */
+  isStartAwaited: boolean;
   realized: Decimal;
   /** The balance that the deals add up to. */
   bookedBalance: Decimal;
@@ -27,7 +31,8 @@ export interface DayFigures {
 }
 
 /** Null until the broker has given a balance: unknown is not zero. */
-export function figuresOf({ book, deals }: GuardState, day: DayMemory): DayFigures | null {
+export function figuresOf(state: GuardState, day: DayMemory): DayFigures | null {
+  const { book, deals } = state;
   if (!book.snapshot || day.openingBalance === null) return null;
   const { realized, balanceChange, cashDeals } = deals.totalsSince(day.start);
   const bookedBalance = balanceChange.plus(day.openingBalance);
@@ -48,6 +53,10 @@ export function figuresOf({ book, deals }: GuardState, day: DayMemory): DayFigur
       equity: dec(day.correctedEquity ?? balance.plus(day.openingFloating ?? ZERO)),
       cashFlow: bookedBalance.minus(realized).minus(opening),
     },
+    isStartAwaited:
+      (day.correctedEquity ?? day.openingFloating) === null &&
+      book.holdings.some(({ position }) => position.openTime < day.start) &&
+      !state.isDue(state.liveSince + ESTIMATE_WAIT_MS),
     realized,
     bookedBalance,
     unexplained,

@@ -4,6 +4,7 @@ import { balanceChangeOf } from '../../ledger/deals';
 import { DEAL_WINDOW_MS, type HistorySummary, type SummaryRequest } from '../contract';
 import type { GuardState } from '../state';
 import { anchorDay, dayUnder, estimateOpening, figuresOf, resetOf, type DayFigures } from './day';
+import { LONGEST_LAG_MS } from './lateNews';
 
 /** Time for a deal that is merely late to arrive by itself. */
 const UNEXPLAINED_GRACE_MS = 1_000;
@@ -32,7 +33,7 @@ export class HistorySync {
   onDeals(added: Deal[]): void {
     const { state } = this;
     const { day } = state.memory;
-    const yesterdays = added.filter((deal) => deal.time < day.start);
+    const yesterdays = added.filter(({ time }) => time < day.start && time >= day.start - LONGEST_LAG_MS);
     if (yesterdays.length === 0 || !state.isHistoryCurrent) return;
     if (figuresOf(state, day)?.unexplained.eq(sumOf(yesterdays, balanceChangeOf))) anchorDay(state);
     this.completeDay();

@@ -7,6 +7,7 @@ import type { Closer } from './closer';
 export function closeOvershoots({ book, deals }: GuardState, closer: Closer): void {
   if (!book.snapshot?.netting) return;
   for (const holding of book.holdings) {
+    if (holding.notes.intents.some((intent) => intent.source === 'rule')) continue;
     const entry = deals.of(holding.position.id).filter(isEntry).sort(inDealOrder).at(-1);
     const mark = entry && sideOfDeal(entry) === holding.side && markOfDeal(entry);
     if (mark) closer.close(holding, 'rule', mark);

@@ -29,6 +29,13 @@ function tradersStop(holding: Holding): Decimal | null {
   return replaced ? dec(replaced) : null;
 }
 
+/** A request of ours that is on its way will overwrite a stop that the trader sets meanwhile, which we then put back. */
+function noteTradersStop(holding: Holding): void {
+  const { notes, position } = holding;
+  if (notes.backstop && position.sl && !isBackstop(holding))
+    notes.backstop.traderStop = position.sl.toString();
+}
+
 /** Where the broker's stop should move to (0 removes it), or null to leave it. It is never looser than the trader's. */
 function nextStop(holding: Holding, spec: BrokerSymbol, exits: RuleExit[]): Decimal | null {
   const { side, price, position } = holding;
@@ -54,7 +61,7 @@ function nextStop(holding: Holding, spec: BrokerSymbol, exits: RuleExit[]): Deci
   if (!position.sl) return wanted.gt(0) ? wanted : null;
   // Our own stop must not close a position that the rules now give more room.
   const firesEarly = isBackstop(holding) && isBetter(side, position.sl, exit.price);
-  const isLoose = isBetter(side, beyond(wanted, step), position.sl);
+  const isLoose = isBetter(side, wanted === own ? own : beyond(wanted, step), position.sl);
   return (firesEarly || isLoose) && !wanted.eq(position.sl) ? wanted : null;
 }
 
@@ -74,6 +81,7 @@ export class Backstop {
   /** Sends one request at most, and only when nothing else is on its way: closes must find a free sender. */
   maintain(situation: Situation): void {
     const { state } = this;
+    situation.holdings.forEach(noteTradersStop);
     if (!this.senders.areIdle || !state.storageReachable || situation.account.watchOnly) return;
     if (!situation.limits.figures.day.rebuilt || state.book.ahead) return;
     const ruleExitsOf = ruleExitsIn(situation);

@@ -1,12 +1,7 @@
 import { dec } from '../../../domain/decimal';
+import { isSameLevel } from '../../../domain/plans/levels';
 import { priceProblems } from '../../../domain/plans/priceProblems';
-import {
-  MAX_OPEN_PLANS,
-  type ExitLevel,
-  type ExitPlan,
-  type LevelDraft,
-  type PlanDraft,
-} from '../../../domain/plans/schema';
+import { MAX_OPEN_PLANS, type ExitLevel, type ExitPlan, type PlanDraft } from '../../../domain/plans/schema';
 import type { FieldProblems } from '../../../domain/problems';
 import { refuse, type Refusal } from '../../../domain/refusal';
 import type { BrokerSymbol } from '../../broker';
@@ -27,12 +22,6 @@ const invalid = (fields: FieldProblems) => refuse('invalid_input', { fields });
 
 const openPlan = ({ memory }: GuardState, planId: string) =>
   memory.plans.find(({ plan }) => plan.id === planId);
-
-const isSameLevel = (a: LevelDraft, b: LevelDraft) =>
-  a.kind === b.kind &&
-  a.triggerUnit === b.triggerUnit &&
-  dec(a.trigger).eq(b.trigger) &&
-  dec(a.closePct).eq(b.closePct);
 
 /** For each level of the draft, the fired level that it stands for. Null if a fired level is missing. */
 function matchFiredLevels(

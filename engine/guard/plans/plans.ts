@@ -124,13 +124,12 @@ export class Plans {
 
   /** A crash can lose an attachment after its first level has fired. The deals show what the plan had taken. */
   private resume(stored: PlanMemory, holding: Holding): boolean {
-    const deals = this.state.deals.of(holding.position.id);
-    const own = deals
-      .filter((deal) => isPlanDeal(deal) && deal.time > holding.position.openTime)
-      .sort(inDealOrder);
-    const taken = own[0] && exposureBefore(deals, own[0].time);
-    if (!own[0] || !taken) return false;
-    this.attach(stored, holding, { ...taken, at: own[0].time - 1 });
+    const { id, openTime } = holding.position;
+    const deals = this.state.deals.of(id);
+    const own = deals.filter((deal) => isPlanDeal(deal) && deal.time > openTime).sort(inDealOrder);
+    const taken = exposureBefore(deals, openTime + 1);
+    if (own.length === 0 || !taken) return false;
+    this.attach(stored, holding, { ...taken, at: openTime });
     for (const deal of own) this.onOwnDeal(holding.key, deal, markOfDeal(deal)!, false);
     this.on(holding)?.reconcile(holding);
     return true;

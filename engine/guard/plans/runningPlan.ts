@@ -1,19 +1,28 @@
 import { dec, larger, sumOf, ZERO, type Decimal } from '../../../domain/decimal';
-import { inFiringOrder, isBetter, isReached, movedInFavour, volumeOwed } from '../../../domain/plans/levels';
+import { inFiringOrder, isBetter, isReached, volumeOwed } from '../../../domain/plans/levels';
 import { LEVEL_KINDS, type ExitLevel, type ExitPlan, type LevelKind } from '../../../domain/plans/schema';
+import {
+  movedStopOf,
+  trailOf,
+  trailStopAfter,
+  type MovedStop,
+  type Trail,
+} from '../../../domain/plans/trail';
 import type { Deal } from '../../broker';
 import { isEntry, isExit } from '../../ledger/deals';
 import { markOfDeal, type CloseMark } from '../../ledger/magic';
 import type { Holding } from '../account/holding';
 import { hasAllDeals } from '../account/lateNews';
 import type { Closer } from '../closing/closer';
-import { dropIntent, isClosingWhole } from '../closing/intents';
+import { dropIntent, isWhole, leadingIntent } from '../closing/intents';
 import type { PlanProgress } from '../memory';
 import type { GuardState } from '../state';
 
 const TRAIL_SAVE_MS = 250;
-const BREAK_EVEN: CloseMark = { reason: 'sl_level', detail: 0 };
-const TRAILING: CloseMark = { reason: 'trailing', detail: 0 };
+const MOVED_STOP_MARKS: Record<MovedStop['kind'], CloseMark> = {
+  break_even: { reason: 'sl_level', detail: 0 },
+  trailing: { reason: 'trailing', detail: 0 },
+};
 
 interface Trigger {
   kind: LevelKind;
@@ -39,7 +48,7 @@ export class RunningPlan {
   private readonly entry: Decimal;
   /** Take-profits, then stops, each nearest the entry first. */
   private readonly triggers: Trigger[];
-  private readonly trail: { startsAt: Decimal | null; behind: Decimal } | null;
+  private readonly trail: Trail | null;
   private trailStop: Decimal | null;
   private judgedPrice: Decimal | null = null;
 
@@ -49,20 +58,15 @@ export class RunningPlan {
     readonly plan: ExitPlan,
     readonly progress: PlanProgress,
   ) {
-    const { side, pipSize, trailDistancePips, trailActivationPips } = plan;
-    const inPrice = (pips: string) => dec(pips).times(pipSize);
     const priced = plan.levels.map((level) => ({ kind: level.kind, at: dec(level.price ?? ZERO), level }));
     this.entry = dec(plan.entryPrice ?? ZERO);
     this.triggers = LEVEL_KINDS.flatMap((kind) =>
-      inFiringOrder(priced, kind, side).map((trigger, index) => ({
+      inFiringOrder(priced, kind, plan.side).map((trigger, index) => ({
         ...trigger,
         mark: { reason: `${kind}_level` as const, detail: index + 1 },
       })),
     );
-    const startsAt =
-      trailActivationPips === null ? null : movedInFavour(side, this.entry, inPrice(trailActivationPips));
-    this.trail =
-      trailDistancePips === null ? null : { startsAt, behind: inPrice(trailDistancePips).negated() };
+    this.trail = trailOf(plan, this.entry);
     this.trailStop = progress.trailStop === null ? null : dec(progress.trailStop);
   }
 
@@ -81,7 +85,7 @@ export class RunningPlan {
 
   judge(holding: Holding): void {
     const { price, side } = holding;
-    if (price === this.judgedPrice || isClosingWhole(this.state, holding)) return;
+    if (price === this.judgedPrice || this.isOver(holding)) return;
     this.judgedPrice = price;
     this.followWithTrail(price);
 
@@ -139,22 +143,26 @@ export class RunningPlan {
     if (!this.state.book.holdingWithId(deal.positionId)) this.markFilled();
   }
 
+  /** A share can be all that is left of a netting position, which may yet grow again. */
+  private isOver(holding: Holding): boolean {
+    const intent = leadingIntent(this.state, holding);
+    if (!intent || !isWhole(intent)) return false;
+    return intent.source !== 'plan' || this.progress.owing?.everything || this.reachedPct().gte(100);
+  }
+
   private followWithTrail(price: Decimal): void {
     const { trail, trailStop, state } = this;
-    const { side } = this.plan;
-    if (!trail || (!trailStop && trail.startsAt && isBetter(side, trail.startsAt, price))) return;
-    const stop = movedInFavour(side, price, trail.behind);
-    if (trailStop && !isBetter(side, stop, trailStop)) return;
+    const stop = trail && trailStopAfter(trail, trailStop, price);
+    if (!stop || stop === trailStop) return;
     this.trailStop = stop;
     this.progress.trailStop = stop.toString();
     state.saveEvery(trailStop ? TRAIL_SAVE_MS : 0);
   }
 
-  /** The tighter of the trailing stop and the break-even stop. */
   private movedStop(): { at: Decimal; mark: CloseMark } | null {
     const { trailStop, entry, plan } = this;
-    const isAtEntry = plan.breakEvenActive && (!trailStop || isBetter(plan.side, entry, trailStop));
-    return isAtEntry ? { at: entry, mark: BREAK_EVEN } : trailStop && { at: trailStop, mark: TRAILING };
+    const stop = movedStopOf(plan.side, trailStop, plan.breakEvenActive ? entry : null);
+    return stop && { at: stop.at, mark: MOVED_STOP_MARKS[stop.kind] };
   }
 
   private reach(triggers: Trigger[]): void {

@@ -1,3 +1,4 @@
+import { compareTickets } from '../../ledger/deals';
 import { figuresOf, type DayFigures } from '../account/day';
 import type { Closer } from '../closing/closer';
 import { isClosingWhole } from '../closing/intents';
@@ -84,7 +85,9 @@ export class Judge {
     memory.streakCountedTo = { time: until, ticket: lastTrade.ticket };
     state.out.record();
     if (until <= now) return;
-    const { time, order } = lastTrade;
+    const { time } = lastTrade;
+    // The last loss may itself be the fill of an old pending order.
+    const order = [lastTrade.order, ...state.book.ordersPlacedBefore(time)].sort(compareTickets).at(-1)!;
     // A streak found in history pauses from now, and leaves what was opened since.
     const wasGuarded = time >= Math.max(state.liveSince, Date.parse(memory.ruleSet.createdAt));
     beginPause(state, 'streak', { since: now, until, losses }, wasGuarded ? { time, order } : undefined);

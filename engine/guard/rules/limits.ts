@@ -67,12 +67,13 @@ export function limitsOf(
   startBalance: string | null,
   peaks: Peaks,
 ): Limits {
-  const { day, start } = figures;
+  const { day, start, isStartAwaited } = figures;
   const { firm } = rules;
   const inMoney = (limit: string | null, mode: LimitMode) => {
-    const amount = limit === null ? null : limitInMoney(limit, mode, start.equity);
+    if (limit === null || (mode === 'pct' && isStartAwaited)) return null;
+    const amount = limitInMoney(limit, mode, start.equity);
     // A percentage of an empty account is no limit.
-    return amount?.gt(0) ? amount : null;
+    return amount.gt(0) ? amount : null;
   };
   const initialBalance = startBalance === null ? null : dec(startBalance);
   const peak =
@@ -84,8 +85,9 @@ export function limitsOf(
   // Until the opening equity is estimated it reads as the balance, which could put a floor on it far too high.
   const lacksAnchor =
     firm?.daily?.anchor === 'equity' && (day.correctedEquity ?? day.openingFloating) === null;
+  const lacksBase = firm?.daily?.base === 'equity' && isStartAwaited;
   const levels = firm
-    ? firmLevels(firm, initialBalance, day.rebuilt && !lacksAnchor ? start : null, peak)
+    ? firmLevels(firm, initialBalance, day.rebuilt && !lacksAnchor && !lacksBase ? start : null, peak)
     : [];
   const allowance = day.rebuilt && inMoney(rules.dailyLossLimit, rules.dailyLossMode);
   if (allowance) {
