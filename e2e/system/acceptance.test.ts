@@ -63,24 +63,29 @@ test.concurrent(
   },
 );
 
-test.concurrent('three losing trades start a cooldown of 30 minutes', async () => {
-  const account = await stack.connect({ ...EURUSD, rules: { streakCount: 3, cooldownMinutes: 30 } });
-  const { sim, trader, id } = account;
-  for (const [losses, price] of [1.0999, 1.0998, 1.0997].entries()) {
-    const before = await account.until(({ day }) => day.consecutiveLosses === losses);
-    expect(before.lockState).toBe('active');
-    const ticket = await sim.open('EURUSD', 'buy', 1);
-    await sim.tick('EURUSD', price);
-    await sim.close(ticket);
-  }
+test.concurrent(
+  'three losing trades start a cooldown of 30 minutes, which an instant re-entry does not beat',
+  async () => {
+    const account = await stack.connect({ ...EURUSD, rules: { streakCount: 3, cooldownMinutes: 30 } });
+    const { sim, trader, id } = account;
+    for (const [losses, price] of [1.0999, 1.0998, 1.0997].entries()) {
+      const before = await account.until(({ day }) => day.consecutiveLosses === losses);
+      expect(before.lockState).toBe('active');
+      const ticket = await sim.open('EURUSD', 'buy', 1);
+      await sim.tick('EURUSD', price);
+      await sim.close(ticket);
+    }
+    await sim.open('EURUSD', 'buy', 2);
 
-  const { pauseUntil } = await account.until(({ lockState }) => lockState === 'paused_streak');
-  const [last] = await readUntil(account.trades, (trades) => trades.length === 3);
-  const started = Date.parse(pauseUntil) - 30 * 60_000;
-  expect(started).toBeGreaterThanOrEqual(Date.parse(last.closeTime));
-  expect(started).toBeLessThanOrEqual(Date.now());
-  expect((await trader.request('POST', `/accounts/${id}/resume`)).status).toBe(409);
-});
+    const { pauseUntil } = await account.until(({ lockState }) => lockState === 'paused_streak');
+    const [reentry, last] = await readUntil(account.trades, (trades) => trades.length === 4);
+    expect(reentry.closeReason).toBe('locked');
+    const started = Date.parse(pauseUntil) - 30 * 60_000;
+    expect(started).toBeGreaterThanOrEqual(Date.parse(last.closeTime));
+    expect(started).toBeLessThanOrEqual(Date.now());
+    expect((await trader.request('POST', `/accounts/${id}/resume`)).status).toBe(409);
+  },
+);
 
 test.concurrent('a cap of 1 % of 10,000 closes the position that reaches −100, and no other', async () => {
   const account = await stack.connect({ ...EURUSD, rules: { perTradeMax: 1, perTradeMode: 'pct' } });
