@@ -4,13 +4,13 @@ import { migrateDatabase } from '../db/migrate';
 
 const SERVER_URL = process.env.DATABASE_URL ?? 'postgres://postgres:postgres@127.0.0.1:5432/holdline_dev';
 
-function urlOf(database) {
+function urlOf(database: string) {
   const url = new URL(SERVER_URL);
   url.pathname = `/${database}`;
   return url.toString();
 }
 
-async function administer(statement) {
+async function administer(statement: string) {
   const client = new Client({ connectionString: urlOf('postgres') });
   await client.connect();
   try {
