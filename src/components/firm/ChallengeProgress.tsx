@@ -6,8 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { presetOf } from '../../../domain/firm/presets';
 import type { FirmRules } from '../../../domain/firm/schema';
 import type { RuleSet } from '../../../domain/rules';
-import { useAccount, useIsAccountLive, useRules } from '../../hooks/data';
-import { protectionOf } from '../../utils/accountStanding';
+import { useAccount, useIsAccountInSight, useRules } from '../../hooks/data';
 import { programmeName } from '../../utils/firmFigures';
 import { useFormat } from '../../utils/format';
 import { Card, ListRow, Row, RowGroup, SectionHeading, Stack, Text } from '../ui';
@@ -58,8 +57,7 @@ function Progress({ rules, firm }: { rules: RuleSet; firm: FirmRules }) {
   const { t } = useTranslation('firm');
   const { accountId } = rules;
   const [correcting, setCorrecting] = useState(false);
-  const blind = useAccount(accountId, protectionOf) === 'blind';
-  const current = useIsAccountLive(accountId) && !blind;
+  const current = useIsAccountInSight(accountId);
   const preset = presetOf(firm.programme);
   return (
     <Stack>

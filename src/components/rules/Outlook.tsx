@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { Floors } from '../../../domain/account';
 import { rulesInputSchema, type RulesInput } from '../../../domain/rules';
-import { useAccount, useDisabledReason } from '../../hooks/data';
+import { useAccount, useDisabledReason, useIsAccountInSight } from '../../hooks/data';
 import { useRulesPreview } from '../../hooks/rules/useRulesPreview';
 import { useErrorText } from '../../i18n';
 import { useFormat } from '../../utils/format';
@@ -21,7 +21,7 @@ export function Levels({ accountId, floors, outdated }: LevelsProps) {
   const currency = useAccount(accountId, (account) => account.currency);
   const watchOnly = useAccount(accountId, ({ protection }) => protection === 'watch_only');
   return (
-    <Stack aria-busy={outdated}>
+    <Stack>
       <Stack gap="none">
         <Text variant="label">{t(watchOnly ? 'outlook.alertsAt' : 'outlook.closesAt')}</Text>
         <Text variant="title" numeric tone={outdated ? 'muted' : 'main'}>
@@ -64,13 +64,15 @@ function IfSaved({ accountId, input, active }: OutlookProps) {
 export function Outlook({ inForce, ...props }: OutlookProps & { inForce: boolean }) {
   const { t } = useTranslation('rules');
   const floors = useAccount(props.accountId, (account) => account.floors);
+  const inSight = useIsAccountInSight(props.accountId);
+  const savedTitle = t(inSight ? 'outlook.inForce' : 'outlook.lastKnown');
   return (
     <Stack>
-      <SectionHeading title={t(inForce ? 'outlook.inForce' : 'outlook.ifSaved')} />
-      <HeroCard>
+      <SectionHeading title={inForce ? savedTitle : t('outlook.ifSaved')} />
+      <HeroCard tone={inSight ? 'accent' : 'neutral'}>
         <Stack>
           {inForce && floors ? (
-            <Levels accountId={props.accountId} floors={floors} />
+            <Levels accountId={props.accountId} floors={floors} outdated={!inSight} />
           ) : (
             <IfSaved {...props} />
           )}

@@ -6,7 +6,7 @@ import { ChipRow, FieldFrame, FormField, ToggleRow, type FieldProps } from '../u
 
 /** The kinds of control in the rules form, each bound to it by name. */
 
-export type TextPath = FieldPathByValue<RulesDraft, string>;
+type TextPath = FieldPathByValue<RulesDraft, string>;
 
 export function NumberField(props: Omit<FieldProps, 'value' | 'ref'> & { name: TextPath }) {
   const { control } = useFormContext<RulesDraft>();

@@ -3,6 +3,7 @@ export {
   useAccountIds,
   useAccountsLoaded,
   useAccountSummaries,
+  useIsAccountInSight,
   useIsAccountLive,
   usePlans,
   useProtectedCount,

@@ -63,6 +63,12 @@ export function useIsAccountLive(id: string): boolean {
   return useIsCurrent() && streaming;
 }
 
+/** Whether the app hears from the engine, and the engine from the broker. Otherwise figures are the last known. */
+export function useIsAccountInSight(id: string): boolean {
+  const blind = useAccount(id, protectionOf) === 'blind';
+  return useIsAccountLive(id) && !blind;
+}
+
 /** How many accounts are protected, or null unless all of them are live. */
 export function useProtectedCount(): number | null {
   const count = useStore(useDataLayer().stores.accounts, ({ byId, streamedAt }) => {

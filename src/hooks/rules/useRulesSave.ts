@@ -2,7 +2,7 @@ import { useState } from 'react';
 import type { FieldPath } from 'react-hook-form';
 import type { RuleSet, RulesInput, RulesPreview } from '../../../domain/rules';
 import type { RulesDraft } from '../../utils/rulesDraft';
-import { useEdit, useServices } from '../data';
+import { useEdit, useIsAccountInSight, useServices } from '../data';
 import type { DraftControls } from './useRulesDraft';
 
 function needsConfirming(preview: RulesPreview, input: RulesInput, saved: RuleSet | null): boolean {
@@ -21,12 +21,13 @@ export function useRulesSave(
   onSaved: (version: RuleSet) => void,
 ) {
   const { rules } = useServices();
+  const inSight = useIsAccountInSight(accountId);
   const [question, setQuestion] = useState<RulesPreview | null>(null);
 
   const edit = useEdit(async (confirmed: boolean) => {
     if (!confirmed) {
       const preview = await rules.preview(accountId, input);
-      if (needsConfirming(preview, input, saved)) return setQuestion(preview);
+      if (!inSight || needsConfirming(preview, input, saved)) return setQuestion(preview);
     }
     const version = await rules.save(accountId, { ...input, baseVersion });
     setQuestion(null);

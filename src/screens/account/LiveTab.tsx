@@ -13,9 +13,8 @@ import {
 } from '../../components/account';
 import { ChallengeProgress } from '../../components/firm/ChallengeProgress';
 import { Card, HeroCard, Row, SectionHeading, Stack, Text, usePageScrollProps } from '../../components/ui';
-import { useAccount, useIsAccountLive } from '../../hooks/data';
+import { useAccount, useIsAccountInSight } from '../../hooks/data';
 import { space } from '../../theme';
-import { protectionOf } from '../../utils/accountStanding';
 
 function Overview({ accountId }: { accountId: string }) {
   const { t } = useTranslation('account');
@@ -43,8 +42,7 @@ function Overview({ accountId }: { accountId: string }) {
 /** An empty list means "none" only while the broker can be seen. */
 function NoPositions({ accountId }: { accountId: string }) {
   const { t } = useTranslation('account');
-  const blind = useAccount(accountId, protectionOf) === 'blind';
-  const known = useIsAccountLive(accountId) && !blind;
+  const known = useIsAccountInSight(accountId);
   return (
     <Card variant="glass">
       <Text tone="muted" align="center">

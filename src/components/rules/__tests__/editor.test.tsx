@@ -110,6 +110,15 @@ test('never overwrites a version that it has not heard of', async () => {
   expect(stored(fake)).toMatchObject({ version: 2, dailyLossLimit: '300' });
 });
 
+test('claims nothing for an account that Holdline cannot see, and asks before saving blind', async () => {
+  const fake = await open({}, { protection: 'blind', protectionReason: 'feed_lost' });
+  sees('Last known levels');
+  await type(LIMIT, '400');
+  await press('Save rules');
+  sees(/cannot judge this account right now/);
+  expect(stored(fake).version).toBe(1);
+});
+
 test('keeps what is typed while a save is on its way', async () => {
   const fake = await open();
   const save = fake.routes['PUT /accounts/:id/rules'];
@@ -183,4 +192,27 @@ test("copies another account's rules into the form, and saves them only when tol
   await press('Undo');
   await press('Discard');
   expect(field(LIMIT)).toHaveDisplayValue('500');
+});
+
+test('an unlisted firm opens its details, and a first save lands on the protected account', async () => {
+  const account = fakeAccount({
+    rulesVersion: null,
+    startBalance: null,
+    protection: 'no_rules',
+    protectionReason: 'no_rules',
+  });
+  const fake = await renderApp(`${PATH}?programme=other`, createFake({ accounts: [account] }));
+  await type(LIMIT, '300');
+  await type("Firm's overall loss", '8');
+  await press('Live equity', 'radio');
+  await press('Save rules');
+  sees(/enter the peak from your firm's dashboard/);
+  await press('Confirm and save');
+  sees('Protected');
+  expect(stored(fake).firm).toMatchObject({
+    programme: null,
+    daily: null,
+    overall: { pct: '8', trail: 'equity' },
+  });
+  expect(fake.account(ACCOUNT_ID).startBalance).toBe('10000');
 });
