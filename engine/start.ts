@@ -12,11 +12,16 @@ import { addGauges } from './runtime/metrics';
 import { Roster } from './runtime/roster';
 import { createEngineService } from './runtime/service';
 import type { EngineSettings } from './settings';
+import type { ThreadPort } from './storage/calls';
 
 /** Resolves once the engine is in the fleet and has taken back the accounts that were its own. */
-export async function startEngine(settings: EngineSettings, terminals: TerminalHost) {
+export async function startEngine(
+  settings: EngineSettings,
+  terminals: TerminalHost,
+  storageThread: ThreadPort,
+) {
   await migrateDatabase(settings.databaseUrl);
-  const context = createContext(settings, terminals);
+  const context = createContext(settings, terminals, storageThread);
   const { log } = context;
   const roster = new Roster(context);
   const connections = new Connections(context, roster);
@@ -42,7 +47,7 @@ export async function startEngine(settings: EngineSettings, terminals: TerminalH
       await fleet.leave();
       freezes.stop();
       await Promise.all([router.close(), metrics?.close()]);
-      await Promise.all([context.db.$client.end(), context.historyDb.$client.end()]);
+      await Promise.all([context.db.$client.end(), context.storage.close()]);
       log.info('The engine has stopped');
     },
   };

@@ -25,3 +25,9 @@ export const createLog = (name: string, level: string): Logger =>
     },
     pino.destination({ sync: false, maxLength: MOST_UNWRITTEN_BYTES }),
   );
+
+/** One account's or request's stray promise is no reason to leave all the others unguarded. */
+export function logStrayRejections(): void {
+  const log = createLog('process', 'error');
+  process.on('unhandledRejection', (error) => log.error({ err: error }, 'Unhandled rejection'));
+}

@@ -1,6 +1,6 @@
 import { existsSync } from 'node:fs';
 import { DatabaseUnreachable } from '../db/migrate';
-import { createLog } from './log';
+import { createLog, logStrayRejections } from './log';
 import { SettingsError, type Environment } from './settings';
 
 /** On Windows, Ctrl-C, Ctrl-Break and a closing console arrive as the first three. */
@@ -16,8 +16,7 @@ export function runServer(start: (env: Environment) => Promise<{ stop(): Promise
     process.exit(1);
   };
   process.on('uncaughtException', die);
-  // One account's or request's stray promise is no reason to leave all the others unguarded.
-  process.on('unhandledRejection', (error) => log.error({ err: error }, 'Unhandled rejection'));
+  logStrayRejections();
 
   if (existsSync('.env')) process.loadEnvFile();
   const started = Promise.resolve(process.env).then(start).catch(die);

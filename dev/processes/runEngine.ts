@@ -1,8 +1,16 @@
+import { stop as stopBundler } from 'esbuild';
 import type { TerminalHost } from '../../engine/mt5/protocol';
 import { readEngineSettings } from '../../engine/settings';
 import { startEngine } from '../../engine/start';
+import { startStorageThread } from '../../engine/storage/client';
+import { bundle } from '../stack/bundle';
 import { runChild } from './runChild';
 
 /** The real engine, on stand-in terminals. */
 export const runEngine = (terminals: TerminalHost): void =>
-  runChild((env) => startEngine(readEngineSettings(env), terminals));
+  runChild(async (env) => {
+    const settings = readEngineSettings(env);
+    const storageThread = startStorageThread(await bundle('engine/storage/main.ts'), settings);
+    await stopBundler();
+    return startEngine(settings, terminals, storageThread);
+  });

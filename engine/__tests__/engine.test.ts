@@ -6,6 +6,7 @@ import { accounts, credentials } from '../../db/schema/accounts';
 import { events } from '../../db/schema/guarding';
 import { simulatedTerminals } from '../../dev/broker/terminalHost';
 import { eventually, readUntil } from '../../dev/clients/eventually';
+import { bundle } from '../../dev/stack/bundle';
 import { Service } from '../../dev/stack/service';
 import { planInputSchema } from '../../domain/plans/schema';
 import { rulesInputSchema } from '../../domain/rules';
@@ -16,6 +17,7 @@ import { accountRow, addAccount } from '../../test/fleetRows';
 import { Guard } from '../guard/guard';
 import { readEngineSettings } from '../settings';
 import { startEngine } from '../start';
+import { startStorageThread } from '../storage/client';
 
 const secret = () => randomBytes(32).toString('base64url');
 const dayResetTime = `${(new Date().getUTCHours() + 12) % 24}:00`;
@@ -26,7 +28,7 @@ const save = rulesInputSchema.parse({
   timezone: 'UTC',
 });
 
-let database, proxy, db, broker, terminals, running, connection, engine;
+let database, proxy, db, broker, terminals, storageThread, running, connection, engine;
 
 beforeAll(async () => {
   database = await createTestDatabase();
@@ -49,7 +51,8 @@ beforeAll(async () => {
     ENGINE_CAPACITY: '50',
     MT5_SERVERS: 'Holdline-Sim',
   });
-  running = await startEngine(settings, terminals);
+  storageThread = startStorageThread(await bundle('engine/storage/main.ts'), settings);
+  running = await startEngine(settings, terminals, storageThread);
   connection = connectToEngine(running.url, settings.secret, () => undefined);
   engine = connection.engine;
 });
@@ -57,7 +60,7 @@ beforeAll(async () => {
 afterAll(async () => {
   connection.close();
   await running.stop();
-  await Promise.all([broker.stop(), proxy.close(), db.$client.end()]);
+  await Promise.all([storageThread.terminate(), broker.stop(), proxy.close(), db.$client.end()]);
   await database.drop();
 });
 

@@ -1,45 +1,40 @@
-import type { Logger } from 'pino';
+import { isDeepStrictEqual } from 'node:util';
 import type { HistoryImport } from '../../domain/account';
-import type { BrokerHistory, BrokerPosition, BrokerSymbol, FeedEvent } from '../broker';
+import type { BrokerHistory, BrokerSymbol, FeedEvent } from '../broker';
+import type { Claim } from '../fleet/claims';
 import type { HistorySummary, SummaryRequest } from '../guard/contract';
-import { startHistoryWork, summariseHistory, type HistoryWork } from '../history';
+import type { RemoteHistoryWork } from '../storage/client';
 import type { EngineContext } from './context';
 import type { Recorder } from './recorder';
 
 interface Books {
-  accountId: string;
+  claim: Claim;
   broker: BrokerHistory;
   recorder: Recorder;
-  log: Logger;
   onImported(): void;
   onTradesChanged(): void;
+  onClaimLost(): void;
 }
 
 /** Keeps what the stored history needs to know of the feed, and runs the history's background work. */
 export class Bookkeeper {
   readonly symbols = new Map<string, BrokerSymbol>();
   historyImport: HistoryImport | null = null;
-  private positions: BrokerPosition[] = [];
+  openPositionIds: string[] = [];
   private feedIsUp = false;
-  private work: HistoryWork | undefined;
+  private work: RemoteHistoryWork | undefined;
 
   constructor(
     private readonly context: EngineContext,
     private readonly books: Books,
   ) {}
 
-  readonly openPositionIds = (): string[] => this.positions.map(({ id }) => id);
-
   follow(event: Exclude<FeedEvent, { type: 'ticks' }>): void {
     if (event.type === 'symbols') {
       for (const { symbol } of event.symbols) this.symbols.set(symbol.name, symbol);
       return;
     }
-    if (event.type === 'snapshot') {
-      this.positions = event.snapshot.positions;
-      if (!this.work) this.work = this.startWork();
-      else if (!this.feedIsUp) this.work.nudge();
-    }
+    if (event.type === 'snapshot') this.followPositions(event.snapshot.positions.map(({ id }) => id));
     this.feedIsUp = event.type === 'snapshot';
   }
 
@@ -49,20 +44,26 @@ export class Bookkeeper {
 
   readonly summarise = async (request: SummaryRequest): Promise<HistorySummary> => {
     await this.books.recorder.stored();
-    return summariseHistory(this.context.historyDb, this.books.accountId, request);
+    return this.context.storage.summarise(this.books.claim.accountId, request);
   };
 
-  async stop(): Promise<void> {
-    await this.work?.stop();
+  stop(): void {
+    this.work?.stop();
   }
 
-  private startWork(): HistoryWork {
-    const { recorder, onImported, ...account } = this.books;
-    return startHistoryWork({
-      ...account,
-      db: this.context.historyDb,
-      write: (work) => recorder.write(work),
-      openPositionIds: this.openPositionIds,
+  private followPositions(ids: string[]): void {
+    if (!isDeepStrictEqual(ids, this.openPositionIds)) {
+      this.openPositionIds = ids;
+      this.work?.setOpenPositions(ids);
+    }
+    if (!this.work) this.work = this.startWork();
+    else if (!this.feedIsUp) this.work.nudge();
+  }
+
+  private startWork(): RemoteHistoryWork {
+    const { claim, recorder, onImported, ...owner } = this.books;
+    return this.context.storage.startHistoryWork(claim, this.openPositionIds, {
+      ...owner,
       onProgress: (progress) => {
         this.historyImport = progress;
         recorder.add({});

@@ -4,6 +4,7 @@ import { blindSinceOf, recordEvents, type NewEvent } from '../../db/events';
 import { accounts, accountStates } from '../../db/schema/accounts';
 import { exitPlans, ruleSets } from '../../db/schema/guarding';
 import type { AccountUpdate } from '../../domain/socket';
+import { describeError } from '../../server/log';
 import type { BrokerSymbol } from '../broker';
 import { ClaimLost, type Claim } from '../fleet/claims';
 import { DEAL_WINDOW_MS, type GuardRecords } from '../guard/contract';
@@ -35,6 +36,12 @@ export interface Batch extends AccountState {
   rowChanges: Partial<AccountRow> | null;
 }
 
+export interface BatchOutcome {
+  /** What to publish once the batch is known to be stored. A commit may have gone through though its try failed. */
+  updates?: AccountUpdate[];
+  failure?: 'claim_lost' | object;
+}
+
 export type StoredGuard = Pick<GuardSetup, 'memory' | 'deals' | 'blindSince' | 'wasDisconnected'> & {
   row: AccountRow;
 };
@@ -60,13 +67,16 @@ export async function loadGuard(db: Database, accountId: string): Promise<Stored
 const stillOurs = ({ accountId, epoch }: Claim) =>
   sql`select id from accounts where id = ${accountId} and epoch = ${epoch} for no key update`;
 
-export async function holdClaim(tx: Transaction, claim: Claim): Promise<void> {
-  const { rowCount } = await tx.execute(stillOurs(claim));
-  if (rowCount === 0) throw new ClaimLost();
-}
+/** A transaction that only the account's owner can commit. The row's lock makes it take turns with the batches. */
+export const writeUnder = <Value>(db: Database, claim: Claim, work: (tx: Transaction) => Promise<Value>) =>
+  db.transaction(async (tx) => {
+    const { rowCount } = await tx.execute(stillOurs(claim));
+    if (rowCount === 0) throw new ClaimLost();
+    return work(tx);
+  });
 
 /** Checks the epoch and stores the memory in one statement. False if this batch has been stored already. */
-export async function saveState(db: Queryable, claim: Claim, { id, guard }: Batch): Promise<boolean> {
+async function saveState(db: Queryable, claim: Claim, { id, guard }: Batch): Promise<boolean> {
   const save = guard
     ? sql`insert into account_states (account_id, batch_id, memory, live)
         select id, ${id}, ${guard.memoryJson}, ${guard.liveJson} from ours
@@ -81,15 +91,11 @@ export async function saveState(db: Queryable, claim: Claim, { id, guard }: Batc
   return rows[0].fresh;
 }
 
-export const hasRecords = ({ steps, rowChanges }: Batch): boolean =>
+const hasRecords = ({ steps, rowChanges }: Batch): boolean =>
   rowChanges !== null || steps.some((step) => Object.values(step).some((list) => list.length > 0));
 
 /** Answers with what to publish once the transaction has committed. */
-export async function saveRecords(
-  tx: Transaction,
-  accountId: string,
-  batch: Batch,
-): Promise<AccountUpdate[]> {
+async function saveRecords(tx: Transaction, accountId: string, batch: Batch): Promise<AccountUpdate[]> {
   const all = <Item>(list: (step: Partial<StepRecords>) => Item[] | undefined) =>
     batch.steps.flatMap((step) => list(step) ?? []);
   const updates: AccountUpdate[] = [];
@@ -130,4 +136,18 @@ export async function saveRecords(
     for (const event of saved) updates.push({ type: 'event', event });
   }
   return updates;
+}
+
+/** One try. A batch that has been stored already is left as it is. */
+export async function storeBatch(db: Database, claim: Claim, batch: Batch): Promise<BatchOutcome> {
+  const outcome: BatchOutcome = {};
+  const saveAll = async (tx: Transaction) => {
+    if (await saveState(tx, claim, batch)) outcome.updates = await saveRecords(tx, claim.accountId, batch);
+  };
+  try {
+    await (hasRecords(batch) ? db.transaction(saveAll) : saveState(db, claim, batch));
+  } catch (error) {
+    outcome.failure = error instanceof ClaimLost ? 'claim_lost' : describeError(error);
+  }
+  return outcome;
 }

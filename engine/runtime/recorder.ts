@@ -1,20 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import pLimit from 'p-limit';
 import type { Logger } from 'pino';
 import type { Transaction } from '../../db/client';
 import type { AccountUpdate } from '../../domain/socket';
 import { ClaimLost, type Claim } from '../fleet/claims';
 import type { EngineContext } from './context';
-import {
-  hasRecords,
-  holdClaim,
-  saveRecords,
-  saveState,
-  type AccountRow,
-  type AccountState,
-  type Batch,
-  type StepRecords,
-} from './guardStore';
+import { writeUnder, type AccountRow, type AccountState, type Batch, type StepRecords } from './guardStore';
 import { pause } from './waiting';
 
 const RETRY_MS = 250;
@@ -41,10 +31,9 @@ export class Recorder {
   private lastBatch = Promise.resolve(true);
   private failures = 0;
   private abandoned = false;
-  private readonly oneAtATime = pLimit(1);
 
   constructor(
-    private readonly context: Pick<EngineContext, 'db' | 'lanes' | 'lease' | 'background'>,
+    private readonly context: Pick<EngineContext, 'db' | 'storage' | 'lanes' | 'lease' | 'background'>,
     private readonly claim: Claim,
     private storedRow: AccountRow,
     private readonly account: Recorded,
@@ -72,17 +61,9 @@ export class Recorder {
 
   /** One try at other work on this account, under the same epoch and never beside a batch. */
   write<Value>(work: (tx: Transaction) => Promise<Value>): Promise<Value> {
-    const { db, lanes, background } = this.context;
-    const attempt = async () => {
-      await background.turn();
-      if (this.abandoned) throw new ClaimLost();
-      return db.transaction(async (tx) => {
-        await holdClaim(tx, this.claim);
-        return work(tx);
-      });
-    };
+    const { db, lanes } = this.context;
     return lanes
-      .history(() => this.oneAtATime(attempt))
+      .accounts(() => (this.abandoned ? Promise.reject(new ClaimLost()) : writeUnder(db, this.claim, work)))
       .catch((error) => {
         if (error instanceof ClaimLost) this.giveUp(error);
         throw error;
@@ -100,27 +81,22 @@ export class Recorder {
   }
 
   private async storePending(): Promise<boolean> {
-    const { db, lanes, lease, background } = this.context;
+    const { storage, lanes, lease, background } = this.context;
     let batch: Batch | undefined;
     // Kept across attempts: if a commit went through unanswered, these are still to be published.
     let updates: AccountUpdate[] = [];
     const attempt = async () => {
       await background.turn();
-      const taken = (batch ??= this.takeBatch());
-      if (!hasRecords(taken)) return void (await saveState(db, this.claim, taken));
-      await db.transaction(async (tx) => {
-        if (await saveState(tx, this.claim, taken))
-          updates = await saveRecords(tx, this.claim.accountId, taken);
-      });
+      return storage.storeBatch(this.claim, (batch ??= this.takeBatch()));
     };
 
     for (; !this.abandoned; await pause(RETRY_MS)) {
       if (!lease.isHeld()) continue;
-      try {
-        await this.oneAtATime(() => lanes.records(attempt));
-      } catch (error) {
-        if (!batch || error instanceof ClaimLost) throw error;
-        this.noteFailure(error);
+      const outcome = await lanes.records(attempt);
+      if (outcome.failure === 'claim_lost') throw new ClaimLost();
+      updates = outcome.updates ?? updates;
+      if (outcome.failure) {
+        this.noteFailure(outcome.failure);
         continue;
       }
       this.unstoredSteps = this.pending.length;

@@ -74,12 +74,12 @@ export class AccountRunner {
       onBroken: (error) => this.fail(error),
     });
     this.bookkeeper = new Bookkeeper(context, {
-      accountId,
+      claim,
       broker: session.link.history,
       recorder: this.recorder,
-      log,
       onImported: () => this.step({ type: 'history_imported' }),
       onTradesChanged: () => this.publisher.publish({ type: 'trades_changed' }),
+      onClaimLost: () => this.fail(new ClaimLost()),
     });
   }
 
@@ -156,7 +156,7 @@ export class AccountRunner {
     this.isRunning = false;
     this.alarm.cancel();
     this.charts?.close();
-    void this.bookkeeper.stop();
+    this.bookkeeper.stop();
   }
 
   fail(error: unknown): void {
@@ -220,7 +220,7 @@ export class AccountRunner {
       guard: live && { memoryJson: JSON.stringify(this.guard.memory()), liveJson: JSON.stringify(live) },
       row: { currency: live?.currency ?? null, startBalance: live?.startBalance ?? null, historyImport },
       symbols,
-      openPositionIds: openPositionIds(),
+      openPositionIds,
     };
   }
 

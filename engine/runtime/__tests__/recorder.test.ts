@@ -9,6 +9,7 @@ import { startDatabaseProxy } from '../../../test/databaseProxy';
 import { accountRow, addAccount } from '../../../test/fleetRows';
 import { ClaimLost } from '../../fleet/claims';
 import { Background } from '../background';
+import { storeBatch } from '../guardStore';
 import { Recorder } from '../recorder';
 import { waitWhile } from '../waiting';
 
@@ -38,7 +39,8 @@ async function openRecorder(poolOptions = {}) {
 
   const context = {
     db,
-    lanes: { records: pLimit(1), history: pLimit(1) },
+    storage: { storeBatch: (claim, batch) => storeBatch(db, claim, batch) },
+    lanes: { records: pLimit(1), accounts: pLimit(1) },
     lease: { isHeld: () => true },
     background: new Background(),
   };
