@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import { Logger, run, type Task } from 'graphile-worker';
 import type { JobName, JobPayloads } from '../db/jobs';
 import type { ApiContext } from './context';
@@ -40,7 +41,9 @@ export function runningJobs(name: string, jobs: Jobs, { urgentDb, log, metrics }
     const stop = () => void runner.stop().catch(() => undefined);
     if (signal.aborted) stop();
     signal.addEventListener('abort', stop);
-    await runner.promise.finally(() => signal.removeEventListener('abort', stop));
+    // A runner that gives up with other jobs under way may never settle its promise.
+    const gaveUp = once(runner.events, 'pool:fatalError').then(stop);
+    await Promise.race([runner.promise, gaveUp]).finally(() => signal.removeEventListener('abort', stop));
   }
   return { name: `run ${name} jobs`, restMs: 1_000, run: runUntil };
 }

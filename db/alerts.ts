@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import { and, desc, eq, inArray, lt, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gt, inArray, lt, sql, type SQL } from 'drizzle-orm';
 import type { BlindReason } from '../domain/account';
 import { EVENT_TYPE_OF, type CodedEvent, type EventCode, type EventType } from '../domain/events/catalogue';
 import type { Queryable } from './client';
@@ -13,6 +13,9 @@ export type StoredEvent = Omit<EventRow, 'code' | 'params'> & CodedEvent;
 
 /** An all-clear waits this long, so that a flapping feed makes one alert and one all-clear. */
 const SETTLE_SECONDS = 30;
+
+/** One move can stop out a whole grid of positions, each with an event of its own. */
+const BURST_MS = 10_000;
 
 /** Trouble that has had no all-clear is not reported again any sooner. */
 export const REMIND_AFTER_MS = 3_600_000;
@@ -46,6 +49,16 @@ export async function newestEvent(db: Queryable, accountId: string, codes: Event
     .orderBy(desc(events.at), desc(events.sequence))
     .limit(1);
   return row as StoredEvent | undefined;
+}
+
+async function continuesBurst(db: Queryable, event: StoredEvent): Promise<boolean> {
+  if (!('symbol' in event.params)) return false;
+  const justBefore = and(
+    lt(events.sequence, event.sequence),
+    gt(events.at, new Date(event.at.getTime() - BURST_MS)),
+    sql`${events.params} ->> 'symbol' = ${event.params.symbol}`,
+  );
+  return (await newestEvent(db, event.accountId, [event.code], justBefore)) !== undefined;
 }
 
 export async function queueDelivery(db: Queryable, eventId: string): Promise<void> {
@@ -82,7 +95,8 @@ export async function queueAlerts(db: Queryable, recorded: StoredEvent[]): Promi
   for (const event of recorded) {
     const trouble = TROUBLES.find((codes) => codes.includes(event.code));
     if (trouble) await followTrouble(db, event, trouble);
-    else if (deservesAlert(event, hasBreach)) await queueDelivery(db, event.id);
+    else if (deservesAlert(event, hasBreach) && !(await continuesBurst(db, event)))
+      await queueDelivery(db, event.id);
   }
 }
 

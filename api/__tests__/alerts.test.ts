@@ -129,6 +129,22 @@ test('a close that keeps failing alerts once, and what the trader did alerts nev
   expect(await titles()).toEqual(['Gold 100k: XAUUSD will not close']);
 });
 
+test('a grid that is stopped out alerts once, and another symbol or a later loss alerts again', async () => {
+  const { raise, phone } = await alertable();
+  const loss = (symbol, secondsAgo) => ({
+    code: 'per_trade_breach',
+    params: { ...BREACH.params, positionId: randomUUID(), symbol, side: 'buy' },
+    at: Date.now() - secondsAgo * 1_000,
+  });
+  const [first, second, third] = [61, 61, 60].map((secondsAgo) => loss('EURUSD', secondsAgo));
+  await raise(first, second);
+  await raise(third, loss('XAUUSD', 60), loss('EURUSD', 0));
+  await settle();
+
+  const symbols = (await phone.pushes()).map(({ body }) => /[A-Z]{6}/.exec(body)[0]);
+  expect(symbols.sort()).toEqual(['EURUSD', 'EURUSD', 'XAUUSD']);
+});
+
 test('each channel can be off, and an unconfirmed address gets no alerts', async () => {
   const [noPush, noMail, unconfirmed] = await Promise.all([alertable(), alertable(), alertable()]);
   await noPush.trader.patch('/me', { pushAlerts: false });
