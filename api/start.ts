@@ -21,9 +21,18 @@ import { repeat } from './repeat';
 import type { ApiSettings } from './settings';
 import { SocketHub } from './socket/hub';
 
-const POOL = { max: 8, query_timeout: 10_000 };
+const poolOf = (max: number, deadlineMs: number): PoolConfig => ({
+  max,
+  // PostgreSQL gives up first, or a query that we had abandoned would go on loading it.
+  statement_timeout: deadlineMs,
+  query_timeout: deadlineMs + 1_000,
+  // An API that froze holding an account's row would keep every engine from claiming it.
+  idle_in_transaction_session_timeout: deadlineMs,
+});
+
+const POOL = poolOf(8, 10_000);
 /** Each of the two job runners keeps one. A flatten that cannot be checked soon had better be refused. */
-const URGENT_POOL = { max: 4, query_timeout: 4_000 };
+const URGENT_POOL = poolOf(4, 4_000);
 
 /** How long a stop waits for requests. A connect that it cuts short still finishes on its engine. */
 const DRAIN_MS = 5_000;

@@ -1,6 +1,7 @@
 import type { Logger } from 'pino';
 import type { Outcome } from '../../domain/refusal';
 import type { AccountRef } from '../../engine/rpc/service';
+import { within } from '../../server/within';
 import type { OwnedAccount } from '../accounts/store';
 import { ApiError, valueOrThrow } from '../http/errors';
 import { connectToEngine, type EngineClient, type EngineConnection } from './connection';
@@ -24,18 +25,12 @@ export class Engines {
 
   /** Gives the call's value, or throws its refusal as an `ApiError`. */
   async call<Value>(account: Target, ask: EngineCall<Value>, deadlineMs = CALL_DEADLINE_MS): Promise<Value> {
-    const answer = this.reach(account, ask);
-    let timer: NodeJS.Timeout | undefined;
-    const deadline = new Promise<never>((_, reject) => {
-      timer = setTimeout(() => reject(new Error(`No answer in ${deadlineMs} ms`)), deadlineMs);
-    });
-    const outcome = await Promise.race([answer, deadline])
-      .catch((error: unknown) => {
-        this.log.warn({ err: error, accountId: account.id }, 'A call to an engine failed');
-        throw new ApiError('engine_unavailable');
-      })
-      .finally(() => clearTimeout(timer));
-    return valueOrThrow(outcome);
+    const fail = (cause: unknown): never => {
+      this.log.warn({ err: cause, accountId: account.id }, 'A call to an engine failed');
+      throw new ApiError('engine_unavailable');
+    };
+    const outcome = await within(deadlineMs, this.reach(account, ask)).catch(fail);
+    return valueOrThrow(outcome ?? fail(`No answer in ${deadlineMs} ms`));
   }
 
   /** A subscription's values. It simply ends when there is no engine, or no more connection to it. */

@@ -1,8 +1,11 @@
 import { and, gt, not } from 'drizzle-orm';
 import { engineIsAlive, epochsOf } from '../../db/fleet';
 import { engines as engineRows } from '../../db/schema/fleet';
+import { within } from '../../server/within';
 import type { ApiContext } from '../context';
 import type { Chore } from '../repeat';
+
+const ANSWER_MS = 1_000;
 
 /** An engine that stops in good order gives up its capacity first. */
 const hasVanished = and(not(engineIsAlive), gt(engineRows.capacity, 0));
@@ -17,7 +20,7 @@ export function epochRelay({ urgentDb: db, engines }: ApiContext): Chore {
     await Promise.allSettled(
       vanished.map(async ({ id: engineId, url }) => {
         const epochs = await epochsOf(db, engineId);
-        await engines.at(url).heedEpochs.mutate({ engineId, epochs });
+        await within(ANSWER_MS, engines.at(url).heedEpochs.mutate({ engineId, epochs }));
       }),
     );
   }

@@ -6,7 +6,7 @@ import { ApiError } from './errors';
 /** Whatever goes wrong in a request, the answer has the one error shape. */
 
 /** A network fault, or PostgreSQL's classes for a lost connection, no resources, and a shutdown or timeout. */
-const OUTAGE_CODE = /^(E(CONN|PIPE|TIMEDOUT|HOST|NET|NOTFOUND|AI_)|08|53|57|55000)/;
+const OUTAGE_CODE = /^(E(CONN|PIPE|TIMEDOUT|HOST|NET|NOTFOUND|AI_)|08|25P03|53|57|55000)/;
 /** node-postgres gives its own faults no code. */
 const OUTAGE_MESSAGE = /Connection terminated|trying to connect|Query read timeout|not queryable/;
 const FOREIGN_KEY_VIOLATION = '23503';

@@ -8,10 +8,10 @@ import {
 import type { ExitPlan, PlanDraft } from '../../domain/plans/schema';
 import { refuse, succeed, type Outcome } from '../../domain/refusal';
 import type { RuleSet, RulesPreview, RulesSave } from '../../domain/rules';
+import { within } from '../../server/within';
 import type { BrokerHistory } from '../broker';
 import type { GuardCommand, GuardRecords } from '../guard/contract';
 import type { AccountRunner } from './runner';
-import { within } from './waiting';
 
 /** What a trader asks of a running account. */
 

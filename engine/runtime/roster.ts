@@ -1,11 +1,12 @@
 import { NO_ENGINE, reportNoEngine } from '../../db/events';
+import { within } from '../../server/within';
 import { ClaimLost, isClaim, type NewClaim } from '../fleet/claims';
 import { admit, findAccount, markFailed } from './connectionStore';
 import type { EngineContext } from './context';
 import { loadGuard } from './guardStore';
 import { AccountRunner, type RunnerEnd, type RunnerOptions } from './runner';
 import { BrokerSession } from './session';
-import { waitWhile, within } from './waiting';
+import { waitWhile } from './waiting';
 
 /** Watchers get the last events if those commit this soon. They must not see a stopped account as protected. */
 const LAST_UPDATES_MS = 250;

@@ -16,6 +16,7 @@ export function FlattenSheet({ accountId, visible, onClose }: AccountSheetProps)
     onClose();
   }
 
+  const obstacle = flatten.disabledReason ?? flatten.error;
   return (
     <ConfirmSheet
       visible={visible}
@@ -27,7 +28,7 @@ export function FlattenSheet({ accountId, visible, onClose }: AccountSheetProps)
       onConfirm={confirm}
       busy={flatten.busy}
       disabled={flatten.disabledReason !== undefined}
-      error={flatten.disabledReason ?? flatten.error}
+      error={obstacle && `${obstacle} ${t('flatten.otherWay')}`}
     >
       <Well>
         <Row justify="space-between" wrap>

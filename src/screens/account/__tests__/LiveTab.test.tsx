@@ -49,7 +49,7 @@ test('flattens only after a confirmation, and says so when that fails', async ()
   for (const fault of ['server_error', 'timeout', 'network'] as const) {
     fake.fail(fault, 'flatten');
     await press('Close everything');
-    expect(screen.getByRole('alert')).toBeOnTheScreen();
+    expect(screen.getByRole('alert')).toHaveTextContent(/close your positions in MetaTrader/);
     expect(screen.queryByText('Closing all positions')).toBeNull();
   }
 
