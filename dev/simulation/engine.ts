@@ -38,7 +38,8 @@ export class Engine {
     world.note('engine', 'starts');
     this.guard = new Guard(setup, world.now);
     this.terminal = new Terminal(account, scenario.isPolled, (event) => this.step(event));
-    this.step({ type: 'storage', reachable: this.isStorageUp });
+    if (!this.isStorageUp) this.step({ type: 'storage', reachable: false });
+    this.step({ type: 'history_imported' });
   }
 
   crash(kind: Happening, downMs: number): void {

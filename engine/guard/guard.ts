@@ -72,14 +72,19 @@ export class Guard {
   step(input: GuardInput, now: number): GuardEffects {
     const { state } = this;
     const out = (state.out = new Outbox());
-    const isWakeDue = now >= state.wakeAt;
+    const isUpToDate = now < state.wakeAt && !state.blind;
     state.now = now;
 
-    if (input.type === 'ticks' && !isWakeDue && !state.blind) {
+    if (input.type === 'ticks' && isUpToDate) {
       this.onTicks(input.ticks);
       if (this.closer.isBusy) this.closer.dispatch();
-    } else if (input.type === 'order_result' && !isWakeDue && !state.blind) {
+    } else if (input.type === 'order_result' && isUpToDate) {
       this.takeAnswer(input.orderId, input.result);
+    } else if (input.type === 'symbols' && isUpToDate) {
+      // Their snapshot comes next. A review now would set stops on positions that have since changed.
+      this.take(input);
+      this.judge.judgePrices();
+      this.closer.dispatch();
     } else {
       this.passTime();
       if (input.type !== 'ticks') this.take(input);

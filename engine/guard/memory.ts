@@ -75,6 +75,8 @@ export interface CloseIntent {
   target: string;
   mark: CloseMark;
   decidedPrice: string;
+  /** Of the holding for which it was decided. */
+  heldSince: number;
 }
 
 /** A close that we sent and whose deals have not all come. */

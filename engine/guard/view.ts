@@ -8,7 +8,6 @@ import {
   type Position,
 } from '../../domain/account';
 import { dec, larger, percentOf, ZERO, type Decimal } from '../../domain/decimal';
-import { isBetter } from '../../domain/plans/levels';
 import type { DayFigures } from './account/day';
 import type { Holding } from './account/holding';
 import type { Closer } from './closing/closer';
@@ -77,11 +76,10 @@ function dayOf(state: GuardState, { day, start, realized }: DayFigures): DayStat
   };
 }
 
-function positionOf(state: GuardState, plans: Plans, holding: Holding, exits: RuleExit[]): Position {
+function positionOf(state: GuardState, plans: Plans, holding: Holding, exit: RuleExit | null): Position {
   const { position, market, side } = holding;
   const running = plans.on(holding);
   const digits = market.spec?.digits ?? position.openPrice.decimalPlaces() ?? 0;
-  const nearestExit = exits.find(({ price }) => !exits.some((other) => isBetter(side, other.price, price)));
   const trailingStop = running?.progress.trailStop ?? null;
   return {
     id: position.id,
@@ -98,7 +96,7 @@ function positionOf(state: GuardState, plans: Plans, holding: Holding, exits: Ru
     tp: text(position.tp),
     slIsBackstop: isBackstop(holding),
     floatingPnl: holding.pnl.toString(),
-    guardPrice: text(nearestExit?.price.decimalPlaces(digits)),
+    guardPrice: text(exit?.price.decimalPlaces(digits)),
     planId: running?.plan.id ?? null,
     trailingActive: trailingStop !== null,
     trailingStop,
@@ -115,7 +113,7 @@ export function viewOf(
   const { book, memory, deals, startBalance } = state;
   const { snapshot } = book;
   const situation = limits && situationOf(state, limits);
-  const ruleExitsOf = situation && ruleExitsIn(situation);
+  const ruleExitOf = situation && ruleExitsIn(situation);
   const locks = locksOf(state);
   const targetPct = memory.ruleSet?.firm?.targetPct;
   const notYetBooked = figures?.unexplained.isZero() ? book.awaited.pnl : ZERO;
@@ -143,7 +141,7 @@ export function viewOf(
         ? null
         : memory.daysTraded + Number(deals.totalsSince(memory.day.start).hasEntries),
     positions: book.holdings.map((holding) =>
-      positionOf(state, plans, holding, ruleExitsOf?.(holding) ?? []),
+      positionOf(state, plans, holding, ruleExitOf && ruleExitOf(holding)),
     ),
     pendingOrders: snapshot?.orders.filter((order) => order.pending).length ?? 0,
   };

@@ -41,6 +41,15 @@ export interface Booked {
 export const total = <Item>(items: Item[], amount: (item: Item) => number): number =>
   items.reduce((sum, item) => sum + amount(item), 0);
 
+/** A server charges swaps at its midnight, at the standing price. The simulated one does so with the next tick. */
+export function withPresentSwaps(moment: Moment): Moment {
+  const holdings = moment.holdings.map((held) => ({
+    ...held,
+    pnl: held.pnl - held.swap + held.trade.position.swap,
+  }));
+  return { ...moment, holdings, floating: total(holdings, ({ pnl }) => pnl) };
+}
+
 /** The broker's own truth, moment by moment, in the broker's own arithmetic. */
 export class Books {
   /** By MT5's identifier. */

@@ -4,7 +4,7 @@ import { markOf } from '../../../engine/ledger/magic';
 import { amountOf, type AccountListener } from '../../broker/core/account';
 import { Entry, OrderState, OrderType, Reason, type Deal, type Order } from '../../broker/core/records';
 import type { World } from '../world';
-import { Books, total, type Moment } from './books';
+import { Books, total, withPresentSwaps, type Moment } from './books';
 import { Duties } from './duties';
 import { checkFigures } from './figures';
 import { Locks } from './locks';
@@ -73,7 +73,9 @@ export class Referee implements AccountListener {
     const { books } = this;
     this.rulebook.passTime();
     if (changed) this.noteCauses(books.repriced());
+    const before = books.latest;
     const moment = books.takeMoment();
+    if (changed) this.noteCauses(withPresentSwaps(before));
     this.noteCauses(moment);
     this.unpolled?.push(moment);
   }

@@ -61,6 +61,16 @@ test('a stop that the trader sets while the backstop is on its way is put back',
   expect(desk.requests.map(({ sl }) => sl)).toEqual([1.0945, 1.099]);
 });
 
+test('each close whose deal is late keeps the value that it had', () => {
+  const desk = deskWith({ dailyLossLimit: 300 });
+  const id = desk.open('buy', 5);
+  desk.lag('deals', 'balance');
+  desk.close(id, { volume: 4 });
+  desk.pips(-10);
+  desk.close(id);
+  expect(desk.view).toMatchObject({ lockState: 'active', equity: '9900' });
+});
+
 describe('on a netting account', () => {
   function withCloseOnItsWay() {
     const desk = deskWith({ perTradeMax: 100 }, NETTING);
@@ -97,6 +107,20 @@ describe('on a netting account', () => {
     desk.reconnect();
     desk.pips(-10);
     expect([desk.volumes, desk.plans.get('plan').status]).toEqual([[2], 'done']);
+  });
+
+  test('a flatten that is decided for the second trade outlasts the news of the reversals', () => {
+    const desk = deskWith({}, NETTING);
+    const id = desk.open('buy', 1);
+    desk.loseFeed();
+    desk.reverse(id, 1);
+    desk.reverse(id, 2);
+    Object.assign(desk, { historyHangs: true, answer: () => 10006 }).reconnect();
+    desk.step({ type: 'flatten' });
+    desk.step({ type: 'history', deals: desk.deals });
+    desk.answer = () => undefined;
+    desk.pass(1_000);
+    expect(desk.closes).toEqual(['2 manual']);
   });
 
   test('a list that lags two reversals does not bring the first trade back', () => {
@@ -175,6 +199,27 @@ test("a deal made before the reset that comes after it is part of the day's star
   expect(desk.view.day).toMatchObject({ startBalance: '10300', startEquity: '10300', realizedPnl: '0' });
 });
 
+test('a loss taken before the reset does not lock the new day while its deal is late', () => {
+  const desk = deskWith({ dailyLossLimit: 100 }, { at: '2027-01-07T23:59:59.500Z' });
+  desk.open('buy', 1);
+  desk.lag('deals', 'balance');
+  desk.pips(-15);
+  desk.pass(600);
+  expect([desk.volumes, desk.view.lockState, desk.view.day.startEquity]).toEqual([[], 'active', '9850']);
+});
+
+test("a symbol's record sets no stop ahead of the snapshot that it comes with", () => {
+  const desk = deskWith({ dailyLossLimit: 500, backstop: true });
+  desk.open('buy', 1);
+  desk.open('buy', 1, { symbol: 'GBPUSD' });
+  desk.pass(60_000);
+  desk.ticks([['GBPUSD', 1.298]]);
+  desk.step({ type: 'symbols', symbols: [{ symbol: desk.spec('EURUSD'), worth: null }] });
+  expect(desk.requests).toHaveLength(2);
+  desk.publish();
+  expect(desk.requests).toHaveLength(3);
+});
+
 describe('after a reset that we missed, a percentage limit', () => {
   function backAt(pips, quotesAtReset) {
     const desk = deskWith({ dailyLossLimit: 2, dailyLossMode: 'pct', perTradeMax: 2, perTradeMode: 'pct' });
@@ -247,8 +292,34 @@ describe('a plan', () => {
     expect(desk.closes).toEqual(['0.6 tp_level']);
   });
 
+  test('that is stopped out also takes an addition that only the history shows', () => {
+    const desk = deskWith({}, NETTING);
+    desk.plan({ positionId: desk.open('buy', 1), levels: [['sl', 10, 100]] });
+    desk.stop();
+    desk.lag('positions');
+    desk.open('buy', 2);
+    desk.pips(-10);
+    desk.historyHangs = true;
+    desk.start().step({ type: 'history', deals: desk.deals });
+    desk.catchUp();
+    expect(desk.volumes).toEqual([]);
+  });
+
+  test('does not close twice when the list lags and the history is still being read', () => {
+    const desk = deskWith({});
+    const id = desk.open('buy', 1);
+    desk.plan({ positionId: id, levels: [['tp', 10, 50]] });
+    desk.answer = () => 'hold';
+    desk.pips(10);
+    desk.execute(desk.held[0].request, 0.3);
+    Object.assign(desk, { historyHangs: true, answer: () => undefined }).lag('positions');
+    desk.restart().pass(4_000);
+    expect(desk.volumes).toEqual([0.5]);
+  });
+
   test('whose attachment a crash lost does not fire its first level again', () => {
     const desk = deskWith({});
+    desk.plan({ planId: 'wrong side', levels: [['tp', 1.09, 100, { triggerUnit: 'price' }]] });
     desk.plan({
       levels: [
         ['tp', 10, 50],
@@ -265,14 +336,19 @@ describe('a plan', () => {
     expect(desk.volumes).toEqual([0.25]);
   });
 
-  test("goes on at once after a partial fill, whatever the last engine's close left unfilled", () => {
-    const desk = deskWith({});
-    desk.plan({ positionId: desk.open('buy', 1), levels: [['tp', 10, 50]] });
-    desk.answer = () => 'hold';
-    desk.pips(10);
-    desk.execute(desk.held[0].request, 0.1);
-    desk.answer = (request) => desk.execute(request, Math.min(request.volume, 0.3));
-    desk.restart().pass(3_000);
-    expect(desk.volumes).toEqual([0.5]);
-  });
+  test.each([false, true])(
+    "goes on after a partial fill, whatever the last engine's close left (history hangs: %s)",
+    (hangs) => {
+      const desk = deskWith({});
+      desk.plan({ positionId: desk.open('buy', 1), levels: [['tp', 10, 50]] });
+      desk.answer = () => 'hold';
+      desk.pips(10);
+      desk.execute(desk.held[0].request, 0.1);
+      desk.answer = (request) => desk.execute(request, Math.min(request.volume, 0.3));
+      desk.historyHangs = hangs;
+      desk.pass(100);
+      desk.restart().pass(3_000);
+      expect(desk.volumes).toEqual([0.5]);
+    },
+  );
 });

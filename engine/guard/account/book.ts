@@ -69,11 +69,6 @@ export class Book {
     return !this.byKey.has(key) && !this.awaited.has(key);
   }
 
-  /** The next `reconcile` takes the position with this key for a new one. */
-  forget(key: string): void {
-    this.byKey.delete(key);
-  }
-
   learnSymbols(symbols: HeldSymbol[]): { termsChanged: boolean } {
     let termsChanged = false;
     for (const { symbol, worth } of symbols) {

@@ -35,17 +35,19 @@ export function figuresOf(state: GuardState, day: DayMemory): DayFigures | null 
   const { book, deals } = state;
   if (!book.snapshot || day.openingBalance === null) return null;
   const { realized, balanceChange, cashDeals } = deals.totalsSince(day.start);
-  const bookedBalance = balanceChange.plus(day.openingBalance);
+  // What closed before the reset is yesterday's, even while its deal is late.
+  const yesterdays = book.awaited.pnlBefore(day.start);
+  const bookedBalance = balanceChange.plus(day.openingBalance).plus(yesterdays);
 
   // An account that was funded today starts its day with that deposit.
-  let opening = dec(day.openingBalance);
+  let opening = bookedBalance.minus(balanceChange);
   for (const deal of cashDeals.toSorted(inDealOrder))
     if (opening.lte(0)) opening = opening.plus(balanceChangeOf(deal));
   const balance = dec(day.correctedBalance ?? opening);
 
-  const unexplained = book.snapshot.balance.minus(bookedBalance);
-  const awaited = book.awaited.pnl;
-  const missing = unexplained.isZero() ? awaited : unexplained;
+  const unexplained = book.snapshot.balance.minus(bookedBalance).plus(yesterdays);
+  const awaited = book.awaited.pnl.minus(yesterdays);
+  const missing = unexplained.isZero() ? awaited : unexplained.minus(yesterdays);
   return {
     day,
     start: {
@@ -98,11 +100,12 @@ export function dayUnder(state: GuardState, reset: DayReset): DayMemory {
   const figures = figuresOf(state, memory.day);
   if (state.blind || !figures) return day;
 
-  day.openingBalance = figures.bookedBalance.minus(deals.totalsSince(day.start).balanceChange).toString();
+  const booked = figures.bookedBalance.minus(state.book.awaited.pnlBefore(memory.day.start));
+  day.openingBalance = booked.minus(deals.totalsSince(day.start).balanceChange).toString();
   day.rebuilt = memory.day.rebuilt;
   if (period.start >= memory.day.end && now - period.start <= RESET_SEEN_WITHIN_MS) {
-    day.openingFloating = state.book.floating.plus(state.book.awaited.pnl).toString();
-    day.openingSeen = state.book.awaited.expiresAt === Infinity;
+    day.openingFloating = state.book.floating.toString();
+    day.openingSeen = true;
   }
   return day;
 }

@@ -83,9 +83,9 @@ export class Holding {
     return { positionId: this.position.id, symbol: this.position.symbol, side: this.side };
   }
 
-  /** What an adverse move of 1.0 costs now; null until the broker has said. */
-  get lossPerPrice(): Decimal | null {
-    return this.perPrice && this.perPrice.loss.times(this.conversionDrift(this.price));
+  /** Roughly what an adverse move of 1.0 costs now; 0 until the broker has said. */
+  get lossPerPrice(): number {
+    return this.perPrice ? this.perPrice.loss.toNumber() * this.conversionDrift(this.price) : 0;
   }
 
   /** Takes the broker's latest word. `volume` is less than the position's while its deals run ahead of it. */
@@ -126,7 +126,8 @@ export class Holding {
   }
 
   revalue(): void {
-    this.pnl = this.profitAt(this.price).plus(this.offset);
+    const profit = this.profitAt(this.price);
+    this.pnl = this.offset.isZero() ? profit : profit.plus(this.offset);
   }
 
   /** One from before the position opened has been mended, though we may not have been watching. */

@@ -64,8 +64,8 @@ export function volumeAfterDeals(position: BrokerPosition, deals: Deal[], now: n
 interface Vanished {
   positionId: string;
   side: Side;
-  volume: Decimal;
-  pnlPerLot: Decimal;
+  /** Oldest first, each at its value when it went. */
+  parts: { volume: Decimal; pnlPerLot: Decimal; wentAt: number }[];
   expiresAt: number;
 }
 
@@ -74,7 +74,15 @@ export class AwaitedDeals {
   private readonly vanished = new Map<string, Vanished>();
 
   get pnl(): Decimal {
-    return sumOf(this.vanished.values(), ({ volume, pnlPerLot }) => volume.times(pnlPerLot).decimalPlaces(2));
+    return this.pnlBefore(Infinity);
+  }
+
+  pnlBefore(time: number): Decimal {
+    if (this.vanished.size === 0) return ZERO;
+    const parts = [...this.vanished.values()].flatMap((entry) =>
+      entry.parts.filter(({ wentAt }) => wentAt < time),
+    );
+    return sumOf(parts, ({ volume, pnlPerLot }) => volume.times(pnlPerLot).decimalPlaces(2));
   }
 
   /** Infinity when no deal is awaited. */
@@ -91,8 +99,10 @@ export class AwaitedDeals {
     this.vanished.set(key, {
       positionId: position.id,
       side: position.side,
-      volume: volume.minus(left).plus(this.vanished.get(key)?.volume ?? ZERO),
-      pnlPerLot: pnl.div(volume),
+      parts: [
+        ...(this.vanished.get(key)?.parts ?? []),
+        { volume: volume.minus(left), pnlPerLot: pnl.div(volume), wentAt: now },
+      ],
       expiresAt: now + LONGEST_LAG_MS,
     });
   }
@@ -104,8 +114,13 @@ export class AwaitedDeals {
   settle(newDeals: Deal[], now: number): void {
     for (const [key, entry] of this.vanished) {
       const own = newDeals.filter((deal) => deal.positionId === entry.positionId);
-      entry.volume = entry.volume.minus(exitVolume(own, entry.side));
-      if (entry.volume.lte(0) || now >= entry.expiresAt) this.vanished.delete(key);
+      let shown = exitVolume(own, entry.side);
+      for (const part of entry.parts) {
+        const settled = smaller(shown, part.volume);
+        [part.volume, shown] = [part.volume.minus(settled), shown.minus(settled)];
+      }
+      if (entry.parts.every(({ volume }) => volume.isZero()) || now >= entry.expiresAt)
+        this.vanished.delete(key);
     }
   }
 }

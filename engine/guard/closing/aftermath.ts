@@ -15,7 +15,10 @@ import type { GuardState } from '../state';
 /** Matches one of our deals to the request that made it. False if we have no record of sending one. */
 function noteFill(state: GuardState, key: string, deal: Deal): boolean {
   const notes = state.memory.positions[key];
-  const receipt = notes?.receipts.find((candidate) => candidate.magic === deal.magic);
+  const fitting = notes?.receipts.filter(({ magic }) => magic === deal.magic) ?? [];
+  // What the last engine's requests left unfilled must not take the deals of ours.
+  const receipt =
+    fitting.find(({ sentAt }) => sentAt >= state.resumedAt && sentAt <= deal.time) ?? fitting[0];
   if (!notes || !receipt) return false;
   const filledAt = receipt.filledAt ?? (receipt.sentAt >= state.liveSince ? state.now : null);
   state.out.record().fills.push({
@@ -81,21 +84,22 @@ export function announceFlat(state: GuardState): void {
   }
 }
 
-function retire(
+function recordExcursion(
   state: GuardState,
-  key: string,
   { positionId, side, lowest, highest, watched }: PositionNotes,
-) {
+): void {
   const [best, worst] = side === 'buy' ? [highest, lowest] : [lowest, highest];
   const excursion = { positionId, side, best: dec(best).toString(), worst: dec(worst).toString(), watched };
   state.out.record().excursions.push(excursion);
-  delete state.memory.positions[key];
 }
 
+/** Until the history is read, our last closes' deals may be to come, or an addition that keeps the position open. */
 export function retireClosedPositions(state: GuardState): void {
+  if (!state.isHistoryCurrent) return;
   for (const [key, notes] of Object.entries(state.memory.positions)) {
-    const awaitsOwnDeals = notes.receipts.length > 0 && !state.isHistoryCurrent;
-    if (state.book.isOver(key) && !awaitsOwnDeals) retire(state, key, notes);
+    if (!state.book.isOver(key)) continue;
+    recordExcursion(state, notes);
+    delete state.memory.positions[key];
   }
 }
 
@@ -107,9 +111,12 @@ export function retireReversedPositions(state: GuardState, plans: Plans, newDeal
     const notes = state.memory.positions[key];
     if (kept && isOrderedAfter(kept.cause, deal.order, deal.time)) delete kept.positions[key];
     if (!notes || notes.heldSince >= deal.time) continue;
-    retire(state, key, notes);
-    state.book.forget(key);
-    plans.forget(key);
+    recordExcursion(state, notes);
+    notes.heldSince = deal.time;
+    notes.lowest = notes.highest = Number(deal.price);
+    notes.watched = [[state.now, state.now]];
+    notes.intents = notes.intents.filter((intent) => intent.heldSince >= deal.time);
+    plans.onReversed(key, deal.time);
     delete kept?.positions[key];
   }
 }

@@ -140,7 +140,10 @@ export class CloseJob extends Job {
 
   /** Once the last attempt's deals have come, whatever is left was added since, and need not wait. */
   private forgetWhatHasShown(): void {
-    if (!this.unconfirmed || this.holding.notes.receipts.includes(this.unconfirmed.receipt)) return;
+    const { state, holding, unconfirmed } = this;
+    if (!unconfirmed || holding.notes.receipts.includes(unconfirmed.receipt)) return;
+    // With older deals missing, this one's may not have been taken off a lagging position.
+    if (!state.isHistoryCurrent && holding.volume.gt(unconfirmed.leaves)) return;
     this.unconfirmed = null;
     this.notBefore = 0;
   }

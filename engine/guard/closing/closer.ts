@@ -31,7 +31,7 @@ export class Closer {
 
   /** Sets what `source` wants of a position. Asking again for the same reason keeps the quote that decided it. */
   close(
-    { notes, price }: Holding,
+    { notes, price, heldSince }: Holding,
     source: CloseIntent['source'],
     mark: CloseMark,
     target: Decimal = ZERO,
@@ -40,10 +40,17 @@ export class Closer {
     this.isBusy = true;
     if (earlier?.mark.reason === mark.reason && earlier.mark.detail === mark.detail) {
       earlier.target = target.toString();
+      earlier.heldSince = heldSince;
       return;
     }
     dropIntent(this.state, notes, source);
-    notes.intents.push({ source, mark, target: target.toString(), decidedPrice: price.toString() });
+    notes.intents.push({
+      source,
+      mark,
+      target: target.toString(),
+      decidedPrice: price.toString(),
+      heldSince,
+    });
     this.gates.hurry();
     this.state.out.record();
   }

@@ -84,12 +84,12 @@ export class Backstop {
     situation.holdings.forEach(noteTradersStop);
     if (!this.senders.areIdle || !state.storageReachable || situation.account.watchOnly) return;
     if (!situation.limits.figures.day.rebuilt || state.book.ahead) return;
-    const ruleExitsOf = ruleExitsIn(situation);
+    const ruleExitOf = ruleExitsIn(situation);
 
     for (const holding of situation.holdings) {
       const { spec, worth } = holding.market;
       if (!spec || !worth || holding.notes.intents.length > 0 || isFrozen(holding, spec)) continue;
-      const exits = ruleExitsOf(holding);
+      const exits = [ruleExitOf(holding)].filter((exit) => exit !== null);
       const planStop = this.plans.on(holding)?.fullStop()?.at;
       if (planStop) exits.push({ price: planStop, span: planStop.minus(holding.position.openPrice).abs() });
       const stop = nextStop(holding, spec, exits);

@@ -1,6 +1,6 @@
 import { levelPrice } from '../../../domain/plans/levels';
 import { priceProblems } from '../../../domain/plans/priceProblems';
-import { dec } from '../../../domain/decimal';
+import { dec, type Decimal } from '../../../domain/decimal';
 import type { Deal } from '../../broker';
 import { inDealOrder } from '../../ledger/deals';
 import { exposureBefore, type Exposure } from '../../ledger/exposure';
@@ -14,6 +14,9 @@ import type { GuardState } from '../state';
 import { isPlanDeal, recordPlan, RunningPlan } from './runningPlan';
 
 const keyOf = ({ plan }: PlanMemory) => positionKey(plan.positionId ?? '', plan.side);
+
+const fitsEntry = ({ plan }: PlanMemory, entry: Decimal) =>
+  Object.keys(priceProblems(plan, { entry, pipSize: plan.pipSize })).length === 0;
 
 /** The position changed before this engine saw it, and the deals that say how have yet to come. */
 function mayHideOwnDeals(state: GuardState, holding: Holding): boolean {
@@ -60,10 +63,11 @@ export class Plans {
     this.running.get(key)?.onOwnDeal(deal, mark, wasRecorded);
   }
 
-  /** The position with this key is another trade from now on. */
-  forget(key: string): void {
+  /** The position with this key is another trade since `time`. */
+  onReversed(key: string, time: number): void {
     for (const stored of this.state.memory.plans) {
-      if (stored.progress && keyOf(stored) === key) this.finish(stored, 'done');
+      if (keyOf(stored) === key && stored.progress && stored.progress.dealsFrom < time)
+        this.finish(stored, 'done');
       else stored.passedOver = stored.passedOver.filter((other) => other !== key);
     }
   }
@@ -128,7 +132,7 @@ export class Plans {
     const deals = this.state.deals.of(id);
     const own = deals.filter((deal) => isPlanDeal(deal) && deal.time > openTime).sort(inDealOrder);
     const taken = exposureBefore(deals, openTime + 1);
-    if (own.length === 0 || !taken) return false;
+    if (own.length === 0 || !taken || !fitsEntry(stored, taken.openPrice)) return false;
     this.attach(stored, holding, { ...taken, at: openTime });
     for (const deal of own) this.onOwnDeal(holding.key, deal, markOfDeal(deal)!, false);
     this.on(holding)?.reconcile(holding);
@@ -146,8 +150,7 @@ export class Plans {
       if (!this.on(holding) && !isClosingWhole(state, holding) && position.openTime >= (notBefore ?? 0)) {
         if (mayHideOwnDeals(state, holding)) return;
         if (this.resume(stored, holding)) return;
-        const problems = priceProblems(plan, { entry: position.openPrice, pipSize: plan.pipSize });
-        if (Object.keys(problems).length === 0) return this.attach(stored, holding);
+        if (fitsEntry(stored, position.openPrice)) return this.attach(stored, holding);
         const params = { ...holding.named, planId: plan.id, price: position.openPrice.toString() };
         state.emit({ code: 'plan_wrong_side', params });
       }

@@ -1,35 +1,48 @@
-import { sumOf, ZERO, type Decimal } from '../../../domain/decimal';
+import { dec, type Decimal, type DecimalLike } from '../../../domain/decimal';
 import { directionOf } from '../../../domain/market';
 import { movedInFavour } from '../../../domain/plans/levels';
 import type { Holding, Market } from '../account/holding';
 import type { Situation } from './verdict';
 
+/** Far finer than any quote, and coarse enough to drop a float's noise. */
+const DISTANCE_DIGITS = 12;
+
 export interface RuleExit {
   price: Decimal;
   /** The rule's whole allowance, as a distance in price. */
-  span: Decimal;
+  span: DecimalLike;
 }
 
-/** Gives the prices, on a position's losing side, at which a rule would close it if no other symbol moved. */
-export function ruleExitsIn({ limits, equity }: Situation): (holding: Holding) => RuleExit[] {
-  const nearest = limits.nearestLosses[0];
-  const netLong = new Map<Market, Decimal>();
+/**
+ * Gives the nearest price, on a position's losing side, at which a rule would close it if no other symbol moved.
+ * That is an estimate, made for every view, and no close hangs on it, so its divisions are in floats.
+ */
+export function ruleExitsIn({ limits, equity }: Situation): (holding: Holding) => RuleExit | null {
+  const [nearest] = limits.nearestLosses;
+  const account = nearest && {
+    room: equity.minus(nearest.closeAt).toNumber(),
+    allowance: nearest.allowance.toNumber(),
+  };
+  const cap = limits.perTradePnl && -limits.perTradePnl.toNumber();
+  const netLong = new Map<Market, number>();
 
   return ({ market, side, price, pnl, lossPerPrice }) => {
-    const exits: RuleExit[] = [];
-    const add = (room: Decimal, allowance: Decimal, costPerPrice: Decimal | null) => {
-      if (!costPerPrice?.gt(0)) return;
-      const exit = movedInFavour(side, price, room.div(costPerPrice).negated());
-      if (exit.gt(0)) exits.push({ price: exit, span: allowance.div(costPerPrice) });
+    let [distance, span] = [Infinity, 0];
+    const consider = (room: number, allowance: number, costPerPrice: number) => {
+      if (costPerPrice <= 0 || room / costPerPrice >= distance) return;
+      distance = room / costPerPrice;
+      span = allowance / costPerPrice;
     };
-    if (limits.perTradePnl) add(pnl.minus(limits.perTradePnl), limits.perTradePnl.negated(), lossPerPrice);
-    if (nearest) {
+    if (cap) consider(pnl.toNumber() + cap, cap, lossPerPrice);
+    if (account) {
       const net =
         netLong.get(market) ??
-        sumOf(market.held, (held) => held.lossPerPrice?.times(directionOf(held.side)) ?? ZERO);
+        market.held.reduce((sum, held) => sum + held.lossPerPrice * directionOf(held.side), 0);
       netLong.set(market, net);
-      add(equity.minus(nearest.closeAt), nearest.allowance, net.times(directionOf(side)));
+      consider(account.room, account.allowance, net * directionOf(side));
     }
-    return exits;
+    if (distance === Infinity) return null;
+    const exit = movedInFavour(side, price, dec((-distance).toPrecision(DISTANCE_DIGITS)));
+    return exit.gt(0) ? { price: exit, span: span.toPrecision(DISTANCE_DIGITS) } : null;
   };
 }
