@@ -111,7 +111,7 @@ async function stepsOf(db: Database, selection: Selection): Promise<Step[]> {
     from (${sql.join(pieces, sql` union all `)}) as pieces
     where trades > 0
     group by date_bin(${`${Math.ceil(lengthMs / MOST_CURVE_STEPS)} ms`}, time, 'epoch')
-    order by 2`);
+    order by max(time)`);
   return rows;
 }
 
