@@ -3,7 +3,6 @@
 from types import ModuleType
 from typing import Any
 
-from .calls import checked
 from .wire import SYMBOL_TERMS, Record, plain
 
 BUY = 0
@@ -16,14 +15,19 @@ class SymbolTracker:
         self._mt5 = mt5
         self._reported: dict[str, list[Any]] = {}
 
-    def changes(self, held: set[str], recheck: bool) -> list[Record]:
+    def changes(self, positions: Any, recheck: bool) -> list[Record]:
+        held = {position.symbol: position.price_current for position in positions}
         self._reported = {name: terms for name, terms in self._reported.items() if name in held}
         changed = []
-        for name in held:
+        for name, price in held.items():
             if name in self._reported and not recheck:
                 continue
-            info = checked(self._mt5, "symbol_info", self._mt5.symbol_info(name))
-            worth = self._measure(info)
+            info = self._mt5.symbol_info(name)
+            # It is asked for again at the next heartbeat, and must not blind the rest of the account.
+            if info is None:
+                continue
+            # The bid is 0 until the symbol's first tick.
+            worth = self._measure(info, float(info.bid or price))
             terms = [getattr(info, field) for field in SYMBOL_TERMS]
             terms += [worth["gain"], worth["loss"]] if worth else []
             if terms != self._reported.get(name):
@@ -31,8 +35,8 @@ class SymbolTracker:
                 changed.append({"info": plain(info), "worth": worth})
         return changed
 
-    def _measure(self, info: Any) -> Record | None:
-        lots, price = float(info.volume_max), float(info.bid)
+    def _measure(self, info: Any, price: float) -> Record | None:
+        lots = float(info.volume_max)
         move = round(min(MEASURED_POINTS * info.point, price / 2), info.digits)
         if move <= 0:
             return None

@@ -30,17 +30,16 @@ class State(NamedTuple):
     positions: Any
     orders: Any
 
-    def standing(self) -> tuple[Any, ...]:
-        return _terminal_terms(self.terminal), _account_terms(self.account)
-
-    def book(self) -> tuple[Any, ...]:
-        return self.account.balance, *map(_position_terms, self.positions), *map(_order_terms, self.orders)
+    def terms(self) -> tuple[Any, ...]:
+        book = *map(_position_terms, self.positions), *map(_order_terms, self.orders)
+        return _terminal_terms(self.terminal), _account_terms(self.account), book
 
     def valuation(self) -> list[Any]:
         return [*map(_valuation, self.positions)]
 
-    def held(self) -> set[str]:
-        return {position.symbol for position in self.positions}
+    def symbols_traded_by(self, later: "State") -> set[str]:
+        kept = set(map(_position_terms, later.positions))
+        return {position.symbol for position in self.positions if _position_terms(position) not in kept}
 
 
 class Watcher:
@@ -49,6 +48,7 @@ class Watcher:
         self._named: set[str] = set()
         self._held: set[str] = set()
         self._poll_seconds = STATE_SECONDS
+        self._history_is_slow = False
         self._cursors: dict[str, TickCursor] = {}
         self._deals = DealTracker(mt5)
         self._symbols = SymbolTracker(mt5)
@@ -62,7 +62,11 @@ class Watcher:
     def configure(self, params: Record) -> None:
         self._named = set(params["symbols"])
         self._poll_seconds = params.get("pollMs", self._poll_seconds * 1000) / 1000
+        self._history_is_slow = params.get("historyIsSlow", False)
         self._state_due = 0.0
+        # Now, so that no tick falls between the answer and the next poll.
+        if not self._unreadable and (self._sent is None or self._sent.terminal.connected):
+            self._follow(self._held | self._named, (), time.perf_counter())
 
     def pause(self) -> None:
         # Unlike a wait on a lock, this uses a high-resolution timer on Windows, from Python 3.11 on.
@@ -71,7 +75,7 @@ class Watcher:
     def poll(self) -> None:
         now = time.perf_counter()
         beat = now >= self._heartbeat_due
-        ticks = self._read_ticks()
+        ticks = self._read_ticks(now)
         if ticks or beat or now >= self._state_due:
             self._state_due = now + STATE_SECONDS
             try:
@@ -82,11 +86,11 @@ class Watcher:
             self._heartbeat_due = now + HEARTBEAT_SECONDS
             notify("heartbeat")
 
-    def _read_ticks(self) -> list[WireTick]:
-        ticks = [tick for cursor in self._cursors.values() for tick in cursor.read()]
+    def _read_ticks(self, now: float) -> list[WireTick]:
+        ticks = [tick for cursor in self._cursors.values() for tick in cursor.read(now)]
         # Symbols that moved together must arrive together, or a hedge would look like a loss.
         if ticks and len(self._cursors) > 1:
-            ticks += [tick for cursor in self._cursors.values() for tick in cursor.read()]
+            ticks += [tick for cursor in self._cursors.values() for tick in cursor.read(now)]
         return sorted(ticks, key=itemgetter(1))
 
     def _read(self, name: str) -> Any:
@@ -95,28 +99,41 @@ class Watcher:
     def _report(self, ticks: list[WireTick], now: float, beat: bool) -> None:
         state = State(*map(self._read, ("terminal_info", "account_info", "positions_get", "orders_get")))
         sent = self._sent
-        traded = sent is not None and state.book() != sent.book()
-        if state.terminal.connected:
-            self._unsent_deals += self._deals.read(traded, now)
-        changed = sent is None or traded or bool(self._unsent_deals) or state.standing() != sent.standing()
+        changed = sent is None or state.terms() != sent.terms()
+        if changed or self._deal_wait_until:
+            self._take_in(state, now)
+        if state.terminal.connected and not self._history_is_slow:
+            self._unsent_deals += self._deals.read(now)
+        changed |= bool(self._unsent_deals)
 
         # The account is read after the ticks and sent before them, so none meets a position that is gone.
-        if changed and self._is_consistent(state, now):
-            self._send(state, self._symbols.changes(state.held(), beat))
+        if changed and self._is_consistent(state, ticks, now):
+            self._send(state, self._symbols.changes(state.positions, beat))
         if ticks:
             notify("ticks", ticks=ticks)
         if beat and sent and not changed:
-            symbols = self._symbols.changes(state.held(), recheck=True)
+            symbols = self._symbols.changes(state.positions, recheck=True)
             if symbols or state.valuation() != sent.valuation():
                 self._send(state, symbols)
-        self._follow(state, from_fills=sent is not None and sent.terminal.connected)
 
-    def _is_consistent(self, state: State, now: float) -> bool:
+    def _take_in(self, state: State, now: float) -> None:
+        self._held = {position.symbol for position in state.positions}
+        if not state.terminal.connected:
+            # So that a reconnect brings no backlog of ticks.
+            self._cursors.clear()
+            return
+        was_connected = self._sent is not None and self._sent.terminal.connected
+        self._follow(self._held | self._named, state.positions if was_connected else (), now)
+        self._deals.note(state.account, state.positions, now)
+
+    def _is_consistent(self, state: State, ticks: list[WireTick], now: float) -> bool:
         """Whether the balance and the deals agree, or we have waited for that as long as is safe."""
         if self._unsent_deals:
             agree = self._read("account_info").balance == state.account.balance
+        elif self._sent is None or self._sent.symbols_traded_by(state) & {tick[0] for tick in ticks}:
+            return True
         else:
-            agree = self._sent is None or self._sent.account.balance == state.account.balance
+            agree = self._sent.account.balance == state.account.balance
         self._deal_wait_until = None if agree else self._deal_wait_until or now + DEAL_WAIT_SECONDS
         return self._deal_wait_until is None or now >= self._deal_wait_until
 
@@ -125,15 +142,12 @@ class Watcher:
         self._sent, self._unsent_deals = state, []
         self._unreadable, self._deal_wait_until = False, None
 
-    def _follow(self, state: State, from_fills: bool) -> None:
-        """Offline, no symbol is followed, so that a reconnect brings no backlog of ticks."""
-        self._held = state.held()
-        wanted = self._held | self._named if state.terminal.connected else set()
+    def _follow(self, wanted: set[str], filled: Any, now: float) -> None:
         for symbol in self._cursors.keys() - wanted:
             del self._cursors[symbol]
         for symbol in wanted - self._cursors.keys():
-            fills = [held.time_msc for held in state.positions if from_fills and held.symbol == symbol]
-            self._cursors[symbol] = TickCursor(self._mt5, symbol, min(fills, default=None))
+            fills = [position.time_msc for position in filled if position.symbol == symbol]
+            self._cursors[symbol] = TickCursor(self._mt5, symbol, min(fills, default=None), now)
 
     def _report_failure(self, failure: CallFailed) -> None:
         if not self._unreadable:

@@ -24,13 +24,14 @@ _encode = json.JSONEncoder(separators=(",", ":")).encode
 
 
 def plain(value: Any) -> Any:
-    """Named tuples and numpy rows become objects."""
+    """Named tuples and numpy's rows become objects, and its numbers Python's."""
     if hasattr(value, "_asdict"):
         fields = value._asdict()
         names = SYMBOL_FIELDS if "trade_contract_size" in fields else fields
         return {name: _plain_field(name, fields[name]) for name in names}
     if hasattr(value, "dtype"):
-        return [dict(zip(value.dtype.names, row)) for row in value.tolist()]
+        names = value.dtype.names
+        return [dict(zip(names, row)) for row in value.tolist()] if names else value.tolist()
     if isinstance(value, (tuple, list)):
         return [plain(item) for item in value]
     return value

@@ -10,9 +10,14 @@ def record(**fields):
     return namedtuple("Record", fields)(**fields)
 
 
-def position(symbol="EURUSD", time_msc=0, profit=0.0):
-    terms = dict.fromkeys("type volume price_open sl tp swap price_current".split(), 0)
-    return record(ticket=2**63, symbol=symbol, time_msc=time_msc, profit=profit, **terms)
+def position(symbol="EURUSD", time_msc=0, profit=0.0, sl=0.0):
+    terms = {"type": 0, "volume": 1.0, "price_open": 1.0, "price_current": 1.0, "tp": 0.0, "swap": 0.0}
+    return record(ticket=2**63, identifier=9, symbol=symbol, time_msc=time_msc, profit=profit, sl=sl, **terms)
+
+
+def deal(ticket, profit=0.0, type=0):
+    costs = dict.fromkeys(["commission", "swap", "fee"], 0.0)
+    return record(ticket=ticket, position_id=9, type=type, volume=1.0, profit=profit, **costs)
 
 
 class ScriptedPackage:
@@ -20,7 +25,7 @@ class ScriptedPackage:
         self.connected, self.balance, self.error = True, 100.0, (-1, "Call failed")
         self.positions, self.deals, self.history_reads = (), (), 0
         self.ticks = {"EURUSD": [], "XAUUSD": []}
-        self.keeps_ticks = True
+        self.keeps_ticks, self.selected = True, set()
 
     def add_ticks(self, symbol, *ticks):
         self.ticks[symbol] += [to_tick(time, bid, bid) for time, bid in ticks]
@@ -46,13 +51,19 @@ class ScriptedPackage:
         return self.deals
 
     def history_deals_total(self, first, last):
-        return len(self.deals)
+        self.history_reads += 1
+        return None if self.deals is None else len(self.deals)
 
     def symbol_select(self, symbol, enable):
-        return symbol in self.ticks
+        self.selected |= {symbol} & self.ticks.keys()
+        return symbol in self.selected
 
     def symbol_info(self, symbol):
-        return record(**{**dict.fromkeys(SYMBOL_FIELDS, 0), "name": symbol, "unused": 1})
+        terms = {"name": symbol, "digits": 5, "point": 0.00001, "volume_max": 1.0, "unused": 1}
+        return record(**dict.fromkeys(SYMBOL_FIELDS, 0) | terms) if symbol in self.selected else None
+
+    def order_calc_profit(self, side, symbol, lots, opened, closed):
+        return round((closed - opened) * lots * 100_000, 2)
 
     def symbol_info_tick(self, symbol):
         return self.ticks[symbol][-1] if self.ticks.get(symbol) else None

@@ -21,10 +21,11 @@ function simulatedTerminal(port: number, accountId: string): Terminal {
       const socket = open();
       return { input: socket, output: socket, kill: () => kill(socket) };
     },
-    async serverOfFailedLogin() {
+    async failedLogin() {
       const request = { jsonrpc: '2.0', id: 1, method: 'journal', params: { path: terminalPath } };
       const socket = open().end(`${JSON.stringify(request)}\n`);
-      return JSON.parse(await text(socket)).result;
+      const server: string | null = JSON.parse(await text(socket)).result;
+      return server ? { server, inOutage: false } : null;
     },
     loggedIn: async () => undefined,
     stop: async () => sockets.forEach(kill),

@@ -36,6 +36,7 @@ export function openBrokerLink(options: BrokerLinkOptions): OpenedBrokerLink {
   const { accountId, login, terminals, pollMs, log, onFeed } = options;
   let status: 'connecting' | 'up' | 'down' | 'closed' = 'connecting';
   let redating: NodeJS.Timeout | undefined;
+  let wantedSymbols: string[] = [];
 
   let resolveFirstLogin: (failure: LoginFailure | null) => void;
   const firstLogin = new Promise<LoginFailure | null>((resolve) => (resolveFirstLogin = resolve));
@@ -44,7 +45,11 @@ export function openBrokerLink(options: BrokerLinkOptions): OpenedBrokerLink {
 
   const clock = new BrokerClock(options.serverClock);
   const historyProcess = new Attachment({ login, log });
-  const history = createHistory(historyProcess, clock);
+  const history = createHistory(historyProcess, clock, (slow) => {
+    if (slow === context.historyIsSlow) return;
+    context.historyIsSlow = slow;
+    supervisor.watcher?.configure();
+  });
   const senders = new Senders({
     count: options.senders,
     login,
@@ -56,6 +61,7 @@ export function openBrokerLink(options: BrokerLinkOptions): OpenedBrokerLink {
     login,
     clock,
     pollMs,
+    historyIsSlow: false,
     extraSymbols: [],
     passwordCouldTrade: false,
     now: () => Date.now(),
@@ -104,14 +110,21 @@ export function openBrokerLink(options: BrokerLinkOptions): OpenedBrokerLink {
       });
   }
 
+  /** A symbol's first tick copy can take 45 s. The history process makes it, so that a chart blinds no guard. */
+  async function watchAlso(symbols: string[]): Promise<void> {
+    wantedSymbols = symbols;
+    const added = symbols.filter((symbol) => !context.extraSymbols.includes(symbol));
+    await Promise.allSettled(added.map((symbol) => history.ticks(symbol, Date.now() - 1, Date.now())));
+    if (symbols !== wantedSymbols) return;
+    context.extraSymbols = symbols;
+    supervisor.watcher?.updateWatchList();
+  }
+
   return {
     firstLogin,
     history,
     send: (request) => senders.send(request),
-    watchAlso(symbols) {
-      context.extraSymbols = symbols;
-      supervisor.watcher?.updateWatchList();
-    },
+    watchAlso: (symbols) => void watchAlso(symbols),
     async close() {
       status = 'closed';
       resolveFirstLogin('timeout');

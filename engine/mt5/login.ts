@@ -1,7 +1,8 @@
 import path from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { LoginFailure } from '../broker';
 import { errorCodeOf, Mt5Error, type Bridge } from './bridge';
-import type { BrokerLogin, Terminal } from './protocol';
+import type { BrokerLogin, FailedLogin, Terminal } from './protocol';
 import { accountRecord, terminalRecord, type AccountRecord } from './records';
 
 /** For a call that the terminal answers from its own memory. */
@@ -9,6 +10,9 @@ export const LOCAL_READ_MS = 10_000;
 const ATTACH_MS = 10_000;
 /** Lets the process start, and the package report its own timeout before ours ends it. */
 const START_UP_MS = 5_000;
+/** A terminal may write its journal late. */
+const JOURNAL_MS = 2_000;
+const JOURNAL_POLL_MS = 100;
 
 const sameServer = (a: string, b: string) => a.trim().toLowerCase() === b.trim().toLowerCase();
 
@@ -48,6 +52,14 @@ export async function attach(bridge: Bridge, terminal: Terminal, login: BrokerLo
   await verify(bridge, terminal, login);
 }
 
+async function awaitFailedLogin(terminal: Terminal, withinMs: number): Promise<FailedLogin | null> {
+  for (let waited = 0; ; waited += JOURNAL_POLL_MS) {
+    const failed = await terminal.failedLogin().catch(() => null);
+    if (failed || waited >= withinMs) return failed;
+    await sleep(JOURNAL_POLL_MS);
+  }
+}
+
 /**
  * A terminal takes a server that it does not know for MetaQuotes' own, and then reports a wrong password.
  * Only its journal tells the two apart. Null is a fault on our side, which another try may cure.
@@ -57,10 +69,10 @@ export async function loginFailureOf(
   terminal: Terminal,
   { server }: BrokerLogin,
 ): Promise<LoginFailure | null> {
-  if (await terminal.failedInOutage?.().catch(() => false)) return 'timeout';
-  const refusedBy = await terminal.serverOfFailedLogin().catch(() => null);
-  if (refusedBy !== null) return sameServer(refusedBy, server) ? 'invalid_credentials' : 'unknown_server';
   const code = errorCodeOf(error);
+  const failed = await awaitFailedLogin(terminal, code === Mt5Error.AuthFailed ? JOURNAL_MS : 0);
+  if (failed?.inOutage) return 'timeout';
+  if (failed) return sameServer(failed.server, server) ? 'invalid_credentials' : 'unknown_server';
   if (code === Mt5Error.AuthFailed) return 'invalid_credentials';
   return code === Mt5Error.Timeout ? 'timeout' : null;
 }

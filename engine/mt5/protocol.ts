@@ -24,6 +24,8 @@ export interface CallParams {
 export interface WatchParams {
   symbols: string[];
   pollMs?: number;
+  /** While another process is stuck in the deal history, the watcher keeps out of it, and deals come late. */
+  historyIsSlow?: boolean;
 }
 
 export type WireTick = [symbol: string, timeMsc: number, bid: number, ask: number];
@@ -80,16 +82,21 @@ export interface BrokerLogin {
   password: string;
 }
 
+/** What a terminal's journal says of a login. */
+export interface FailedLogin {
+  server: string;
+  /** The package calls this a refusal too. */
+  inOutage: boolean;
+}
+
 /** One account's running terminal. */
 export interface Terminal {
   /** What `initialize` takes as `path`; bridges with the same path share one login. Its folder is `data_path`. */
   readonly path: string;
   isRunning(): boolean;
   startBridge(): BridgePipe;
-  /** The server that the journal's last failed login names, if any. */
-  serverOfFailedLogin(): Promise<string | null>;
-  /** Whether the journal puts the last failed login down to an outage, which the package also calls a refusal. */
-  failedInOutage?(): Promise<boolean>;
+  /** Null unless the latest login in the journal failed. */
+  failedLogin(): Promise<FailedLogin | null>;
   /** Called after the login, when the start-up file that holds the password can go. */
   loggedIn(): Promise<void>;
   stop(): Promise<void>;

@@ -11,6 +11,7 @@ const symbolList = symbolRecord.array();
 
 export interface WatcherContext extends FeedContext {
   pollMs: number;
+  historyIsSlow: boolean;
   onLost(reason: string): void;
 }
 
@@ -19,18 +20,20 @@ export class Watcher {
   readonly bridge: Bridge;
   readonly ended: Promise<void>;
   hasSeenAccount = false;
+  private readonly context: WatcherContext;
   private readonly feed: Feed;
+  private symbols: string[] | null = null;
   private phase: 'logging_in' | 'watching' | 'ended' = 'logging_in';
   private silence: NodeJS.Timeout | undefined;
   private unreadable: NodeJS.Timeout | undefined;
 
   constructor(pipe: BridgePipe, context: WatcherContext) {
+    this.context = context;
     this.feed = new Feed(context, {
       findPairs: (pairs) => this.findPairs(pairs),
       watch: (symbols) => {
-        this.bridge
-          .watch({ symbols, pollMs: context.pollMs }, SILENCE_MS)
-          .catch((error) => this.bridge.end(String(error)));
+        this.symbols = symbols;
+        this.configure();
       },
       onReadable: () => {
         this.hasSeenAccount = true;
@@ -76,6 +79,15 @@ export class Watcher {
 
   updateWatchList(): void {
     if (this.phase === 'watching') this.feed.updateWatchList();
+  }
+
+  /** Tells the process what to watch and how, as the context now stands. */
+  configure(): void {
+    const { pollMs, historyIsSlow } = this.context;
+    if (!this.symbols) return;
+    this.bridge
+      .watch({ symbols: this.symbols, pollMs, historyIsSlow }, SILENCE_MS)
+      .catch((error) => this.bridge.end(String(error)));
   }
 
   restate(deals: Deal[]): void {

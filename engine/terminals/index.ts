@@ -24,6 +24,14 @@ export const installedPrograms = ({ python }: TerminalSettings): Programs => ({
   bridge: [python, '-m', 'bridge'],
 });
 
+/** There is seldom one, so a PowerShell that is slow or forbidden must stop no start and no removal. */
+async function stopStray(folder: string, log: Logger): Promise<void> {
+  if (!existsSync(folder)) return;
+  await stopStrayTerminal(filesOf(folder).program).catch((error) =>
+    log.error({ err: error }, 'Could not look for a stray terminal'),
+  );
+}
+
 function runTerminal(folder: string, programs: Programs, log: Logger): Terminal {
   const files = filesOf(folder);
   const terminal = launch(
@@ -60,8 +68,7 @@ function runTerminal(folder: string, programs: Programs, log: Logger): Terminal 
     path: files.program,
     isRunning: () => running,
     startBridge,
-    serverOfFailedLogin: async () => (await readFailedLogin(files.logs))?.server ?? null,
-    failedInOutage: async () => (await readFailedLogin(files.logs))?.inOutage ?? false,
+    failedLogin: () => readFailedLogin(files.logs),
     loggedIn: () => removePath(files.startUp),
     async stop() {
       running = false;
@@ -69,7 +76,7 @@ function runTerminal(folder: string, programs: Programs, log: Logger): Terminal 
       children.forEach(terminate);
       await Promise.all(children.map(({ ended }) => ended));
       await removePath(files.startUp);
-      await stopStrayTerminal(files.program);
+      await stopStray(folder, log);
     },
   };
 }
@@ -93,6 +100,8 @@ export function createTerminalHost(
   return {
     async start(accountId, login) {
       const folder = folderOf(accountId);
+      // One that outlived a crash of the engine keeps the folder locked.
+      await stopStray(folder, log);
       await prepareFolder(templateDir, folder, login);
       return runTerminal(folder, programs, log.child({ accountId }));
     },
@@ -102,7 +111,7 @@ export function createTerminalHost(
     },
     async remove(accountId) {
       const folder = folderOf(accountId);
-      await stopStrayTerminal(filesOf(folder).program);
+      await stopStray(folder, log);
       await removePath(folder);
     },
   };

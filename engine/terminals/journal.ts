@@ -1,15 +1,13 @@
 import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
+import type { FailedLogin } from '../mt5/protocol';
 import { decodeTerminalText } from './ini';
 
 const LOGIN_LINE = /authorized on |authorization on (.+?) failed(.*)/g;
 /** A broker's outage must not read as a changed password, after which we stop trying. */
 const OUTAGE = /connection|network|timeout|not available|busy|common error/i;
 
-/** Null unless the terminal's latest login failed. */
-export async function readFailedLogin(
-  logsDir: string,
-): Promise<{ server: string; inOutage: boolean } | null> {
+export async function readFailedLogin(logsDir: string): Promise<FailedLogin | null> {
   const names = await readdir(logsDir).catch(() => []);
   const newest = names
     .filter((name) => /^\d{8}\.log$/.test(name))

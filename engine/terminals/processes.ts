@@ -6,7 +6,7 @@ export type Command = [program: string, ...args: string[]];
 /** What programs need to run. The rest of the engine's environment holds its secrets. */
 const INHERITED = new Set(
   `PATH PATHEXT SYSTEMROOT SYSTEMDRIVE WINDIR COMSPEC TEMP TMP TMPDIR HOME USERNAME USERPROFILE
-   APPDATA LOCALAPPDATA PROGRAMDATA PROGRAMFILES LANG`.split(/\s+/),
+   APPDATA LOCALAPPDATA PROGRAMDATA PROGRAMFILES LANG PYTHONHOME PYTHONPATH`.split(/\s+/),
 );
 
 const childEnvironment = (extra: Record<string, string>) => ({

@@ -3,7 +3,11 @@ import { z } from 'zod';
 import { readSettings, type Environment } from '../../server/settings';
 
 const folder = z.string().transform((name) => path.resolve(name));
-const isWithin = (inner: string, outer: string) => `${inner}${path.sep}`.startsWith(`${outer}${path.sep}`);
+
+function isWithin(inner: string, outer: string): boolean {
+  const way = path.relative(outer, inner);
+  return way.split(path.sep)[0] !== '..' && !path.isAbsolute(way);
+}
 
 const variables = z
   .object({

@@ -88,6 +88,20 @@ describe('deals', () => {
     expect(await rig.link.history.deals(0, NOW)).toHaveLength(6);
     expect([rig.fed('lost'), rig.terminals.length]).toEqual([[], 1]);
   });
+
+  test("the watcher keeps out of the deals, and of a chart's ticks, until their history answers", async () => {
+    const rig = await startRig({ faults: { hangHistory: true } });
+    const watched = () => rig.watcher().requests.findLast(({ method }) => method === 'watch').params;
+    await within(60_000, rig.link.history.deals(0, NOW));
+    rig.link.watchAlso(['NAS100']);
+    await pass(5_000);
+    expect(watched()).toMatchObject({ historyIsSlow: true, symbols: expect.not.arrayContaining(['NAS100']) });
+
+    await rig.act('faults', {});
+    await rig.link.history.deals(0, NOW);
+    await pass(5);
+    expect(watched()).toMatchObject({ historyIsSlow: false, symbols: expect.arrayContaining(['NAS100']) });
+  });
 });
 
 describe('prices', () => {

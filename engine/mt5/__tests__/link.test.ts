@@ -28,10 +28,14 @@ describe('logging in', () => {
     expect([rig.processes.length, rig.terminals[0].running, rig.events]).toEqual([1, false, []]);
   });
 
-  test('an unknown server is not a wrong password, though the terminal says so', async () => {
-    const rig = await startRig({ login: { server: 'Nobody-Live' } });
-    expect(await rig.link.firstLogin).toBe('unknown_server');
-  });
+  test.each([0, 1_500])(
+    'an unknown server is no wrong password, with a journal %d ms late',
+    async (journalLagMs) => {
+      const rig = await startRig({ login: { server: 'Nobody-Live' }, journalLagMs });
+      await pass(journalLagMs);
+      expect(await rig.link.firstLogin).toBe('unknown_server');
+    },
+  );
 
   test('a login that takes minutes times out within one, and goes on in the same terminal', async () => {
     const rig = await startRig({ faults: { hangLogin: true } });
@@ -62,7 +66,7 @@ describe('logging in', () => {
 
   test('a refusal that the journal puts down to an outage is no changed password', async () => {
     const rig = await startRig({ rewrite: (key, value) => (key === 'code' ? -6 : value) });
-    rig.terminals[0].failedInOutage = async () => true;
+    rig.terminals[0].failedLogin = async () => ({ server: 'Holdline-Sim', inOutage: true });
     await rig.act('faults', { offline: true });
     await pass(6_000);
     await rig.act('faults', {});
@@ -72,7 +76,7 @@ describe('logging in', () => {
 
   test('a changed password is found in the journal when the package reports a login', async () => {
     const rig = await startRig();
-    rig.terminals[0].serverOfFailedLogin = async () => 'holdline-sim';
+    rig.terminals[0].failedLogin = async () => ({ server: 'holdline-sim', inOutage: false });
     await rig.act('faults', { unreadable: true });
     await pass(11_000);
     expect(rig.events.at(-1)).toEqual({ type: 'lost', reason: 'password_changed' });

@@ -49,7 +49,7 @@ function startProcess(broker, rig) {
 export const logsIn = (process) => 'password' in process.requests[0].params.kwargs;
 
 /** `rewrite` is a JSON replacer for everything that the bridges say. */
-export async function startRig({ account: setup, faults, login, rewrite } = {}) {
+export async function startRig({ account: setup, faults, login, rewrite, journalLagMs = 0 } = {}) {
   const broker = new Broker({
     now: () => Date.now(),
     precise: () => 0,
@@ -86,7 +86,10 @@ export async function startRig({ account: setup, faults, login, rewrite } = {}) 
       running: true,
       isRunning: () => terminal.running,
       startBridge: () => startProcess(broker, rig),
-      serverOfFailedLogin: async () => broker.failedLogins.get(path) ?? null,
+      failedLogin: async () =>
+        broker.failedLogins.has(path) && Date.now() >= NOW + journalLagMs
+          ? { server: broker.failedLogins.get(path) }
+          : null,
       loggedIn: async () => {},
       stop: async () => (terminal.running = false),
     };

@@ -9,8 +9,9 @@ import { SymbolCatalogue } from './symbols';
 export function createHistory(
   attachment: Attachment,
   clock: BrokerClock,
+  onDealsSlow: (slow: boolean) => void,
 ): BrokerHistory & { unsettle(): void } {
-  const reader = new HistoryReader(attachment);
+  const reader = new HistoryReader(attachment, onDealsSlow);
   const deals = new DealHistory(reader, clock);
   const catalogue = new SymbolCatalogue(reader);
   const prices = new PriceHistory(reader, clock, catalogue);

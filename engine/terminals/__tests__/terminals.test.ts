@@ -6,6 +6,13 @@ import { json, text } from 'node:stream/consumers';
 import pino from 'pino';
 import { standInSettings } from '../../../dev/metatrader5/standIns';
 import { createTerminalHost, readTerminalSettings } from '..';
+import { stopStrayTerminal } from '../processes';
+
+// It does nothing outside Windows.
+jest.mock('../processes', () => ({
+  ...jest.requireActual('../processes'),
+  stopStrayTerminal: jest.fn(async () => {}),
+}));
 
 const log = pino({ level: 'silent' });
 const login = { server: 'FTMO-Demo', login: '7', password: 'pä=ss;word' };
@@ -66,6 +73,29 @@ test("the template's settings stay, but not its saved logins or its block on alg
   expect(existsSync(file('config', 'accounts.dat'))).toBe(false);
 });
 
+test('a copy that a crash cut short is finished, and a whole one keeps its updates', async () => {
+  const id = randomUUID();
+  const program = path.join(root, id, 'terminal64.exe');
+  writeUtf16(program, ['half']);
+  await (await start({}, id)).terminal.stop();
+  expect(readFileSync(program, 'utf8')).toBe('');
+
+  writeFileSync(program, 'updated');
+  await start({}, id);
+  expect(readFileSync(program, 'utf8')).toBe('updated');
+});
+
+test('a stray terminal is stopped before its folder is used again, and a failure to is no obstacle', async () => {
+  const { host, id, terminal, file } = await start();
+  await terminal.stop();
+  stopStrayTerminal.mockClear().mockRejectedValue(new Error('PowerShell is forbidden'));
+  const again = await start({}, id);
+  expect(stopStrayTerminal.mock.calls).toEqual([[file('terminal64.exe')]]);
+  await again.terminal.stop();
+  await host.remove(id);
+  expect(existsSync(file())).toBe(false);
+});
+
 test('a password cannot add a setting, nor an id leave the folder', async () => {
   const host = createTerminalHost(settings, log, programs);
   await expect(host.start(randomUUID(), { ...login, password: 'a\r\n[StartUp]' })).rejects.toThrow(
@@ -96,17 +126,18 @@ test('the journal explains a failed login, until a login or a restart', async ()
       file('logs', '20270108.log'),
       entries.map((entry) => `KO\t2\t10:00:00.000\tNetwork\t'7': ${entry}`),
     );
-    return terminal.serverOfFailedLogin();
+    return terminal.failedLogin();
   };
   const refusal = 'authorization on Acme Markets-Live 2 failed (Invalid account)';
-  expect(await after('authorization on FTMO-Demo failed (Service is not available)')).toBe('FTMO-Demo');
-  expect(await terminal.failedInOutage()).toBe(true);
+  expect(await after('authorization on FTMO-Demo failed (Service is not available)')).toEqual({
+    server: 'FTMO-Demo',
+    inOutage: true,
+  });
   expect(await after(refusal, 'authorized on FTMO-Demo through Access Server 1')).toBeNull();
-  expect(await after(refusal)).toBe('Acme Markets-Live 2');
-  expect(await terminal.failedInOutage()).toBe(false);
+  expect(await after(refusal)).toEqual({ server: 'Acme Markets-Live 2', inOutage: false });
 
   await terminal.stop();
-  expect(await (await start({}, id)).terminal.serverOfFailedLogin()).toBeNull();
+  expect(await (await start({}, id)).terminal.failedLogin()).toBeNull();
 });
 
 test('stopping removes the password, and removing the folder', async () => {
