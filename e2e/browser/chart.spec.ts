@@ -43,6 +43,7 @@ for (const [device, options] of Object.entries(DEVICES)) {
       const [held, spanned] = [await chart.timeAt(from.x), await chart.timeAt(to.x)];
 
       await chart.drag(from, to);
+      if (device === 'mouse') await expect(page.getByTestId('chart')).toBeFocused();
       expect(await chart.timeAt(to.x)).toBe(held);
 
       await chart.zoomIn(to);

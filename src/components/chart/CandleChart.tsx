@@ -94,14 +94,14 @@ const Layers = memo(function Layers({ chart, digits, axisWidth, plot }: LayersPr
         style={[styles.edges, { width: plot.width + 1, height: plot.height + 1, borderColor: colors.line }]}
       />
       <Clipped {...plot}>
-        <Sliding camera={camera}>
+        <Sliding camera={camera} sheet={sheet}>
           <SheetContent chart={chart} sheet={sheet} grid={grid} plotWidth={plot.width} />
         </Sliding>
         <PriceLines chart={chart} width={plot.width} />
       </Clipped>
       <View aria-hidden testID="time-axis">
         <Clipped top={plot.height} width={plot.width} height={TIME_AXIS_HEIGHT}>
-          <Sliding camera={camera} sidewaysOnly>
+          <Sliding camera={camera} sheet={sheet} sidewaysOnly>
             <TimeLabels sheet={sheet} ticks={grid.times} />
           </Sliding>
         </Clipped>

@@ -50,6 +50,10 @@ export function useDesktopInput(chart: Chart, { frame, surface, floating }: Char
 
     keys.addEventListener('keydown', (event) => pressKey(chart, event), options);
     pointer.addEventListener('wheel', (event) => turnWheel(chart, event), options);
+    // React and its responder system would each look at every move of a drag, to no end.
+    for (const move of ['pointermove', 'mousemove', 'touchmove']) {
+      pointer.addEventListener(move, (event) => event.stopPropagation(), { ...options, passive: true });
+    }
     pointer.addEventListener('pointermove', (event) => hover(chart, event), options);
     pointer.addEventListener('pointerleave', (event) => hover(chart, event), options);
     // A floating button goes away once pressed, and would take the focus with it.

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Card, usePageInsets } from '../../components/ui';
 import { space, useBreakpoint } from '../../theme';
 
@@ -8,10 +8,14 @@ export function ChartFrame({ children }: { children: ReactNode }) {
   const { wide } = useBreakpoint();
   const { gutter } = usePageInsets();
   return (
-    <Card padding="none" style={[styles.card, !wide && { marginHorizontal: space.xs - gutter }]}>
+    <View style={[styles.card, !wide && { marginHorizontal: space.xs - gutter }]}>
+      {/* Behind the chart, not around it: a browser repaints a shadowed box whenever its content slides. */}
+      <Card padding="none" style={StyleSheet.absoluteFill} />
       {children}
-    </Card>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ card: { flexGrow: 1, minHeight: 300, marginBottom: -space.md } });
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, minHeight: 300, padding: 1, marginBottom: -space.md },
+});

@@ -8,15 +8,13 @@ export function Placed({ left = 0, top = 0, width, children }: PlacedProps) {
   return <div style={{ ...BOX, left, top, width: width ?? '100%' }}>{children}</div>;
 }
 
-export function Shifted({ left = 0, top = 0, width, stretch = 1, children }: ShiftedProps) {
-  const transform = `matrix(1, 0, 0, ${stretch}, ${left}, ${top})`;
-  return (
-    <div
-      style={{ ...BOX, width: width ?? '100%', transformOrigin: '0 0', willChange: 'transform', transform }}
-    >
-      {children}
-    </div>
-  );
+export const SHIFTED = { ...BOX, transformOrigin: '0 0', willChange: 'transform' };
+
+export const transformOf = ({ left = 0, top = 0, stretch = 1 }: Omit<ShiftedProps, 'children'>): string =>
+  `matrix(1, 0, 0, ${stretch}, ${left}, ${top})`;
+
+export function Shifted({ width, children, ...place }: ShiftedProps) {
+  return <div style={{ ...SHIFTED, width: width ?? '100%', transform: transformOf(place) }}>{children}</div>;
 }
 
 /** With `overflow: hidden` it could scroll, and the browser would paint it again whenever its content slid. */
