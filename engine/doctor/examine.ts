@@ -97,7 +97,7 @@ export async function examine(examination: Examination): Promise<boolean> {
   const report = new Report(examination.print);
   const isRefusedAs = (expected: LoginFailure, change: Partial<BrokerLogin>) =>
     onOwnTerminal(
-      examination,
+      { ...examination, log: examination.log.child({}, { level: 'silent' }) },
       { ...examination.login, password: randomUUID(), ...change },
       async ({ link }) => {
         const failure = await link.firstLogin;

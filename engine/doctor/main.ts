@@ -21,6 +21,7 @@ async function readPassword(): Promise<string> {
   const { value = '' } = await lines[Symbol.asyncIterator]().next();
   lines.close();
   process.stdout.write('\n');
+  if (!value) throw new Error('No password was given');
   return value;
 }
 

@@ -6,6 +6,8 @@ import { inMs, timed, type Finding, type Report } from './report';
 const READS_TIMED = 200;
 const SLOWEST_USEFUL_READ_MS = 5;
 const BARS_ASKED = 5_000;
+/** In a shorter one, our own decoding of the bars would pass for a wait at the terminal. */
+const TELLING_DOWNLOAD_MS = 500;
 
 async function readsAreQuick(patient: Patient): Promise<Finding> {
   const medianOf = async (name: string, ...args: unknown[]) => {
@@ -25,9 +27,11 @@ async function readsAreQuick(patient: Patient): Promise<Finding> {
 }
 
 async function noTickIsLost({ link, seen, symbol }: Patient, watchMs: number): Promise<Finding> {
+  // The symbol may have been watched for a while already, to learn the clock, and then let go.
+  const seenBefore = seen.ticks.length;
   link.watchAlso([symbol]);
   await sleep(watchMs);
-  const watched = seen.ticks.filter((tick) => tick.symbol === symbol);
+  const watched = seen.ticks.slice(seenBefore).filter((tick) => tick.symbol === symbol);
   const [from, to] = [(watched[0]?.time ?? 0) + 1, watched.at(-1)?.time ?? 0];
   if (from >= to) return { held: null, detail: `${symbol} hardly moved; try while its market is open` };
   const pushed = watched.filter(({ time }) => time >= from && time < to).length;
@@ -72,7 +76,7 @@ async function historyBlocksNoRead(patient: Patient): Promise<Finding> {
   const slowest = await slowestReadDuring(patient, download);
   const { value: bars, ms } = await download;
   return {
-    held: ranAlongside(slowest, ms),
+    held: ms < TELLING_DOWNLOAD_MS ? null : ranAlongside(slowest, ms),
     detail: `${bars.length} bars took ${inMs(ms)}, and the slowest read meanwhile ${inMs(slowest)}`,
   };
 }

@@ -13,6 +13,7 @@ const FILLINGS = [1, 0, 2];
 const MAGIC = '7720000000001';
 const COMMENT = 'Holdline doctor';
 const SETTLE_MS = 10_000;
+const LATE_FILL_MS = 2_000;
 
 /** Opens and closes the smallest lot. */
 class Trial {
@@ -100,9 +101,11 @@ class Trial {
   async repeatedCloseOpensNothing(): Promise<Finding> {
     const { bid } = await readSymbol(this.patient);
     const results = await Promise.all(this.opened.map((position) => this.close(position, bid)));
-    const isFlat = await comesTrue(() => this.positions.length === 0, SETTLE_MS);
+    // Some brokers answer before they fill, and name no deal.
+    const isNew = ({ ticket }: BrokerPosition) => !this.opened.some((closed) => closed.ticket === ticket);
+    const opensOne = await comesTrue(() => this.positions.some(isNew), LATE_FILL_MS);
     return {
-      held: isFlat && results.every(({ dealt }) => !dealt),
+      held: !opensOne && results.every(({ dealt }) => !dealt),
       detail: `it answers ${results.map(({ retcode }) => retcode).join(' and ')}`,
     };
   }
