@@ -106,6 +106,7 @@ test('acceptance 10: a card with amounts hidden shows pips and percentages, but 
   // Another login, label, size and profit give the very same pixels, so the image holds none of them.
   await page.goto(`/accounts/${large.id}/trades/7/card`);
   await page.getByRole('switch', { name: /Hide amounts/ }).click();
+  await expect(page.getByRole('img', { name: /Buy, \+13\.0 pips, \+1\.3% of account/ })).toBeVisible();
   expect(images.indexOf((await shareCard(page)).png.toString('base64'))).toBe(0);
 });
 

@@ -1,5 +1,3 @@
-import { LinearGradient } from 'expo-linear-gradient';
-import { StyleSheet } from 'react-native';
 import { G, Path } from 'react-native-svg';
 import { themes } from '../../../theme';
 import { Artwork, Box, CARD, Ink, sizeToFit, Spread, type TemplateProps } from './canvas';
@@ -16,8 +14,7 @@ export function ChartTemplate({ facts, market }: TemplateProps) {
   const { candles, zone, links, entry, exits } = sketchTrade(market.trade, market.series, PLOT);
   return (
     <>
-      <LinearGradient colors={[colors.raised, colors.page]} style={StyleSheet.absoluteFill} />
-      <Artwork>
+      <Artwork ground={[colors.raised, colors.page]}>
         <G transform={`translate(0 ${PLOT.top})`}>
           <Path d={GRID} stroke={colors.line} strokeWidth={0.7} strokeDasharray="3 4" />
           <Path d={zone} fill={tone.tint} stroke={tone.edge} strokeWidth={0.7} />

@@ -1,6 +1,4 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import { use } from 'react';
-import { StyleSheet } from 'react-native';
 import { Circle } from 'react-native-svg';
 import { palette, withAlpha } from '../../../theme';
 import { RangeBar } from '../RangeBar';
@@ -23,13 +21,7 @@ export function SpotlightTemplate({ facts }: TemplateProps) {
   const track = withAlpha(white, 0.18);
   return (
     <>
-      <LinearGradient
-        colors={ground}
-        start={{ x: 1, y: 0 }}
-        end={{ x: 0, y: 1 }}
-        style={StyleSheet.absoluteFill}
-      />
-      <Artwork>
+      <Artwork ground={ground}>
         {RING_RADII.map((radius) => (
           <Circle
             key={radius}

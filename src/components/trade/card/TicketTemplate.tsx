@@ -1,5 +1,3 @@
-import { LinearGradient } from 'expo-linear-gradient';
-import { StyleSheet } from 'react-native';
 import { Path } from 'react-native-svg';
 import { palette, themes } from '../../../theme';
 import { Artwork, Box, CARD, Ink, sizeToFit, Spread, type TemplateProps } from './canvas';
@@ -28,13 +26,7 @@ function outline({ top, bottom, corner, notch }: typeof PAPER): string {
 export function TicketTemplate({ facts }: TemplateProps) {
   return (
     <>
-      <LinearGradient
-        colors={GROUNDS[facts.outcome]}
-        start={{ x: 0, y: 0 }}
-        end={{ x: 1, y: 1 }}
-        style={StyleSheet.absoluteFill}
-      />
-      <Artwork>
+      <Artwork ground={GROUNDS[facts.outcome]}>
         <Path d={outline(PAPER)} transform="translate(0 4)" fill={colors.text} fillOpacity={0.1} />
         <Path d={outline(PAPER)} fill={palette.white} />
         <Path

@@ -1,3 +1,4 @@
+import { LinearGradient, type LinearGradientProps } from 'expo-linear-gradient';
 import { createContext, use, type ReactNode } from 'react';
 import { StyleSheet, Text, View, type TextStyle, type ViewStyle } from 'react-native';
 import Svg from 'react-native-svg';
@@ -59,16 +60,25 @@ export function Ink({ size, weight = 'semibold', children, ...style }: InkProps)
   );
 }
 
-/** Shapes over the whole card. Words stay out of it: a capture on the web loses the font of SVG text. */
-export function Artwork({ children }: { children: ReactNode }) {
+/**
+ * The card's ground, with shapes over it. For a capture on the web, words stay out of the SVG, where they would
+ * lose their font, and the gradient runs straight down, since a slanted one gets its angle only after layout.
+ */
+export function Artwork({
+  ground,
+  children,
+}: {
+  ground: LinearGradientProps['colors'];
+  children: ReactNode;
+}) {
   return (
-    <View style={StyleSheet.absoluteFill}>
+    <LinearGradient colors={ground} style={StyleSheet.absoluteFill}>
       <Svg
         {...useScaled({ width: CARD.width, height: CARD.height })}
         viewBox={`0 0 ${CARD.width} ${CARD.height}`}
       >
         {children}
       </Svg>
-    </View>
+    </LinearGradient>
   );
 }
