@@ -1,7 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
-import { useStore } from 'zustand';
 import { CandleChart } from '../../components/chart/CandleChart';
 import { widthOfLabel } from '../../components/chart/layers/labels';
 import { createChart } from '../../components/chart/model/chart';
