@@ -27,11 +27,16 @@ export interface AccountListener {
   settled(changed: boolean): void;
 }
 
-export interface LoggedRequest extends TradeRequest {
+/** When a request reached the broker, on the precise clock, and how long that was after the account's last tick. */
+export interface Arrival {
+  receivedAt: number;
+  reactionMs: number | null;
+}
+
+export interface LoggedRequest extends TradeRequest, Arrival {
   time_msc: number;
   /** Null until the request is answered. */
   retcode: number | null;
-  reactionMs: number | null;
 }
 
 export const amountOf = (deal: Deal): number => deal.profit + deal.commission + deal.swap + deal.fee;
@@ -144,6 +149,11 @@ export class Account {
     const order = this.orders.get(ticket);
     if (!order) throw new TradeRefusal(Retcode.Invalid, `No pending order ${ticket}`);
     return order;
+  }
+
+  arrivalNow(): Arrival {
+    const receivedAt = this.clock.precise();
+    return { receivedAt, reactionMs: this.lastTickAt === null ? null : receivedAt - this.lastTickAt };
   }
 
   nextTicket(): string {

@@ -190,10 +190,10 @@ export function sendOrder(
   request: TradeRequest,
   onAnswer: (result: SendResult) => void,
   barred?: number,
+  arrival = account.arrivalNow(),
 ): void {
-  const { faults, clock, lastTickAt } = account;
-  const reactionMs = lastTickAt === null ? null : clock.precise() - lastTickAt;
-  const logged: LoggedRequest = { ...request, time_msc: account.time, retcode: null, reactionMs };
+  const { faults, clock } = account;
+  const logged: LoggedRequest = { time_msc: account.time, retcode: null, ...arrival, ...request };
   account.requests.push(logged);
   keepLast(account.requests, REQUESTS_KEPT);
   const answer = (result: SendResult) => {

@@ -9,13 +9,27 @@ const BACKLOG = 4_096;
 /** A reader that is this far behind is frozen, and is dropped before it can use up our memory. */
 const MOST_UNREAD_BYTES = 256 * 2 ** 20;
 
+const fills: (() => void)[] = [];
+
+function fillNext(): void {
+  fills[0]?.();
+  fills.shift();
+  if (fills.length > 0) setImmediate(fillNext);
+}
+
+/** One fill for each pass of the event loop, so that other accounts' requests are read, and timed, as they come. */
+function inTurn(fill: () => void): void {
+  if (fills.push(fill) === 1) setImmediate(fillNext);
+}
+
 /** Serves the bridge's protocol on loopback TCP: one connection is one bridge process. Answers its port. */
 export async function serveLink(broker: Broker, port: number): Promise<number> {
   const server = createServer({ noDelay: true }, (socket) => {
-    const bridge = new Bridge(broker, (message) => {
+    const send = (message: object) => {
       if (socket.writableLength > MOST_UNREAD_BYTES) socket.destroy();
       else socket.write(`${JSON.stringify(message)}\n`);
-    });
+    };
+    const bridge = new Bridge(broker, send, inTurn);
     const receive = (line: string) => {
       try {
         bridge.receive(JSON.parse(line));

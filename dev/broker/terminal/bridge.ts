@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import type { Account, AccountListener } from '../core/account';
+import type { Account, AccountListener, Arrival } from '../core/account';
 import type { Broker, Session } from '../core/broker';
-import { sendOrder, tradeRequestSchema } from '../core/orderSend';
+import { sendOrder, tradeRequestSchema, type SendResult } from '../core/orderSend';
 import { Retcode, SERVER_NAME } from '../core/records';
 import { passwordDigest, ticket } from '../core/setup';
 import { authorizationFailed, invalidParams, LastError, linkTimeout, noLink } from './lastError';
@@ -39,17 +39,19 @@ export class Bridge {
   private session: Session | null = null;
   private watch: Watch | null = null;
   /** The first is being served. */
-  private readonly requests: RpcRequest[] = [];
+  private readonly requests: (RpcRequest & { arrival?: Arrival })[] = [];
   private readonly heldBack: object[] = [];
   private stopWaiting: (() => void) | null = null;
 
   constructor(
     private readonly broker: Broker,
     private readonly send: (message: object) => void,
+    private readonly inTurn = (fill: () => void) => fill(),
   ) {}
 
   receive(request: RpcRequest): void {
-    if (this.requests.push(request) === 1) this.serve(request);
+    const arrival = this.session?.account.arrivalNow();
+    if (this.requests.push({ arrival, ...request }) === 1) this.serve(request);
   }
 
   close(): void {
@@ -116,11 +118,10 @@ export class Bridge {
     const request = tradeRequestSchema.parse(fields);
     const barred = isConnected(session) ? Retcode.TradeDisabled : Retcode.NoConnection;
     const extras = { bid: 0, ask: 0, comment: '', request_id: 0, retcode_external: 0, request };
-    sendOrder(
-      session.account,
-      request,
-      (result) => this.reply({ result: { ...result, ...extras } }),
-      mayTrade(session) ? undefined : barred,
+    const answer = (result: SendResult) => this.reply({ result: Object.assign(extras, result) });
+    const arrival = this.requests[0]?.arrival;
+    this.inTurn(() =>
+      sendOrder(session.account, request, answer, mayTrade(session) ? undefined : barred, arrival),
     );
   }
 

@@ -113,20 +113,20 @@ export function symbolInfo(account: Account, instrument: Instrument) {
     terms.trade_tick_value ||
     (priced ? exact(terms.trade_tick_size * money.worth(instrument, quote.bid, gaining)) : 0);
   return {
-    ...terms,
-    trade_mode: tradeModeOf(account, instrument),
     select: true,
     visible: true,
     time: seconds(latest.time),
-    bid: latest.bid,
-    ask: latest.ask,
     spread: Math.round((quote.ask - quote.bid) / terms.point),
     chart_mode: 0,
     order_mode: 127,
     volume_limit: 0,
-    trade_tick_value: tickValue(true),
     trade_tick_value_profit: tickValue(true),
     trade_tick_value_loss: tickValue(false),
+    ...terms,
+    trade_mode: tradeModeOf(account, instrument),
+    bid: latest.bid,
+    ask: latest.ask,
+    trade_tick_value: tickValue(true),
   };
 }
 
