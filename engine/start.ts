@@ -9,6 +9,7 @@ import { createContext } from './runtime/context';
 import { FreezeWatch } from './runtime/freezeWatch';
 import { resealCredentials } from './runtime/keyring';
 import { addGauges } from './runtime/metrics';
+import { keepRehearsing } from './runtime/rehearsal';
 import { Roster } from './runtime/roster';
 import { createEngineService } from './runtime/service';
 import type { EngineSettings } from './settings';
@@ -26,6 +27,7 @@ export async function startEngine(
   const roster = new Roster(context);
   const connections = new Connections(context, roster);
   const fleet = new Fleet(context, roster, connections);
+  const stopRehearsing = keepRehearsing(context.background);
   const freezes = new FreezeWatch();
   const service = createEngineService(roster, connections, fleet, freezes);
 
@@ -46,6 +48,7 @@ export async function startEngine(
     async stop(): Promise<void> {
       await fleet.leave();
       freezes.stop();
+      stopRehearsing();
       await Promise.all([router.close(), metrics?.close()]);
       await Promise.all([context.db.$client.end(), context.storage.close()]);
       log.info('The engine has stopped');

@@ -85,9 +85,12 @@ export class Guard {
       this.take(input);
       this.judge.judgePrices();
       this.closer.dispatch();
+    } else if (input.type === 'snapshot' && isUpToDate) {
+      this.takeNextSnapshot(input.snapshot);
     } else {
       this.passTime();
       if (input.type !== 'ticks') this.take(input);
+      this.judge.refreshLimits();
       this.review(input.type === 'ticks' ? input.ticks : []);
     }
 
@@ -148,6 +151,16 @@ export class Guard {
     announceTradeBlock(this.state, this.closer);
     this.closer.dispatch();
     if (this.senders.areIdle) this.review([]);
+  }
+
+  /** One comes every second, mostly with new prices alone. The limits then stand. */
+  private takeNextSnapshot(snapshot: BrokerSnapshot): void {
+    const { book, out } = this.state;
+    const isSettled = () => book.awaited.expiresAt === Infinity;
+    const hasSameBalance = isSettled() && book.snapshot?.balance.eq(snapshot.balance);
+    this.takeSnapshot(snapshot);
+    if (out.records || !hasSameBalance || !isSettled()) this.judge.refreshLimits();
+    this.review([]);
   }
 
   private passTime(): void {
@@ -251,11 +264,10 @@ export class Guard {
     takeInExits(state, this.plans, added);
   }
 
-  /** Works everything out afresh, after any change but a price's. Rules come before plans, and name the close. */
+  /** Works everything but the limits out afresh, after any change but a price's. Rules come before plans, and name the close. */
   private review(ticks: Tick[]): void {
     const { state, judge, closer, plans, sync } = this;
     state.wakeBy(state.memory.day.end);
-    judge.refreshLimits();
     if (state.blind) return;
 
     announceTradeBlock(state, closer);

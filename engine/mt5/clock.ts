@@ -17,10 +17,14 @@ function zoneRule(name: string): OffsetRule {
   const zone = IANAZone.create(name);
   const exact = (at: number) => zone.offset(at) * MINUTE;
   const atMidnight = new LRUCache<number, number>({ max: 8000, memoMethod: (day) => exact(day * DAY) });
+  let steady = { day: NaN, offset: 0 };
   return (at) => {
     const day = Math.floor(at / DAY);
+    if (day === steady.day) return steady.offset;
     const offset = atMidnight.memo(day);
-    return offset === atMidnight.memo(day + 1) ? offset : exact(at);
+    if (offset !== atMidnight.memo(day + 1)) return exact(at);
+    steady = { day, offset };
+    return offset;
   };
 }
 

@@ -1,9 +1,14 @@
-import type { HeldSymbol } from '../broker';
-import type { SnapshotPush, SymbolRecord } from './records';
+import type { BrokerSymbol, HeldSymbol } from '../broker';
+import { symbolRecord, type SnapshotPush, type SymbolRecord } from './records';
 import { toSymbol } from './translate';
 import { bestPairFor, conversionPairsOf, isNamedAfter, toWorth, type ConversionQuote } from './worth';
 
-type Entry = SnapshotPush['symbols'][number] & { conversion: Omit<ConversionQuote, 'mid'> | null };
+type Entry = SnapshotPush['symbols'][number] & {
+  symbol: BrokerSymbol;
+  conversion: Omit<ConversionQuote, 'mid'> | null;
+};
+
+const TERMS = symbolRecord.omit({ bid: true, ask: true }).keyof().options;
 
 interface HeldSymbolsOptions {
   findPairs(pairs: string[]): Promise<SymbolRecord[]>;
@@ -23,8 +28,11 @@ export class HeldSymbols {
   update({ symbols, account }: SnapshotPush): HeldSymbol[] {
     return symbols.map((measured) => {
       const known = this.entries.get(measured.info.name);
-      if (known) return this.describe(Object.assign(known, measured));
-      const entry = { ...measured, conversion: null };
+      // A converted symbol comes again every second, for its worth alone.
+      const isAsBefore = known && TERMS.every((term) => known.info[term] === measured.info[term]);
+      const symbol = isAsBefore ? known.symbol : toSymbol(measured.info);
+      if (known) return this.describe(Object.assign(known, measured, { symbol }));
+      const entry = { ...measured, symbol, conversion: null };
       this.entries.set(measured.info.name, entry);
       void this.findConversion(entry, account.currency);
       return this.describe(entry);
@@ -55,9 +63,9 @@ export class HeldSymbols {
     this.options.onConversionFound(symbol);
   }
 
-  private describe({ info, worth, conversion }: Entry): HeldSymbol {
+  private describe({ info, symbol, worth, conversion }: Entry): HeldSymbol {
     const mid =
       conversion && (conversion.symbol === info.name ? worth?.price : this.options.midOf(conversion.symbol));
-    return { symbol: toSymbol(info), worth: toWorth(info, worth, mid ? { ...conversion, mid } : null) };
+    return { symbol, worth: toWorth(info, worth, mid ? { ...conversion, mid } : null) };
   }
 }

@@ -14,7 +14,10 @@ const FIRST_PENDING_TYPE = 2;
 const LAST_PENDING_TYPE = 7;
 
 /** MT5's doubles carry binary noise, such as a volume of 0.30000000000000004. */
-export const denoised = (value: number): number => Number(value.toPrecision(14));
+export function denoised(value: number): number {
+  const isClean = Math.abs(value) < 1e6 && Math.round(value * 1e8) / 1e8 === value;
+  return isClean ? value || 0 : Number(value.toPrecision(14));
+}
 
 /** One snapshot repeats nearly every number of the last, and making a decimal costs far more than finding it. */
 const decimals = new Map<number, Decimal>();

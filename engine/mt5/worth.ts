@@ -2,6 +2,7 @@ import { dec } from '../../domain/decimal';
 import type { SymbolWorth } from '../broker';
 import type { WireWorth } from './protocol';
 import type { SymbolRecord } from './records';
+import { denoised } from './translate';
 
 const CENT_CURRENCIES: Record<string, string> = { USC: 'USD', EUC: 'EUR', GBC: 'GBP', GBX: 'GBP' };
 const CENT_SCALES = [1, 100, 0.01];
@@ -59,12 +60,12 @@ export function toWorth(
   quote: ConversionQuote | null,
 ): SymbolWorth | null {
   if (!measured?.gain || !measured.loss || measured.lots <= 0 || measured.move <= 0) return null;
-  const size = dec(measured.lots).times(measured.move);
-  const gain = dec(measured.gain).abs().div(size);
-  const loss = dec(measured.loss).abs().div(size);
+  const perLot = (profit: number) => Math.abs(profit) / measured.lots / measured.move;
+  const gain = dec(denoised(perLot(measured.gain)));
+  const loss = dec(denoised(perLot(measured.loss)));
   if (quote?.symbol === symbol.name) {
     return { gain, loss, conversion: { symbol: symbol.name, inverse: true, rate: measured.price } };
   }
-  const perUnitOfContract = gain.plus(loss).toNumber() / 2 / symbol.trade_contract_size;
+  const perUnitOfContract = (perLot(measured.gain) + perLot(measured.loss)) / 2 / symbol.trade_contract_size;
   return { gain, loss, conversion: quote && conversionOf(perUnitOfContract, quote) };
 }

@@ -1,6 +1,8 @@
 /** A tick that trips one account usually trips others, whose copies of it are still on their way in. */
 const QUIET_AFTER_ORDER_MS = 5;
 const LONGEST_HOLD_MS = 50;
+/** An engine that is swamped makes few passes. One piece for each would leave its records ever further behind. */
+const OVERDUE_MS = 250;
 
 /**
  * Everything that can wait (recording, publishing, logging) takes its turn here. One piece runs for each pass
@@ -25,8 +27,9 @@ export class Background {
     if (!first) return;
     const holdMs = Math.min(this.quietUntil, first.since + LONGEST_HOLD_MS) - performance.now();
     if (holdMs > 0) return void setTimeout(this.next, Math.ceil(holdMs));
-    this.waiting.shift();
-    first.proceed();
+    const overdueBefore = performance.now() - OVERDUE_MS;
+    do this.waiting.shift()?.proceed();
+    while (this.waiting[0] && this.waiting[0].since < overdueBefore);
     if (this.waiting.length > 0) setImmediate(this.next);
   };
 }

@@ -17,6 +17,11 @@ import { answerRead } from './reads';
 import { Recorder } from './recorder';
 import type { BrokerSession } from './session';
 
+/** With nothing to record, these bring nothing that cannot wait for the next prices to be published. */
+const PRICE_NEWS: GuardInput['type'][] = ['ticks', 'snapshot', 'symbols'];
+
+type Order = GuardEffects['orders'][number];
+
 /** Why a runner has stopped by itself. */
 export type RunnerEnd = 'fault' | 'claim_lost' | 'password_changed';
 
@@ -105,7 +110,7 @@ export class AccountRunner {
       if (effects.records) this.record(effects.records, reactionMs);
       for (const read of effects.reads) void this.answer(read);
       this.alarm.set(this.guard.wakeAt, now);
-      const onlyPrices = input.type === 'ticks' && reactionMs === null && !effects.records;
+      const onlyPrices = PRICE_NEWS.includes(input.type) && reactionMs === null && !effects.records;
       if (onlyPrices) this.publisher.pricesMoved();
       else this.publisher.stateMayHaveChanged();
       return effects;
@@ -184,20 +189,22 @@ export class AccountRunner {
     }
   }
 
-  /** Answers with the moment at which the first order had been written. */
-  private send(orders: GuardEffects['orders']): number {
-    let firstSentAt = 0;
-    for (const order of orders) {
-      const answered = this.session.link.send(order.request);
-      firstSentAt ||= performance.now();
-      this.ordersInFlight += 1;
-      void answered.then((result) => this.onOrderResult(order, result));
-    }
-    this.context.background.orderSent(firstSentAt);
-    return firstSentAt;
+  /** Answers when the first order had been written. The rest let other accounts' first orders go ahead. */
+  private send([first, ...rest]: Order[]): number {
+    this.ordersInFlight += 1 + rest.length;
+    this.write(first!);
+    const sentAt = performance.now();
+    if (rest.length > 0) setImmediate(() => rest.forEach((order) => this.write(order)));
+    this.context.background.orderSent(sentAt);
+    return sentAt;
   }
 
-  private async onOrderResult({ orderId, request }: GuardEffects['orders'][number], result: OrderResult) {
+  private write(order: Order): void {
+    if (!this.isRunning) this.ordersInFlight -= 1;
+    else void this.session.link.send(order.request).then((result) => this.onOrderResult(order, result));
+  }
+
+  private async onOrderResult({ orderId, request }: Order, result: OrderResult) {
     this.ordersInFlight -= 1;
     this.step({ type: 'order_result', orderId, result });
     await this.context.background.turn();

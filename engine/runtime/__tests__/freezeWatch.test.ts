@@ -14,6 +14,7 @@ test.each([
     const service = createEngineService(
       { runner: () => ({ userId: 'trader', step }) },
       null,
+      null,
       new FreezeWatch(),
     );
     const flatten = () => service.flatten({ userId: 'trader', accountId: 'account' });
