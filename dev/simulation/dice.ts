@@ -4,8 +4,8 @@ import { bell, seededRandom } from '../broker/prices/random';
 export class Dice {
   private readonly random: () => number;
 
-  constructor(seed: number) {
-    this.random = seededRandom(seed);
+  constructor(...keys: number[]) {
+    this.random = seededRandom(...keys);
   }
 
   chance(probability: number): boolean {

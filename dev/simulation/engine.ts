@@ -66,13 +66,13 @@ export class Engine {
   private step(input: GuardInput, isCommand = false): void {
     const { guard, world } = this;
     if (!guard) return;
-    const { dice } = world;
+    const dice = world.diceFor(input.type);
     world.note('guard hears', input);
     const effects = guard.step(input, world.now);
     world.referee.onStep(input, effects);
 
     if (effects.records) {
-      if (!this.unstored) this.later(dice.duration(1, 500), () => this.store());
+      if (!this.unstored) this.later(world.diceFor('store').duration(1, 500), () => this.store());
       (this.unstored ??= []).push(...effects.records.deals);
     }
     const crash = dice.chance(effects.orders.length > 0 ? 0.06 : 0.003) ? dice.pick(CRASHES) : null;
@@ -108,7 +108,7 @@ export class Engine {
 
   private send({ orderId, request }: GuardEffects['orders'][number]): void {
     const { world, guard } = this;
-    const { dice } = world;
+    const dice = world.diceFor(request.ticket);
     const answer = (ms: number, result: OrderResult) =>
       this.later(ms, () => this.step({ type: 'order_result', orderId, result }), guard);
     if (dice.chance(0.01)) return answer(UNANSWERED_MS, { retcode: null, volume: 0, dealt: false });
@@ -124,7 +124,7 @@ export class Engine {
   /** The answer is made at one moment and arrives at a later one, so the feed can overtake it. */
   private read(read: GuardRead): void {
     const { world, terminal } = this;
-    const { dice } = world;
+    const dice = world.diceFor(`read ${read.type}`);
     const isSlow = dice.chance(0.1);
     if (isSlow) world.count('slow_history');
     this.later(isSlow ? dice.duration(1_000, 60_000) : dice.duration(1, 100), () => {

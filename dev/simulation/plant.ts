@@ -1,7 +1,7 @@
 import { loadSimulation } from './build';
 import { PLANTED_FAULTS, type PlantedFault } from './plantedFaults';
 
-const MOST_SEEDS = 5_000;
+const MOST_SEEDS = 15_000;
 
 /** Only the check that the fault is meant for counts, so that each check is shown to work. */
 async function findCatch(fault: PlantedFault): Promise<string | null> {

@@ -21,7 +21,7 @@ export class World {
   private isBetweenPolls = false;
 
   constructor(
-    seed: number,
+    private readonly seed: number,
     private readonly counts: Counts,
     private readonly trace?: Trace,
   ) {
@@ -37,6 +37,11 @@ export class World {
 
   get now(): number {
     return this.clock.now();
+  }
+
+  /** Thrown by time and occasion, so that a step more or less in the engine leaves the rest of a seed as it was. */
+  diceFor(occasion: string): Dice {
+    return new Dice(this.seed, this.now, ...Buffer.from(occasion));
   }
 
   after(ms: number, task: () => void): void {

@@ -102,7 +102,8 @@ export class Books {
 
     const grown = new Trade({ ...position }, this.world.now);
     grown.reversedFrom = held;
-    grown.net = this.world.account.money.round((deal.commission * position.volume) / deal.volume);
+    const closingShare = (deal.volume - position.volume) / deal.volume;
+    grown.net = deal.commission - this.world.account.money.round(deal.commission * closingShare);
     if (held) held.net -= grown.net;
     this.open.set(deal.position_id, grown);
     return { reduced: held, grown, addedVolume: position.volume };

@@ -8,12 +8,16 @@ import type { Trade } from './trade';
 export interface AttachedPlan {
   id: string;
   volume: number;
+  /** The price at attachment, which need not be acted on while older ticks may still come. */
+  first: { price: number | undefined; countsFrom: number };
   /** After every price that the broker had: what may close. */
   possible: PlanTrack;
   /** After those that the guard was shown: what must. Null once the plan is cancelled or its attachment lost. */
   sure: PlanTrack | null;
   stored: PlanTrack | null;
 }
+
+const SAME_POLL_MS = 50;
 
 const isAmong = (value: number, values: Set<number>) =>
   [...values].some((had) => Math.abs(had - value) < 1e-8);
@@ -53,7 +57,8 @@ export class Plans {
     const possible = sure.copy();
     for (const price of trade.prices.slice(isChosen ? -1 : 0)) possible.see(price);
     if (!isAgain) trade.closedByLevels = 0;
-    trade.plan = { id, volume: Number(volume), possible, sure, stored: null };
+    const first = { price: trade.prices.at(-1), countsFrom: world.now + SAME_POLL_MS };
+    trade.plan = { id, volume: Number(volume), first, possible, sure, stored: null };
   }
 
   onStored(): void {

@@ -192,7 +192,9 @@ export class Referee implements AccountListener {
       const isOpenTo = (reasons: RegExp) =>
         !this.duties.isTradingBlocked && (!closing || reasons.test(closing));
       if (isOpenTo(/per_trade/) && rulebook.isOverCap(holding, SURELY)) trade.doom ??= { isStored: false };
-      if (isOpenTo(/level|trailing/)) trade.plan?.sure?.see(price);
+      const { plan } = trade;
+      const counts = price !== plan?.first.price || world.now >= plan.first.countsFrom;
+      if (counts && isOpenTo(/level|trailing/)) plan?.sure?.see(price);
     }
   }
 }

@@ -91,7 +91,8 @@ export class Book {
     this.snapshot = snapshot;
     this.heardAt = now;
     this.byKey = new Map();
-    let hasTraded = snapshot.positions.length !== before.size || newDeals.length > 0;
+    let hasJumped = snapshot.positions.length !== before.size || newDeals.length > 0;
+    let tradedAt = newDeals.reduce((latest, deal) => Math.max(latest, deal.time), 0);
 
     for (const position of snapshot.positions) {
       const volume = volumeAfterDeals(position, this.deals.of(position.id), now);
@@ -99,7 +100,7 @@ export class Book {
       const known = before.get(positionKey(position.id, position.side));
       const holding = known ?? this.open(position, snapshot.currencyDigits);
       const isResized = known && !isSame(volume, known.volume);
-      if (!known || isResized) hasTraded = true;
+      if (!known || isResized) [hasJumped, tradedAt] = [true, Math.max(tradedAt, position.updateTime)];
       if (isResized && volume.lt(known.volume)) this.awaited.noteShrunk(known, volume, now);
       if (!known || !wasWatching) {
         const { watched } = holding.notes;
@@ -110,6 +111,7 @@ export class Book {
       const { price } = holding;
       holding.reconcile(position, volume, now);
       if (wasWatching && !holding.quote && holding.price !== price) {
+        hasJumped = true;
         if (known || isBetter(holding.side, holding.price, price))
           holding.priceSettlesAt = now + SAME_POLL_MS;
       }
@@ -127,9 +129,8 @@ export class Book {
     const expectsTicks =
       overdue.some(Number.isFinite) || this.holdings.some((held) => held.priceSettlesAt > now);
     if (!expectsTicks) this.ahead = null;
-    else if (hasTraded) {
-      const tradedAt = newDeals.reduce((latest, deal) => Math.max(latest, deal.time), 0) || null;
-      this.ahead = { tradedAt, until: now + SAME_POLL_MS };
+    else if (hasJumped) {
+      this.ahead = { tradedAt: tradedAt || null, until: now + SAME_POLL_MS };
     }
     const pollEndsAt = this.ahead && this.ahead.until > now ? this.ahead.until : Infinity;
     this.reconcileAt = Math.min(this.awaited.expiresAt, pollEndsAt, ...overdue);

@@ -14,6 +14,7 @@ const SECOND_LOOK_MS = 10_000;
 export class HistorySync {
   private isReading = false;
   private isImported = false;
+  private isAnchorOwed = false;
   private secondLookAt = Infinity;
   private unexplainedSince = Infinity;
 
@@ -33,6 +34,10 @@ export class HistorySync {
   onDeals(added: Deal[]): void {
     const { state } = this;
     const { day } = state.memory;
+    if (this.isAnchorOwed && state.isHistoryCurrent && state.book.awaited.expiresAt === Infinity) {
+      this.isAnchorOwed = false;
+      if (anchorDay(state)) this.completeDay();
+    }
     const yesterdays = added.filter(({ time }) => time < day.start && time >= day.start - LONGEST_LAG_MS);
     if (yesterdays.length === 0 || !state.isHistoryCurrent) return;
     if (figuresOf(state, day)?.unexplained.eq(sumOf(yesterdays, balanceChangeOf))) anchorDay(state);
@@ -49,6 +54,7 @@ export class HistorySync {
     state.isHistoryCurrent = true;
     // While a deal is known to be on its way, the balance is no guide to the day's start.
     const canAnchor = !day.rebuilt || state.book.awaited.expiresAt === Infinity;
+    this.isAnchorOwed = !canAnchor;
     if ((canAnchor && anchorDay(state)) || !day.rebuilt) {
       this.secondLookAt = Math.min(this.secondLookAt, state.now + SECOND_LOOK_MS);
     }

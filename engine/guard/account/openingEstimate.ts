@@ -1,4 +1,4 @@
-import { dec, sumOf, ZERO, type Decimal } from '../../../domain/decimal';
+import { dec, smaller, sumOf, ZERO, type Decimal } from '../../../domain/decimal';
 import { directionOf, type Side } from '../../../domain/market';
 import type { Deal, Tick } from '../../broker';
 import { isExit } from '../../ledger/deals';
@@ -37,10 +37,19 @@ export function positionsCarriedOver({ deals, book }: GuardState, reset: number)
   return [...carried.values()];
 }
 
-function worthPerLot({ book }: GuardState, { symbol, openPrice, laterExits }: Carried): Decimal {
+function worthPerLot({ book, deals }: GuardState, { symbol, openPrice, laterExits }: Carried): Decimal {
   const measured = book.worthOf(symbol);
   if (measured) return measured.loss;
-  const moved = sumOf(laterExits, (deal) => openPrice.minus(deal.price).abs().times(deal.volume));
+  const moved = sumOf(laterExits, (deal) => {
+    const open = exposureBefore(deals.of(deal.positionId), deal.time) ?? {
+      openPrice,
+      volume: dec(deal.volume),
+    };
+    return open.openPrice
+      .minus(deal.price)
+      .abs()
+      .times(smaller(open.volume, dec(deal.volume)));
+  });
   return moved.isZero() ? ZERO : sumOf(laterExits, (deal) => dec(deal.profit).abs()).div(moved);
 }
 

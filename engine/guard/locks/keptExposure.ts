@@ -1,10 +1,10 @@
 import { dec, larger, smaller, sumOf, ZERO, type Decimal } from '../../../domain/decimal';
 import type { Side } from '../../../domain/market';
 import type { BrokerOrder, Deal } from '../../broker';
-import { compareTickets, isEntry, isExit, sideOfDeal } from '../../ledger/deals';
+import { compareTickets, isEntry, isExit, isReversal, sideOfDeal } from '../../ledger/deals';
 import { exposureBefore } from '../../ledger/exposure';
 import { positionKey, type Holding } from '../account/holding';
-import { volumeByDeals } from '../account/lateNews';
+import { hasAllDeals, volumeByDeals } from '../account/lateNews';
 import type { KeptExposure } from '../memory';
 import type { GuardState } from '../state';
 
@@ -65,7 +65,11 @@ function addFills({ deals }: GuardState, kept: KeptExposure): void {
     const added = sumOf(fills, (deal) => deal.volume).minus(order.filled);
     if (!fills[0] || added.lte(0)) continue;
     const key = positionKey(fills[0].positionId, order.side);
-    kept.positions[key] = added.plus(kept.positions[key] ?? ZERO).toString();
+    const filledAt = fills[0].time;
+    const isReversedSince = deals
+      .of(fills[0].positionId)
+      .some((deal) => isReversal(deal) && deal.time > filledAt);
+    if (!isReversedSince) kept.positions[key] = added.plus(kept.positions[key] ?? ZERO).toString();
     order.filled = added.plus(order.filled).toString();
   }
 }
@@ -90,7 +94,9 @@ export function updateKeptExposure(state: GuardState, kept: KeptExposure): void 
     if (volume.lte(allowed)) continue;
     const grewUnseen = () =>
       deals.of(holding.position.id).some((deal) => isEntry(deal) && cameBefore(deal.time));
-    if (!cameBefore(heldSince) && !grewUnseen()) continue;
+    // Deals that lack a late close must not raise what we saw for ourselves.
+    const wasSeen = allowed.gt(0) && kept.unseen[0] > 0;
+    if (!cameBefore(heldSince) && (!grewUnseen() || (wasSeen && !hasAllDeals(state, holding)))) continue;
     const older = cameBefore(heldSince) ? volume : leastHeldSince(state, holding, kept.unseen[1]);
     const stays = smaller(older, orderedBefore(state, holding, kept.cause));
     if (stays.gt(allowed)) kept.positions[key] = stays.toString();

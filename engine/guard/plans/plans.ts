@@ -68,7 +68,8 @@ export class Plans {
     for (const stored of this.state.memory.plans) {
       if (keyOf(stored) === key && stored.progress && stored.progress.dealsFrom < time)
         this.finish(stored, 'done');
-      else stored.passedOver = stored.passedOver.filter((other) => other !== key);
+      else if (Date.parse(stored.plan.createdAt) < time)
+        stored.passedOver = stored.passedOver.filter((other) => other !== key);
     }
   }
 
