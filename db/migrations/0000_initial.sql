@@ -200,9 +200,9 @@ CREATE TABLE "trades" (
 	"captured_pct" numeric,
 	"close_reason" text NOT NULL,
 	"legs" jsonb NOT NULL,
-	"estimated" text[] NOT NULL,
+	"estimated" jsonb NOT NULL,
 	"lookups_left" integer NOT NULL,
-	CONSTRAINT "trades_id_account_id_pk" PRIMARY KEY("id","account_id")
+	CONSTRAINT "trades_position_id_account_id_id_pk" PRIMARY KEY("position_id","account_id","id")
 );
 --> statement-breakpoint
 CREATE TABLE "users" (
@@ -241,7 +241,6 @@ CREATE INDEX "events_account_id_at_sequence_index" ON "events" USING btree ("acc
 CREATE INDEX "exit_plans_account_id_created_at_index" ON "exit_plans" USING btree ("account_id","created_at");--> statement-breakpoint
 CREATE INDEX "deals_position_id_account_id_index" ON "deals" USING btree ("position_id","account_id");--> statement-breakpoint
 CREATE INDEX "deals_account_id_time_index" ON "deals" USING btree ("account_id","time");--> statement-breakpoint
-CREATE INDEX "trades_position_id_account_id_index" ON "trades" USING btree ("position_id","account_id");--> statement-breakpoint
 CREATE INDEX "trades_by_time" ON "trades" USING btree ("account_id","origin","close_time","id");--> statement-breakpoint
 CREATE INDEX "trades_by_symbol" ON "trades" USING btree ("account_id","symbol","origin","close_time","id");--> statement-breakpoint
 CREATE INDEX "trades_to_look_up" ON "trades" USING btree ("account_id","lookups_left","close_time") WHERE lookups_left > 0;
