@@ -4,6 +4,7 @@ import { optionalInput, priceInput } from '../../../../domain/fields';
 import type { Quote } from '../../../../domain/market';
 import { ladderOf, type LadderTrade } from '../../../../domain/plans/ladder';
 import type { VolumeRules } from '../../../../domain/plans/levels';
+import { activationInput } from '../../../../domain/plans/schema';
 import { useAccount, useQuotes } from '../../../hooks/data';
 import { usePosition } from '../../../hooks/plans/usePosition';
 import { problemsAt } from './planForm';
@@ -71,13 +72,12 @@ export function usePlanPreview(editor: PlanEditor) {
   if (!trade || !symbol || !pipSize) return { supposed, currency, worked: null };
 
   const wrongAtEntry = problemsAt({ entry: trade.entry, pipSize }, side, levels);
-  const trailPips = (text: string) => (values.trailing ? (priceInput.safeParse(text).data ?? null) : null);
   const plan = {
     side,
     pipSize,
     levels: levels.filter(({ kind, row }) => !wrongAtEntry[`${kind}.${row}.trigger`]),
-    trailDistancePips: trailPips(values.trailDistancePips),
-    trailActivationPips: trailPips(values.trailActivationPips),
+    trailDistancePips: values.trailing ? (priceInput.safeParse(values.trailDistancePips).data ?? null) : null,
+    trailActivationPips: activationInput.safeParse(values.trailActivationPips).data ?? null,
   };
   const ladder = ladderOf(plan, trade, symbol);
   return { supposed, currency, worked: { ladder, trade, wrongAtEntry, digits: symbol.digits } };
