@@ -96,7 +96,8 @@ export const tradeRoutes: Routes = async (app, context) => {
       },
     },
     async ({ user, params }) => {
-      const trade = await readTrade(db, await ownedAccount(db, user.id, params.id), params.tradeId);
+      const account = await ownedAccount(db, user.id, params.id);
+      const trade = await readTrade(db, account.id, params.tradeId);
       if (!trade) throw new ApiError('not_found');
       return trade;
     },

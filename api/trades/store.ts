@@ -2,6 +2,7 @@ import { and, desc, getTableColumns, sql, sum } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import { z } from 'zod';
 import type { Database } from '../../db/client';
+import { accounts } from '../../db/schema/accounts';
 import { trades, tradeSums } from '../../db/schema/ledger';
 import type { Page } from '../../domain/envelopes';
 import { id } from '../../domain/fields';
@@ -12,22 +13,19 @@ import { longestSums, runsOf, within, type Selection } from './selection';
 export const tradeId = z.string().regex(/^\d{1,20}(-\d{1,20})?$/);
 const cursorKey = z.tuple([cursorTime, tradeId, id]);
 
-type Row = Omit<Trade, 'currency' | 'forensicsPending'> & { lookupsLeft: number };
+const isoText = (column: string) => `to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+const { lookupsLeft: _lookupsLeft, ...shownColumns } = getTableColumns(trades);
 
-/** PostgreSQL names the fields itself, since Drizzle's mapping of each cell would double a page's time. */
+/** PostgreSQL answers finished trades, since mapping each cell here would double a page's time. */
 const FIELDS = sql.raw(
-  Object.keys(getTableColumns(trades))
-    .map((field) => `trades.${toSnakeCase(field)} as "${field}"`)
+  Object.entries(shownColumns)
+    .map(([field, { dataType }]) => {
+      const column = `trades.${toSnakeCase(field)}`;
+      return `${dataType === 'date' ? isoText(column) : column} as "${field}"`;
+    })
+    .concat('lookups_left > 0 as "forensicsPending"', 'accounts.currency')
     .join(', '),
 );
-
-const toTrade = ({ lookupsLeft, ...row }: Row, currency: string): Trade =>
-  Object.assign(row, {
-    currency,
-    openTime: row.openTime && new Date(row.openTime).toISOString(),
-    closeTime: new Date(row.closeTime).toISOString(),
-    forensicsPending: lookupsLeft > 0,
-  });
 
 /** Newest first. */
 export async function readTradePage(
@@ -41,30 +39,26 @@ export async function readTradePage(
   const afterCursor = after
     ? sql`close_time <= ${after[0]} and (close_time, id, trades.account_id) < ${after}`
     : undefined;
-  const { rows } = await db.execute<Row>(sql`
-    select ${FIELDS} from ${runs}, lateral (
+  const { rows } = await db.execute<Trade>(sql`
+    select ${FIELDS} from ${runs} join ${accounts} on accounts.id = runs.account_id, lateral (
       select * from ${trades} where ${and(inRun, within(trades.closeTime, selection.period), afterCursor)}
       order by close_time desc, id desc limit ${limit + 1}
     ) as trades
     order by trades.close_time desc, trades.id desc, trades.account_id desc limit ${limit + 1}`);
 
-  const found = rows.flatMap((row) => {
-    const account = selection.accounts.get(row.accountId);
-    return account ? toTrade(row, account.currency) : [];
-  });
-  return toPage(found, limit, (trade) => [Date.parse(trade.closeTime), trade.id, trade.accountId]);
+  return toPage(rows, limit, (trade) => [Date.parse(trade.closeTime), trade.id, trade.accountId]);
 }
 
 export async function readTrade(
   db: Database,
-  account: { id: string; currency: string | null },
+  accountId: string,
   wantedId: string,
-): Promise<Trade | null> {
-  const { rows } = await db.execute<Row>(
-    sql`select ${FIELDS} from ${trades} where account_id = ${account.id} and id = ${wantedId}`,
-  );
-  const [row] = rows;
-  return row && account.currency ? toTrade(row, account.currency) : null;
+): Promise<Trade | undefined> {
+  const [positionId] = wantedId.split('-');
+  const { rows } = await db.execute<Trade>(sql`
+    select ${FIELDS} from ${trades} join ${accounts} on accounts.id = account_id
+    where position_id = ${positionId} and account_id = ${accountId} and trades.id = ${wantedId}`);
+  return rows[0];
 }
 
 /** Most traded first. */

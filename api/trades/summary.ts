@@ -2,7 +2,7 @@ import { sql, sum, type SQL } from 'drizzle-orm';
 import type { Database } from '../../db/client';
 import { trades, tradeSums } from '../../db/schema/ledger';
 import { eachSum, PERIOD_HOURS, type SumColumn } from '../../db/tradeSums';
-import { sumOf, ZERO, type Decimal } from '../../domain/decimal';
+import { dec, type Decimal } from '../../domain/decimal';
 import type { TradeTotals } from '../../domain/trade';
 import type { Period } from '../../domain/tradeFilter';
 import { matchingSums, runsOf, within, type Selection } from './selection';
@@ -15,7 +15,8 @@ const FEW_TRADES = 250;
 
 /** Whole summed periods of `hours`, or with null a remainder that is read trade by trade. */
 type Piece = Period & { hours: number | null };
-type Step = Record<SumColumn, string> & { time: number };
+/** The sums of everything that had closed by `time`. */
+type Step = Record<SumColumn | 'pnl', string> & { time: number };
 
 /** Tiles a period with the longest sums that fit, which leaves under an hour of single trades at each end. */
 function piecesOf({ start, end }: Period, [hours, ...shorter]: number[]): Piece[] {
@@ -66,11 +67,10 @@ const shareOf = (part: Decimal, whole: Decimal, decimals: number): string | null
   whole.isZero() ? null : part.div(whole).decimalPlaces(decimals).toString();
 
 function totalsOf(currency: string, steps: Step[]): TradeTotals {
-  const total = (column: SumColumn) => sumOf(steps, (step) => step[column]);
+  const total = (column: SumColumn) => dec(steps.at(-1)?.[column] ?? 0);
   const [count, wins, won, lost] = [total('trades'), total('wins'), total('won'), total('lost')];
   const [commission, swap] = [total('commission'), total('swap')];
   const slippageTrades = total('slippage_trades').toNumber();
-  let running = ZERO;
   return {
     currency,
     trades: count.toNumber(),
@@ -86,14 +86,11 @@ function totalsOf(currency: string, steps: Step[]): TradeTotals {
     slippageTrades,
     capturedPct: shareOf(total('captured_amount').times(100), total('mfe_amount'), 1),
     mfeTrades: total('mfe_trades').toNumber(),
-    curve: steps.map((step) => {
-      running = running.plus(step.won).minus(step.lost);
-      return { time: new Date(step.time).toISOString(), pnl: running.toString() };
-    }),
+    curve: steps.map(({ time, pnl }) => ({ time: new Date(time).toISOString(), pnl })),
   };
 }
 
-/** The selection's sums over up to `MOST_CURVE_STEPS` stretches of time, oldest first. */
+/** The selection's running sums over up to `MOST_CURVE_STEPS` stretches of time, oldest first. */
 async function stepsOf(db: Database, selection: Selection): Promise<Step[]> {
   const traded = await tradedPeriod(db, selection);
   if (!traded) return [];
@@ -107,10 +104,12 @@ async function stepsOf(db: Database, selection: Selection): Promise<Step[]> {
 
   const { rows } = await db.execute<Step>(sql`
     select (extract(epoch from max(time)) * 1000)::float8 as time,
-      ${eachSum((column) => `sum(${column}) as ${column}`)}
+      trim_scale(sum(sum(won) - sum(lost)) over so_far) as pnl,
+      ${eachSum((column) => `sum(sum(${column})) over so_far as ${column}`)}
     from (${sql.join(pieces, sql` union all `)}) as pieces
     where trades > 0
     group by date_bin(${`${Math.ceil(lengthMs / MOST_CURVE_STEPS)} ms`}, time, 'epoch')
+    window so_far as (order by max(time))
     order by max(time)`);
   return rows;
 }

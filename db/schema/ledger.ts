@@ -2,7 +2,7 @@ import { sql } from 'drizzle-orm';
 import { bigint, index, integer, jsonb, numeric, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 import { CLOSE_REASONS } from '../../domain/closeReason';
 import { SIDES, type Side } from '../../domain/market';
-import { ESTIMATES, TRADE_ORIGINS, type TradeLeg } from '../../domain/trade';
+import { TRADE_ORIGINS, type Estimate, type TradeLeg } from '../../domain/trade';
 import { instant } from '../columns';
 import { ofAccount } from './accounts';
 
@@ -104,13 +104,12 @@ export const trades = pgTable(
     capturedPct: numeric(),
     closeReason: text({ enum: CLOSE_REASONS }).notNull(),
     legs: jsonb().$type<TradeLeg[]>().notNull(),
-    estimated: text({ enum: ESTIMATES }).array().notNull(),
+    estimated: jsonb().$type<Estimate[]>().notNull(),
     /** Tries left at reading this trade's forensics from the broker; 0 once that is done. */
     lookupsLeft: integer().notNull(),
   },
   (table) => [
-    primaryKey({ columns: [table.id, table.accountId] }),
-    index().on(table.positionId, table.accountId),
+    primaryKey({ columns: [table.positionId, table.accountId, table.id] }),
     index('trades_by_time').on(table.accountId, table.origin, table.closeTime, table.id),
     index('trades_by_symbol').on(table.accountId, table.symbol, table.origin, table.closeTime, table.id),
     index('trades_to_look_up')

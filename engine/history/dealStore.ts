@@ -4,8 +4,7 @@ import type { Queryable, Transaction } from '../../db/client';
 import { deals } from '../../db/schema/ledger';
 import type { Deal } from '../broker';
 import { inDealOrder } from '../ledger/deals';
-import { mapInTurns } from '../turns';
-import { insertMany, type RowOf } from './insertMany';
+import { insertMany } from './insertMany';
 
 /** The position identifier of a deposit, a charge and the like. */
 export const NO_POSITION = '0';
@@ -25,9 +24,7 @@ const selectDeals = (db: Queryable, accountId: string, ...conditions: SQL[]) =>
 export async function storeDeals(tx: Transaction, accountId: string, given: Deal[]): Promise<Deal[]> {
   if (given.length === 0) return [];
   const latest = new Map(given.map((deal) => [deal.ticket, deal]));
-  const rows = await mapInTurns(latest.values(), (deal) =>
-    JSON.stringify({ ...deal, accountId } satisfies RowOf<typeof deals>),
-  );
+  const rows = Array.from(latest.values(), (deal) => ({ accountId, ...deal }));
   const written = await insertMany(tx, deals, rows)
     .onConflictDoUpdate({
       target: [deals.ticket, deals.accountId],

@@ -5,7 +5,7 @@ import type { Deal } from '../broker';
 import { DealReason } from '../ledger/deals';
 import { closeReasonOf, markOfDeal } from '../ledger/magic';
 import { netOfTrade, type LedgerTrade } from '../ledger/trades';
-import { excursionOf, lifeOf, watchesOf } from './excursion';
+import { excursionOf, lifeOf, openPricesOf, watchesOf } from './excursion';
 import { combine, executionOf, slippageTimesLots, type Execution } from './execution';
 import type { Notes } from './noteStore';
 import { guessSymbol, moneyPerPriceOf, type SymbolFacts } from './scale';
@@ -42,26 +42,29 @@ export function describeTrade(
     entry && ((price: DecimalLike) => dec(price).minus(entry.price).times(directionOf(trade.side)));
   const gain = gainAt && gainAt(exit.price);
 
-  const exitPrices = exits.map(({ deal }) => deal.price);
+  const openPrices = life && openPricesOf(trade);
+  const exitGains = exits.flatMap(
+    ({ deal }) => openPrices?.get(deal)?.minus(deal.price).times(-directionOf(trade.side)) ?? [],
+  );
   const watches = watchesOf(trade, siblings, notes);
   const found = notes.foundExtremes[trade.id];
-  const excursion = life && gainAt && excursionOf({ life, exitPrices, watches, found }, gainAt);
+  const excursion = life && gainAt && excursionOf({ life, exitGains, watches, found }, gainAt);
   const leftBehind = gain && excursion && larger(excursion.favourable.minus(gain), ZERO);
   const captured = gain && excursion?.favourable.gt(0) ? larger(gain, ZERO).div(excursion.favourable) : null;
 
-  const moneyPerPrice = moneyPerPriceOf(trade, gain && gain.times(volume), symbol);
+  const moneyPerPrice = () => moneyPerPriceOf(trade, gain && gain.times(volume), symbol);
   const inPips = (distance?: Decimal | null) =>
     text(distance?.div(symbol.pipSize).decimalPlaces(PIP_DECIMALS));
   const inMoney = (distanceTimesLots?: Decimal | null) =>
-    text(distanceTimesLots && moneyPerPrice?.times(distanceTimesLots).decimalPlaces(2));
+    text(distanceTimesLots && moneyPerPrice()?.times(distanceTimesLots).decimalPlaces(2));
 
-  const legOf = ({ deal, ...fill }: Execution): TradeLeg => ({
+  const legOf = ({ deal, ...fill }: Execution, index: number): TradeLeg => ({
     ticket: deal.ticket,
     time: new Date(deal.time).toISOString(),
     volume: fill.volume.toString(),
     requestedPrice: fill.requestedPrice,
     price: deal.price,
-    pips: inPips(gainAt?.(deal.price)),
+    pips: inPips(exitGains[index]),
     profit: deal.profit,
     slippagePips: inPips(fill.slippage),
     slippageEstimated: fill.slippageEstimated,

@@ -1,5 +1,7 @@
 import type { Extremes, WatchedExtremes } from '../../db/schema/ledger';
-import { larger, smaller, ZERO, type Decimal } from '../../domain/decimal';
+import { dec, larger, smaller, ZERO, type Decimal } from '../../domain/decimal';
+import type { Deal } from '../broker';
+import { inDealOrder } from '../ledger/deals';
 import type { LedgerTrade } from '../ledger/trades';
 import type { Notes } from './noteStore';
 
@@ -15,8 +17,30 @@ export function lifeOf({ entries: [first], exits, openVolume }: LedgerTrade): Sp
   return exits.some((exit) => exit.deal.time < first.deal.time) ? null : [first.deal.time, last.deal.time];
 }
 
-/** A reversed position has a watch for each of its trades: each belongs to the trade that it overlaps most. */
+/** The position's open price after each of its deals. On a netting account, an addition moves it. */
+export function openPricesOf({ entries, exits }: LedgerTrade): Map<Deal, Decimal> {
+  const prices = new Map<Deal, Decimal>();
+  let [held, price] = [ZERO, ZERO];
+  for (const fill of [...entries, ...exits].sort((a, b) => inDealOrder(a.deal, b.deal))) {
+    const { deal, volume } = fill;
+    const adds = entries.includes(fill);
+    if (adds) {
+      price = held.gt(0)
+        ? price.times(held).plus(volume.times(deal.price)).div(held.plus(volume))
+        : dec(deal.price);
+    }
+    held = adds ? held.plus(volume) : held.minus(volume);
+    prices.set(deal, price);
+  }
+  return prices;
+}
+
+/**
+ * A reversed position has a watch for each of its trades: each belongs to the trade that it overlaps most.
+ * A trade that was added to can use none, since a watch does not say under which open price it saw an extreme.
+ */
 export function watchesOf(trade: LedgerTrade, siblings: LedgerTrade[], notes: Notes): WatchedExtremes[] {
+  if (trade.entries.some(({ deal }) => deal.order !== trade.entries[0]?.deal.order)) return [];
   const rivals = siblings.filter((other) => other !== trade && other.side === trade.side);
   return notes.seenExtremes.filter(
     (watch) =>
@@ -45,18 +69,18 @@ export function unwatchedSpans([opened, closed]: Span, watches: WatchedExtremes[
 
 interface Evidence {
   life: Span;
-  exitPrices: string[];
+  exitGains: Decimal[];
   watches: WatchedExtremes[];
   found: Extremes | undefined;
 }
 
 /** The MFE and MAE as price distances, both positive, or null when no price of the trade's life is known. */
 export function excursionOf(
-  { life, exitPrices, watches, found }: Evidence,
+  { life, exitGains, watches, found }: Evidence,
   gainAt: (price: string) => Decimal,
 ) {
   if (watches.length === 0 && !found) return null;
-  const seen = [...exitPrices, ...watches.flatMap(({ best, worst }) => [best, worst])].map(gainAt);
+  const seen = [...exitGains, ...watches.flatMap(({ best, worst }) => [best, worst]).map(gainAt)];
   const seenBest = seen.reduce(larger, ZERO);
   const seenWorst = seen.reduce(smaller, ZERO);
   const best = found ? larger(seenBest, gainAt(found.best)) : seenBest;

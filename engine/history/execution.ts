@@ -33,7 +33,10 @@ export function executionOf({ deal, volume }: Fill, notes: Notes): Execution {
   };
 }
 
-function averageByVolume(fills: Execution[], figure: (fill: Execution) => DecimalLike): Decimal {
+export function averageByVolume<Item extends Fill>(
+  fills: Item[],
+  figure: (fill: Item) => DecimalLike,
+): Decimal {
   const [only] = fills;
   if (only && fills.length === 1) return dec(figure(only));
   return sumOf(fills, (fill) => fill.volume.times(figure(fill)))

@@ -3,8 +3,9 @@ import type { Deal, PastOrder } from '../broker';
 import { isFlat, tradesOfPosition } from '../ledger/trades';
 import type { HistoryContext } from './context';
 import { loadDealsByPosition } from './dealStore';
-import { lifeOf, unwatchedSpans, watchesOf } from './excursion';
+import { lifeOf, watchesOf } from './excursion';
 import { loadNotes, Notebook, storeNotes, type Notes } from './noteStore';
+import { pastExtremes } from './pastExtremes';
 import { pastFillFacts } from './pastFills';
 import { PastPrices } from './pastPrices';
 import { loadTradesToLookUp, rebuildTrades } from './tradeStore';
@@ -42,30 +43,33 @@ async function investigate(
 
     const life = lifeOf(trade);
     if (!life || !prices || known.foundExtremes[trade.id]) continue;
-    const watches = watchesOf(trade, siblings, known);
-    let extremes = await prices.extremes(unwatchedSpans(life, watches), trade.side);
-    if (!extremes && watches.length === 0) {
-      // If the broker has a tick from just before the trade and none within it, the price stood still.
-      const standing = await prices.quotedAt(life[0], trade.side === 'buy' ? 'sell' : 'buy');
-      extremes = standing === null ? null : { best: standing, worst: standing };
-    }
+    const extremes = await pastExtremes(trade, life, watchesOf(trade, siblings, known), prices);
     if (extremes) found.foundExtremes[trade.id] = extremes;
   }
 }
 
+/** Those that a trader has opened come first, then the newest. Somebody may be waiting for an urgent one. */
+async function nextTrades({ db, accountId }: HistoryContext, opened: string[]) {
+  const asked = opened.length > 0 ? await loadTradesToLookUp(db, accountId, BATCH_TRADES, opened) : [];
+  if (asked.length > 0) return { due: asked, urgent: true };
+  const waiting = await loadTradesToLookUp(db, accountId, BATCH_TRADES);
+  const fresh = waiting.filter(({ closeTime }) => closeTime.getTime() > Date.now() - FRESH_MS);
+  return fresh.length > 0 ? { due: fresh, urgent: true } : { due: waiting, urgent: false };
+}
+
 /**
  * Fills in slippage, latency, MFE and MAE from the broker's orders, ticks and bars, for the next few trades that
- * lack them. It stops early when `interrupted`, and answers whether there were any.
+ * lack them. It stops early when `interrupted`, and answers null if there were none.
  */
 export async function lookUpNextTrades(
   context: HistoryContext,
   interrupted: () => boolean,
-): Promise<boolean> {
+  openedPositionIds: string[],
+): Promise<{ urgent: boolean } | null> {
   const { db, accountId, broker, signal } = context;
-  const waiting = await loadTradesToLookUp(db, accountId, BATCH_TRADES);
-  if (waiting.length === 0) return false;
-  const fresh = waiting.filter(({ closeTime }) => closeTime.getTime() > Date.now() - FRESH_MS);
-  const batch = new Map((fresh.length > 0 ? fresh : waiting).map((due) => [due.positionId, due.lookupsLeft]));
+  const { due, urgent } = await nextTrades(context, openedPositionIds);
+  if (due.length === 0) return null;
+  const batch = new Map(due.map(({ positionId, lookupsLeft }) => [positionId, lookupsLeft]));
   const dealsRead = await loadDealsByPosition(db, accountId, [...batch.keys()]);
   const known = await loadNotes(db, accountId, [...batch.keys()]);
 
@@ -84,7 +88,7 @@ export async function lookUpNextTrades(
       await sleep(LONGEST_REST_MS, null, { signal });
     }
     signal.throwIfAborted();
-    if (fresh.length > 0) continue;
+    if (urgent) continue;
     if (interrupted()) break;
     const rest = Math.max(SHORTEST_REST_MS, REST_FACTOR * (performance.now() - started));
     await sleep(Math.min(rest, LONGEST_REST_MS), null, { signal });
@@ -104,5 +108,5 @@ export async function lookUpNextTrades(
       lookupsLeft,
     });
   });
-  return true;
+  return { urgent };
 }

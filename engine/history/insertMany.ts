@@ -2,17 +2,14 @@ import { getTableColumns, sql } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
 import type { Transaction } from '../../db/client';
 
+/** Times are ISO 8601 text. */
 export type RowOf<Table extends PgTable> = Record<keyof Table['$inferSelect'], unknown>;
 
-/**
- * Inserts rows given as JSON, in one parameter. Drizzle's own `values()` builds a parameter for each cell, which
- * for a few hundred rows holds the event loop, and with it every guard, for many milliseconds.
- */
-export function insertMany<Table extends PgTable>(tx: Transaction, table: Table, jsonRows: string[]) {
-  const columns = Object.entries(getTableColumns(table))
-    .map(([name, column]) => `"${name}" ${column.getSQLType()}`)
-    .join(', ');
-  return tx
-    .insert(table)
-    .select(sql`select * from jsonb_to_recordset(${`[${jsonRows.join()}]`}) as given(${sql.raw(columns)})`);
+/** Sends an array for each column. Drizzle's own `values()` makes a parameter of each cell, which is far slower. */
+export function insertMany<Table extends PgTable>(tx: Transaction, table: Table, rows: RowOf<Table>[]) {
+  const columns = Object.entries(getTableColumns(table)).map(([field, column]) => {
+    const cells = JSON.stringify(rows.map((row) => row[field]));
+    return sql`json_array_elements_text(${cells})::${sql.raw(column.getSQLType())}`;
+  });
+  return tx.insert(table).select(sql`select ${sql.join(columns, sql`, `)}`);
 }

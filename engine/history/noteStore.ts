@@ -22,9 +22,7 @@ export class Notebook extends Map<string, Notes> {
 /** Adds to what is stored. */
 export async function storeNotes(tx: Transaction, accountId: string, notebook: Notebook): Promise<void> {
   if (notebook.size === 0) return;
-  const rows = [...notebook].map(([positionId, notes]) =>
-    JSON.stringify({ ...notes, accountId, positionId }),
-  );
+  const rows = [...notebook].map(([positionId, notes]) => ({ ...notes, accountId, positionId }));
   await insertMany(tx, positionNotes, rows).onConflictDoUpdate({
     target: [positionNotes.accountId, positionNotes.positionId],
     set: {

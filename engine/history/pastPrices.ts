@@ -1,4 +1,3 @@
-import type { Extremes } from '../../db/schema/ledger';
 import { dec } from '../../domain/decimal';
 import type { Side, Timeframe } from '../../domain/market';
 import { isUsableQuote, type BrokerHistory, type Tick } from '../broker';
@@ -36,16 +35,16 @@ export class PastPrices {
     return null;
   }
 
-  /** The best and worst price at which a position of `side` could have closed within the spans. */
-  async extremes(spans: Span[], side: Side): Promise<Extremes | null> {
+  /** The lowest and highest price at which a position of `side` could have closed within the spans, if any. */
+  async range(spans: Span[], side: Side): Promise<string[]> {
     let prices: number[] = [];
     // A tick that shares the millisecond of the opening fill may have come before it.
     for (const [from, to] of spans)
       prices = prices.concat(await this.closingPrices(from + 1, to, side, FRAMES));
-    if (prices.length === 0) return null;
+    if (prices.length === 0) return [];
     const high = this.text(prices.reduce((a, b) => Math.max(a, b)));
     const low = this.text(prices.reduce((a, b) => Math.min(a, b)));
-    return side === 'buy' ? { best: high, worst: low } : { best: low, worst: high };
+    return [low, high];
   }
 
   /** Takes the longest bars that lie wholly inside the span, and shorter ones, then ticks, for its two ends. */

@@ -1,4 +1,4 @@
-import { and, desc, eq, sql } from 'drizzle-orm';
+import { and, desc, eq, inArray, sql } from 'drizzle-orm';
 import type { Queryable, Transaction } from '../../db/client';
 import { trades } from '../../db/schema/ledger';
 import { keepingSums } from '../../db/tradeSums';
@@ -13,8 +13,8 @@ import type { SymbolFacts } from './scale';
 
 const LOOKUP_TRIES = 3;
 
-/** A position's trades as rows of JSON, and how many deals they were derived from. */
-type Derived = Map<string, { dealCount: number; rows: string[] }>;
+/** A position's trades, and how many deals they were derived from. */
+type Derived = Map<string, { dealCount: number; rows: RowOf<typeof trades>[] }>;
 
 export interface Rebuild {
   dealsByPosition: Map<string, Deal[]>;
@@ -41,9 +41,7 @@ export async function deriveTrades(
       const mayGoOn = trade === siblings.at(-1) && !lifeOf(trade);
       if (mayGoOn && rebuild.openPositionIds.includes(positionId)) return [];
       const figures = describeTrade(trade, siblings, notebook.of(positionId), rebuild.symbolOf(trade.symbol));
-      return JSON.stringify(
-        Object.assign(figures, { accountId, lookupsLeft }) satisfies RowOf<typeof trades>,
-      );
+      return Object.assign(figures, { accountId, lookupsLeft });
     });
     return { dealCount: deals.length, rows };
   }
@@ -67,10 +65,16 @@ export async function rebuildTrades(tx: Transaction, accountId: string, rebuild:
 }
 
 /** Newest first; those that have failed come after all the others. */
-export const loadTradesToLookUp = (db: Queryable, accountId: string, limit: number) =>
+export const loadTradesToLookUp = (db: Queryable, accountId: string, limit: number, among?: string[]) =>
   db
     .select({ positionId: trades.positionId, closeTime: trades.closeTime, lookupsLeft: trades.lookupsLeft })
     .from(trades)
-    .where(and(eq(trades.accountId, accountId), sql`${trades.lookupsLeft} > 0`))
+    .where(
+      and(
+        eq(trades.accountId, accountId),
+        sql`${trades.lookupsLeft} > 0`,
+        among && inArray(trades.positionId, among),
+      ),
+    )
     .orderBy(desc(trades.lookupsLeft), desc(trades.closeTime))
     .limit(limit);

@@ -13,8 +13,8 @@ const NUDGE_DELAY_MS = 100;
 const ANNOUNCE_EVERY_MS = 5_000;
 
 export interface HistoryWork {
-  /** Trades have changed, or the broker is back. */
-  nudge(): void;
+  /** Trades have changed, the broker is back, or a trader has opened a trade of this position. */
+  nudge(openedPositionId?: string): void;
   /** Resolves once nothing more will be written. A read that the terminal never answers does not hold it up. */
   stop(): Promise<void>;
 }
@@ -23,6 +23,7 @@ export interface HistoryWork {
 export function startHistoryWork(options: HistoryWorkOptions): HistoryWork {
   const stopping = new AbortController();
   const { signal } = stopping;
+  const opened: string[] = [];
   let timer: NodeJS.Timeout | undefined;
   let writing: Promise<unknown> = Promise.resolve();
   let running = false;
@@ -73,10 +74,14 @@ export function startHistoryWork(options: HistoryWorkOptions): HistoryWork {
     announce();
 
     const checkAt = Date.now() + checkAfterMs;
-    while (!nudged && (await lookUpNextTrades(context, () => nudged))) {
+    // At least once, or a steady stream of nudges would starve the look-ups.
+    do {
+      const lookedUp = await lookUpNextTrades(context, () => nudged, opened.splice(0));
+      if (!lookedUp) return;
       noteChange();
+      if (lookedUp.urgent) announce();
       nudged ||= Date.now() >= checkAt;
-    }
+    } while (!nudged);
   }
 
   async function run(): Promise<void> {
@@ -102,7 +107,8 @@ export function startHistoryWork(options: HistoryWorkOptions): HistoryWork {
 
   schedule(0);
   return {
-    nudge() {
+    nudge(openedPositionId) {
+      if (openedPositionId && !opened.includes(openedPositionId)) opened.push(openedPositionId);
       if (!running && !nudged) schedule(NUDGE_DELAY_MS);
       nudged = true;
       checkAfterMs = FIRST_CHECK_MS;

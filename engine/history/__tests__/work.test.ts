@@ -2,7 +2,7 @@ import { asc, eq } from 'drizzle-orm';
 import { startHistoryWork } from '..';
 import { trades } from '../../../db/schema/ledger';
 import { readUntil } from '../../../dev/clients/eventually';
-import { openLedgers, roundTrip } from '../../../test/ledger';
+import { dealOf, openLedgers, roundTrip } from '../../../test/ledger';
 import { SymbolShelf } from '../context';
 import { lookUpNextTrades } from '../forensics';
 import { importDeals } from '../importDeals';
@@ -57,7 +57,7 @@ async function accountWith(given) {
     db.select().from(trades).where(eq(trades.accountId, accountId)).orderBy(asc(trades.closeTime));
   async function investigated() {
     await importDeals(context);
-    while (await lookUpNextTrades(context, () => false));
+    while (await lookUpNextTrades(context, () => false, []));
     return read();
   }
   return { past, broker, context, read, investigated };
@@ -71,16 +71,16 @@ const tick = (time, bid) => ({ time, bid, ask: bid + 0.0002 });
 
 describe('the import', () => {
   test('goes in small slices with rising progress, and a second one writes nothing', async () => {
-    const { broker, context, read } = await accountWith({ deals: manyTrades(600) });
-    expect(await importDeals(context)).toEqual({ total: 1200, gained: true });
-    expect(await read()).toHaveLength(600);
-    expect(Math.max(...(await dealsRead(broker)))).toBeLessThanOrEqual(500);
+    const { broker, context, read } = await accountWith({ deals: manyTrades(1200) });
+    expect(await importDeals(context)).toEqual({ total: 2400, gained: true });
+    expect(await read()).toHaveLength(1200);
+    expect(Math.max(...(await dealsRead(broker)))).toBeLessThanOrEqual(150);
     const shares = context.onProgress.mock.calls.map(([{ progressPct }]) => progressPct);
     expect(shares.length).toBeGreaterThan(1);
     expect(shares).toEqual(shares.toSorted((a, b) => a - b));
 
     context.write.mockClear();
-    expect(await importDeals(context)).toEqual({ total: 1200, gained: false });
+    expect(await importDeals(context)).toEqual({ total: 2400, gained: false });
     expect(context.write).not.toHaveBeenCalled();
   });
 
@@ -98,6 +98,16 @@ describe('the import', () => {
     await importDeals(context);
     expect(await read()).toHaveLength(600);
     expect((await dealsRead(broker)).reduce((a, b) => a + b)).toBeLessThan(1200);
+  });
+
+  test('does not go second by second through a change of clocks, where every count is an hour too wide', async () => {
+    const deals = Array.from({ length: 100 }, (_, index) => roundTrip(index + 1, LAST_WEEK + index * 9_000));
+    const { broker, context, read } = await accountWith({ deals: deals.flat() });
+    const exact = broker.countDeals.getMockImplementation();
+    broker.countDeals.mockImplementation((from, to) => exact(from, to + HOUR));
+    await importDeals(context);
+    expect(await read()).toHaveLength(100);
+    expect(broker.deals.mock.calls.length).toBeLessThan(10);
   });
 
   test('finds history that arrives late, and deals made during downtime', async () => {
@@ -180,6 +190,31 @@ describe('forensics of what we did not see', () => {
     expect(Math.max(...broker.ticks.mock.calls.map(([, from, to]) => to - from))).toBeLessThan(11 * MINUTE);
   });
 
+  test('a trade that averaged down and was never ahead has no MFE, and each leg has its own entry', async () => {
+    const [open, close] = roundTrip(1, CLOSED, { close: { price: '1.096', profit: '-150' } });
+    const deals = [
+      open,
+      dealOf({ time: CLOSED - 50_000, type: 1, entry: 1, volume: '0.5', price: '1.0995', profit: '-25' }),
+      dealOf({ time: CLOSED - 30_000, volume: '0.5', price: '1.095' }),
+      close,
+    ];
+    const falling = [
+      tick(CLOSED - 55_000, 1.0995),
+      tick(CLOSED - 35_000, 1.0948),
+      tick(CLOSED - 9_000, 1.094),
+    ];
+    expect(await (await accountWith({ deals, ticks: falling })).investigated()).toMatchObject([
+      { pnl: '-175', mfePips: '0', maePips: '52', legs: [{ pips: '-5' }, { pips: '-15' }] },
+    ]);
+  });
+
+  test('a trade that the trader has opened goes before newer ones', async () => {
+    const { context, read } = await accountWith({ deals: manyTrades(3) });
+    await importDeals(context);
+    expect(await lookUpNextTrades(context, () => false, ['1'])).toEqual({ urgent: true });
+    expect((await read()).map(({ lookupsLeft }) => lookupsLeft)).toEqual([0, 3, 3]);
+  });
+
   test('without prices, or without the symbol, figures stay unknown', async () => {
     const deals = [...roundTrip(1, CLOSED - 30 * DAY), ...roundTrip(2, CLOSED, { symbol: 'EURUSD.old' })];
     const unknown = { pips: '10', mfePips: null, entrySlippagePips: null, estimated: [], lookupsLeft: 0 };
@@ -198,11 +233,11 @@ describe('forensics of what we did not see', () => {
     await importDeals(context);
     broker.ordersOfPosition.mockRejectedValueOnce(new Error('offline'));
     broker.countDeals.mockRejectedValueOnce(new Error('offline'));
-    await expect(lookUpNextTrades(context, () => false)).rejects.toThrow('offline');
+    await expect(lookUpNextTrades(context, () => false, [])).rejects.toThrow('offline');
     expect(await read()).toMatchObject([{ lookupsLeft: 3 }, { lookupsLeft: 3 }]);
 
     broker.ordersOfPosition.mockRejectedValueOnce(new Error('no such order'));
-    await lookUpNextTrades(context, () => false);
+    await lookUpNextTrades(context, () => false, []);
     expect(await read()).toMatchObject([{ lookupsLeft: 0 }, { lookupsLeft: 2 }]);
   });
 });
