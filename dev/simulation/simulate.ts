@@ -3,6 +3,7 @@ import { TradeRefusal } from '../broker/core/records';
 import * as app from './actors/app';
 import * as market from './actors/market';
 import * as mishaps from './actors/mishaps';
+import { openWeek } from './actors/openings';
 import * as trader from './actors/trader';
 import type { Counts } from './coverage';
 import { Violation, type Check } from './referee/violation';
@@ -81,6 +82,7 @@ export async function simulate(seed: number, counts: Counts, trace?: Trace): Pro
     world.engine.start();
     world.settle();
     app.saveRules(world, scenario.rules);
+    openWeek(world);
     for (let day = 1; day <= DAYS_A_SEED; day++) {
       const end = scenario.startsAt + day * DAY;
       // Quiet days carry positions, plans and locks beyond the deals that the guard holds.

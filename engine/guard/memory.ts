@@ -107,7 +107,7 @@ export interface PlanMemory {
   plan: ExitPlan;
   /** While pending: positions that it must not take. */
   passedOver: string[];
-  /** While pending: set if it was made with no feed, when we could not list the open positions. */
+  /** While pending: set if it was made with no feed or history, when we could not be sure of the open positions. */
   notBefore: number | null;
   progress: PlanProgress | null;
 }

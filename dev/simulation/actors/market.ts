@@ -9,7 +9,7 @@ const CONVERTING_SYMBOL = 'EURUSD';
 
 const symbolsOf = ({ scenario }: World) => [...new Set([...scenario.traded, CONVERTING_SYMBOL])];
 
-function movedQuote({ account, dice }: World, symbol: string, moves: number): TickInput {
+export function movedQuote({ account, dice }: World, symbol: string, moves: number): TickInput {
   const { quote, terms } = account.instrument(symbol);
   const bid = roundTo(quote.bid * (1 + moves * TYPICAL_MOVE), terms.digits);
   return { symbol, bid, ask: roundTo(bid * (1 + dice.between(0, 0.3) * TYPICAL_MOVE), terms.digits) };

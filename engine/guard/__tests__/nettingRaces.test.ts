@@ -19,6 +19,16 @@ describe('on a netting account', () => {
     expect(desk.closes).toEqual(['1 per_trade', '0.5 per_trade']);
   });
 
+  test('a close that the broker still lists is not sent again for 15 seconds', () => {
+    const { desk, id, order } = withCloseOnItsWay();
+    desk.orders = [{ ticket: '1', pending: false, positionId: id }];
+    desk.reply(order, { retcode: 10009 });
+    desk.pass(14_999);
+    expect(desk.requests).toHaveLength(1);
+    desk.pass(1);
+    expect(desk.requests).toHaveLength(2);
+  });
+
   test('a position that our own close reversed is closed too', () => {
     const { desk, id, order } = withCloseOnItsWay();
     desk.close(id, { volume: 0.4 });

@@ -88,6 +88,18 @@ describe('a plan', () => {
     expect(desk.plans.get('plan').status).toBe('pending');
   });
 
+  test('made before the history is read passes over an older position that shows later', () => {
+    const desk = deskWith({});
+    desk.stop();
+    desk.lag('positions');
+    desk.open('buy', 1);
+    desk.historyHangs = true;
+    desk.start().pass(1);
+    desk.plan({ levels: [['tp', 10, 100]] });
+    desk.catchUp();
+    expect(desk.plans.get('plan').status).toBe('pending');
+  });
+
   test('whose attachment a crash lost does not fire its first level again', () => {
     const desk = deskWith({});
     desk.plan({ planId: 'wrong side', levels: [['tp', 1.09, 100, { triggerUnit: 'price' }]] });

@@ -43,6 +43,15 @@ describe('a snapshot that comes ahead of its ticks', () => {
     expect(desk.view).toMatchObject({ lockState: 'active', equity: '10000' });
   });
 
+  test('and shows no trade hides no breach among them', () => {
+    const desk = deskWith({ dailyLossLimit: 100 });
+    desk.open('buy', 1);
+    desk.quotes.EURUSD = { bid: 1.0995, ask: 1.0995 };
+    desk.publish();
+    desk.pips(-10, -5);
+    expect(desk.closes).toEqual(['1 daily_loss']);
+  });
+
   test('holds up no breach on the next tick', () => {
     const desk = deskWith({ dailyLossLimit: 100 });
     stopOutOfHedge(desk);

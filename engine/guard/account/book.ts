@@ -109,9 +109,8 @@ export class Book {
       }
       holding.heldSince = snapshot.netting ? position.updateTime : position.openTime;
       const { price } = holding;
-      holding.reconcile(position, volume, now);
+      holding.reconcile(position, volume, wasWatching && known !== undefined, now);
       if (wasWatching && !holding.quote && holding.price !== price) {
-        hasJumped = true;
         if (known || isBetter(holding.side, holding.price, price))
           holding.priceSettlesAt = now + SAME_POLL_MS;
       }

@@ -89,7 +89,7 @@ export class Holding {
   }
 
   /** Takes the broker's latest word. `volume` is less than the position's while its deals run ahead of it. */
-  reconcile(position: BrokerPosition, volume: Decimal, now: number): void {
+  reconcile(position: BrokerPosition, volume: Decimal, wasWatched: boolean, now: number): void {
     const before = this.position;
     const isResized = !isSame(volume, this.volume);
     const isRepriced = !isSame(position.currentPrice, before.currentPrice);
@@ -102,7 +102,10 @@ export class Holding {
     if (isStale) this.squareWithBroker();
 
     const [{ price }, isPriced] = [this, this.statedPrice > 0];
-    this.choosePrice(isPriced ? this.statedPrice : null, isRepriced, now);
+    // Before its first tick, a position that we have watched stands at the price that it had.
+    const standing = (wasWatched && !isResized && this.priceAsQuoted) || null;
+    const quoted = this.quote ? this.closingPriceOf(this.quote) : standing;
+    this.choosePrice(quoted, isPriced ? this.statedPrice : null, isRepriced, now);
     if (isStale || this.price !== price) this.revalue();
     this.statedPnl = (isPriced && !this.isQuoteBroken && this.stated) || this.pnl;
     if (isResized) this.earlierPnl = ZERO;
@@ -151,8 +154,7 @@ export class Holding {
     this.offset = agrees ? position.swap : position.swap.plus(gap);
   }
 
-  private choosePrice(stated: number | null, isRepriced: boolean, now: number): void {
-    const quoted = this.quote && this.closingPriceOf(this.quote);
+  private choosePrice(quoted: number | null, stated: number | null, isRepriced: boolean, now: number): void {
     if (quoted === null || stated === null || stated === quoted) this.ticksOverdueAt = Infinity;
     else if (isRepriced) this.ticksOverdueAt = Math.min(this.ticksOverdueAt, now + TICKS_OVERDUE_MS);
     const price = this.isQuoteBroken || (quoted !== null && now < this.ticksOverdueAt) ? quoted : stated;

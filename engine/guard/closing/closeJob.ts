@@ -54,17 +54,17 @@ export class CloseJob extends Job {
     const { state, unconfirmed } = this;
     if (this.isBehindOlder()) return Infinity;
     const connectedFor = (ms: number) => Math.max(unconfirmed?.answeredAt ?? 0, state.liveSince) + ms;
+    const isBeingFilled = state.book.snapshot?.orders.some(
+      (order) => !order.pending && order.positionId === this.holding.position.id,
+    );
 
     if (isWhole(this.intent)) {
       if (!unconfirmed || unconfirmed.leaves.gt(0)) return this.notBefore;
       // More than a position holds is refused on a hedging account, but could reverse it on a netting one.
-      return state.book.snapshot?.netting ? connectedFor(UNKNOWN_SETTLES_MS) : this.notBefore;
+      if (!state.book.snapshot?.netting) return this.notBefore;
+      return connectedFor(isBeingFilled ? DONE_SETTLES_MS : UNKNOWN_SETTLES_MS);
     }
 
-    const { position } = this.holding;
-    const isBeingFilled = state.book.snapshot?.orders.some(
-      (order) => !order.pending && order.positionId === position.id,
-    );
     if (isBeingFilled || this.nextVolume(this.holding.volume).isZero()) return Infinity;
     if (unconfirmed) return connectedFor(unconfirmed.isDone ? DONE_SETTLES_MS : UNKNOWN_SETTLES_MS);
     return Math.max(this.notBefore, state.resumedAt + UNKNOWN_SETTLES_MS);

@@ -94,7 +94,7 @@ export function savePlan(
     passedOver: attached
       ? []
       : [...Object.keys(state.memory.positions), ...justOpened(state.deals, state.now)],
-    notBefore: state.blind ? state.now : null,
+    notBefore: state.isHistoryCurrent ? null : state.now,
     progress: earlier?.progress ?? null,
   };
   if (earlier) state.memory.plans = state.memory.plans.map((other) => (other === earlier ? stored : other));
