@@ -5,7 +5,8 @@ import { limitInMoney, type LimitMode, type Rules } from './rules';
 /** What it takes to compare two rule sets in money today. */
 export interface Yardstick {
   startEquity: Decimal | null;
-  floorOf(firm: FirmRules, kind: 'daily' | 'overall'): Decimal | null;
+  /** The equity at which Holdline would close. */
+  closeLevelOf(firm: FirmRules, kind: 'daily' | 'overall'): Decimal | null;
 }
 
 /** True if a ceiling is raised or removed. */
@@ -27,21 +28,28 @@ function isLimitRaised(
   );
 }
 
+/** A floor that is as high now can still follow a later gain less closely. */
+function trailsLess({ overall: current }: FirmRules, { overall: wanted }: FirmRules): boolean {
+  if (!current || !wanted || current.trail === 'none') return false;
+  return (
+    OVERALL_TRAILS.indexOf(wanted.trail) < OVERALL_TRAILS.indexOf(current.trail) ||
+    isRaised(current.pct, wanted.pct) ||
+    (wanted.base === 'peak' && current.base !== 'peak') ||
+    (wanted.stopsAtInitial && !current.stopsAtInitial)
+  );
+}
+
 function tighterFirm(current: FirmRules, wanted: FirmRules, yardstick: Yardstick): FirmRules {
   const isLowered = (kind: 'daily' | 'overall') => {
     if (!current[kind] || JSON.stringify(current[kind]) === JSON.stringify(wanted[kind])) return false;
-    const [now, then] = [yardstick.floorOf(current, kind), yardstick.floorOf(wanted, kind)];
+    // The same floor with a smaller allowance has a thinner margin, so the floor alone does not tell.
+    const now = yardstick.closeLevelOf(current, kind);
+    const then = yardstick.closeLevelOf({ ...wanted, marginPct: current.marginPct }, kind);
     return !now || !then || then.lt(now);
   };
-  const trailsLess =
-    current.overall &&
-    wanted.overall &&
-    (OVERALL_TRAILS.indexOf(wanted.overall.trail) < OVERALL_TRAILS.indexOf(current.overall.trail) ||
-      (current.overall.trail !== 'none' && wanted.overall.stopsAtInitial && !current.overall.stopsAtInitial));
-
   const held = {
     ...(isLowered('daily') && { daily: current.daily }),
-    ...((isLowered('overall') || trailsLess) && { overall: current.overall }),
+    ...((isLowered('overall') || trailsLess(current, wanted)) && { overall: current.overall }),
     ...(dec(wanted.marginPct).lt(current.marginPct) && { marginPct: current.marginPct }),
   };
   return Object.keys(held).length === 0 ? wanted : { ...wanted, ...held, programme: current.programme };

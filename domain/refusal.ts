@@ -18,6 +18,7 @@ export type RefusalCode =
   | 'locked'
   | 'not_locked'
   | 'committed'
+  | 'no_rules'
   | 'rules_changed'
   | 'plan_finished'
   | 'too_many_plans';

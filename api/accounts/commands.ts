@@ -1,5 +1,6 @@
 import { lockoutSchema, type AccountLive } from '../../domain/account';
 import { correctionsSchema, rearmSchema } from '../../domain/firm/schema';
+import { rulesPreviewSchema } from '../../domain/rules';
 import type { Routes } from '../context';
 import type { EngineCall } from '../engines/engines';
 import { onAccount } from './routes';
@@ -60,5 +61,21 @@ export const commandRoutes: Routes = async (app, { db, urgentDb, engines }) => {
     },
     (request) =>
       command(request, (engine, ref) => engine.correct.mutate({ ...ref, corrections: request.body })),
+  );
+
+  app.post(
+    '/accounts/:id/corrections/preview',
+    {
+      schema: {
+        ...onAccount,
+        summary: 'See the floors that corrections would give, and what they would close at once',
+        body: correctionsSchema,
+        response: { 200: rulesPreviewSchema },
+      },
+    },
+    async ({ user, params, body: corrections }) => {
+      const account = await ownedAccount(db, user.id, params.id);
+      return engines.call(account, (engine, ref) => engine.previewCorrections.query({ ...ref, corrections }));
+    },
   );
 };

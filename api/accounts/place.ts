@@ -5,6 +5,7 @@ import { users } from '../../db/schema/users';
 import type { connectSchema } from '../../domain/account';
 import type { ApiContext } from '../context';
 import { ApiError } from '../http/errors';
+import { currentRules } from '../rules';
 import { ownedAccount, ownedAccounts, type OwnedAccount } from './store';
 
 export type ConnectRequest = z.output<typeof connectSchema>;
@@ -45,7 +46,9 @@ export function placeAccount({ db, settings }: ApiContext, userId: string, reque
     const id = earlier?.id ?? crypto.randomUUID();
 
     if (earlier) {
-      const kept = { server, label, kind, startBalance: startBalance ?? earlier.startBalance };
+      // The floors hang on the starting balance, so a new one would be a way round commit mode.
+      const isCommitted = (await currentRules(tx, id))?.commitMode && earlier.startBalance !== null;
+      const kept = { server, label, kind, ...(startBalance !== null && !isCommitted && { startBalance }) };
       await tx
         .update(accounts)
         .set(isMereAttempt(earlier) ? fresh : kept)

@@ -1,10 +1,12 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { readUntil, startStack } from '../support';
 
 let stack;
 beforeAll(async () => (stack = await startStack()));
 afterAll(() => stack?.stop());
 
-const HOUR = 3_600_000;
+const MINUTE = 60_000;
+const HOUR = 60 * MINUTE;
 const DAILY = { pct: 5, base: 'initial', anchor: 'balance' };
 const STATIC = { pct: 10, trail: 'none', base: 'initial' };
 const TRAILING = { pct: 6, trail: 'balance', base: 'initial', stopsAtInitial: true };
@@ -38,6 +40,35 @@ async function refusalOf({ id, trader }, action: string, body = {}) {
   const answer = await trader.request('POST', `/accounts/${id}/${action}`, body);
   return [answer.status, answer.body.error?.code];
 }
+
+// It comes first because it waits for a real reset, and the others run meanwhile.
+test.concurrent(
+  'after the reset, waiting rules apply and an overall lock can be re-armed with a smaller margin',
+  async () => {
+    const account = await connect(null, afterTrading(-8_500));
+    const reset = new Date(Math.ceil((Date.now() + 15_000) / MINUTE) * MINUTE).toISOString();
+    const rules = { firm: { overall: STATIC }, dayResetTime: reset.slice(11, 16) };
+    await account.setRules({ ...rules, commitMode: true });
+    await account.setRules(rules);
+    expect((await account.read()).locks).toMatchObject([{ kind: 'overall', rearmFrom: reset }]);
+
+    await sleep(Date.parse(reset) - Date.now());
+    expect(await account.until(({ rulesVersion }) => rulesVersion === 3)).toMatchObject({
+      lockState: 'paused_overall',
+    });
+    expect(await refusalOf(account, 'resume')).toEqual([409, 'locked']);
+    expect(await refusalOf(account, 'rearm', { marginPct: 15 })).toEqual([422, 'invalid_input']);
+    expect(await account.act('rearm', { marginPct: 10 })).toMatchObject({
+      lockState: 'active',
+      floors: { overall: '90000', closeAt: '91000' },
+    });
+
+    await account.sim.open('EURUSD', 'buy', 1);
+    await account.sim.tick('EURUSD', 1.095);
+    await account.until(({ lockState, balance }) => lockState === 'paused_overall' && balance === '91000');
+  },
+  3 * MINUTE,
+);
 
 test.concurrent(
   "reports the firm's floors of a grown account, and closes at the margin above them",
@@ -109,15 +140,19 @@ test.concurrent('a payout is no loss for the day, and leaves the overall floor w
 });
 
 test.concurrent('a preview says what a floor above equity would close, and closes nothing', async () => {
-  const { id, trader, sim, read } = await connect({});
+  const { id, trader, sim, read } = await connect({ firm: { overall: STATIC } });
   const ticket = await sim.open('EURUSD', 'buy', 1);
   await readUntil(read, ({ positions }) => positions.length === 1);
   const rules = { dailyLossLimit: 5, dailyLossMode: 'pct', firm: { overall: STATIC }, startBalance: 200_000 };
-  expect(await trader.post(`/accounts/${id}/rules/preview`, rules)).toMatchObject({
+  const effect = {
     floors: { overall: '180000' },
     wouldClose: [{ positionId: String(ticket), reason: 'overall_loss' }],
     wouldLock: 'paused_overall',
-  });
+  };
+  expect(await trader.post(`/accounts/${id}/rules/preview`, rules)).toMatchObject(effect);
+  expect(await trader.post(`/accounts/${id}/corrections/preview`, { startBalance: 200_000 })).toMatchObject(
+    effect,
+  );
   expect(await read()).toMatchObject({ lockState: 'active', startBalance: '100000', rulesVersion: 1 });
   expect((await sim.state()).requests).toEqual([]);
 });
@@ -139,6 +174,17 @@ test.concurrent('commit mode tightens now, and enforces the old limit while a lo
   await account.sim.tick('EURUSD', 1.095);
   expect(await account.sim.until(({ positions }) => positions.length === 0)).toMatchObject({
     balance: 99_500,
+  });
+});
+
+test.concurrent('connecting anew with a lower starting balance is no way round commit mode', async () => {
+  const account = await connect({ commitMode: true, firm: { overall: STATIC } });
+  await account.act('disconnect');
+  const { trader, sim } = account;
+  await stack.connect({ trader, sim, account: { startBalance: 50_000 }, rules: null });
+  expect(await account.until(({ protection }) => protection === 'protected')).toMatchObject({
+    startBalance: '100000',
+    floors: { overall: '90000' },
   });
 });
 

@@ -1,4 +1,5 @@
 import type { AccountLive } from '../../domain/account';
+import type { Corrections } from '../../domain/firm/schema';
 import type { Outcome, Refusal } from '../../domain/refusal';
 import type { RuleSet, RulesPreview, RulesSave } from '../../domain/rules';
 import type { DayReset } from '../../domain/tradingDay';
@@ -28,7 +29,7 @@ import { cancelPlan, savePlan } from './plans/planCommands';
 import { Plans } from './plans/plans';
 import { announceTradeBlock, dropStaleCloses, goBlind, goLive } from './protection';
 import { Judge } from './rules/judge';
-import { previewRules } from './rules/preview';
+import { previewCorrections, previewRules } from './rules/preview';
 import { adoptPendingRules, saveRules } from './rules/ruleChanges';
 import { situationOf } from './rules/verdict';
 import { GuardState, type GuardSetup } from './state';
@@ -121,6 +122,11 @@ export class Guard {
   previewRules(save: RulesSave, now: number): Outcome<RulesPreview> {
     this.state.now = now;
     return previewRules(this.state, save);
+  }
+
+  previewCorrections(corrections: Corrections, now: number): Outcome<RulesPreview> {
+    this.state.now = now;
+    return previewCorrections(this.state, corrections);
   }
 
   /** The hot path. Each tick is judged, except that one moment's quotes of different symbols are judged together. */

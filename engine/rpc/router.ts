@@ -16,6 +16,9 @@ const trpc = initTRPC.context<EngineService>().create({
 
 const onAccount = trpc.procedure.input(z.object({ userId: id, accountId: id }));
 const onRules = onAccount.input(z.object({ save: rulesSaveSchema }));
+const onCorrections = onAccount.input(
+  z.object({ corrections: z.record(correctionsSchema.keyof(), decimalText.nullable()) }),
+);
 const onPlan = onAccount.input(z.object({ planId: id }));
 const onSymbol = onAccount.input(z.object({ symbol: z.string() }));
 const withDraft = z.object({ draft: planDraftSchema });
@@ -39,9 +42,8 @@ export const engineRouter = trpc.router({
   resume: onAccount.mutation(({ ctx, input }) => ctx.resume(input)),
   lockOut: onAccount.input(z.object({ until: z.int() })).mutation(({ ctx, input }) => ctx.lockOut(input)),
   rearm: onAccount.input(z.object({ marginPct: decimalText })).mutation(({ ctx, input }) => ctx.rearm(input)),
-  correct: onAccount
-    .input(z.object({ corrections: z.record(correctionsSchema.keyof(), decimalText.nullable()) }))
-    .mutation(({ ctx, input }) => ctx.correct(input)),
+  correct: onCorrections.mutation(({ ctx, input }) => ctx.correct(input)),
+  previewCorrections: onCorrections.query(({ ctx, input }) => ctx.previewCorrections(input)),
 
   createPlan: onAccount.input(withDraft).mutation(({ ctx, input }) => ctx.createPlan(input)),
   editPlan: onPlan.input(withDraft).mutation(({ ctx, input }) => ctx.editPlan(input)),

@@ -42,6 +42,7 @@ export interface EngineService {
   lockOut: Call<{ until: number }, AccountLive>;
   rearm: Call<{ marginPct: string }, AccountLive>;
   correct: Call<{ corrections: Corrections }, AccountLive>;
+  previewCorrections: Call<{ corrections: Corrections }, RulesPreview>;
 
   createPlan: Call<{ draft: PlanDraft }, ExitPlan>;
   editPlan: Call<{ planId: string; draft: PlanDraft }, ExitPlan>;

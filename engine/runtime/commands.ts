@@ -1,4 +1,5 @@
 import type { AccountLive } from '../../domain/account';
+import type { Corrections } from '../../domain/firm/schema';
 import {
   symbolDetailSchema,
   symbolSpecSchema,
@@ -71,6 +72,14 @@ export async function previewRules(runner: AccountRunner, save: RulesSave): Prom
   await fetchPricesFor(runner, save);
   await runner.inbox.caughtUp();
   return runner.guard.previewRules(save, Date.now());
+}
+
+export async function previewCorrections(
+  runner: AccountRunner,
+  corrections: Corrections,
+): Promise<Outcome<RulesPreview>> {
+  await runner.inbox.caughtUp();
+  return runner.guard.previewCorrections(corrections, Date.now());
 }
 
 export async function changePlan(

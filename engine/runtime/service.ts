@@ -8,6 +8,7 @@ import {
   describeSymbol,
   flatten,
   listSymbols,
+  previewCorrections,
   previewRules,
   savePlan,
   saveRules,
@@ -59,6 +60,7 @@ export function createEngineService(
     lockOut: call((runner, { until }) => changeAccount(runner, { type: 'lock_out', until })),
     rearm: call((runner, { marginPct }) => changeAccount(runner, { type: 'rearm', marginPct })),
     correct: call((runner, { corrections }) => changeAccount(runner, { type: 'correct', corrections })),
+    previewCorrections: call((runner, { corrections }) => previewCorrections(runner, corrections)),
 
     createPlan: call((runner, { draft }) => savePlan(runner, 'create_plan', randomUUID(), draft)),
     editPlan: call((runner, { planId, draft }) => savePlan(runner, 'edit_plan', planId, draft)),

@@ -1,4 +1,5 @@
 import { splitByCommitment, type Yardstick } from '../../../domain/commitMode';
+import { dec, larger, ZERO } from '../../../domain/decimal';
 import { needsStartBalance } from '../../../domain/firm/schema';
 import { refuse, succeed, type Outcome, type Refusal } from '../../../domain/refusal';
 import type { Rules, RuleSet, RulesSave } from '../../../domain/rules';
@@ -15,10 +16,16 @@ export interface Basis {
   peaks?: Peaks;
 }
 
+/** Peaks that start from the trader's figure. The balance has been at least as high as it is now. */
+export function peaksFrom({ book, now }: GuardState, peak: string): Peaks {
+  return { ...peaksAt(peak, now), balance: larger(dec(peak), book.snapshot?.balance ?? ZERO).toString() };
+}
+
 /** A peak in the rules replaces ours when it is first given or changed, and not on each later save. */
-function peaksUnder({ memory, now }: GuardState, rules: Rules): Peaks {
+function peaksUnder(state: GuardState, rules: Rules): Peaks {
+  const { memory } = state;
   const peak = rules.firm?.overall?.peak;
-  return peak && peak !== memory.ruleSet?.firm?.overall?.peak ? peaksAt(peak, now) : memory.peaks;
+  return peak && peak !== memory.ruleSet?.firm?.overall?.peak ? peaksFrom(state, peak) : memory.peaks;
 }
 
 export function limitsUnder(state: GuardState, rules: Rules, basis: Basis = {}): Limits | null {
@@ -62,8 +69,8 @@ export function checkSave(state: GuardState, save: RulesSave): Outcome<CheckedSa
   if (refusal) return refusal;
   const yardstick: Yardstick = {
     startEquity: figuresOf(state, day)?.start.equity ?? null,
-    floorOf: (firm, kind) =>
-      limitsUnder(state, { ...ruleSet, firm }, { startBalance })?.losses[`firm_${kind}`]?.floor ?? null,
+    closeLevelOf: (firm, kind) =>
+      limitsUnder(state, { ...ruleSet, firm }, { startBalance })?.losses[`firm_${kind}`]?.closeAt ?? null,
   };
   const { rules, deferred } = splitByCommitment(ruleSet, wanted, yardstick);
   const pending = deferred.length > 0 ? { rules: wanted, appliesAt: iso(day.end) } : null;

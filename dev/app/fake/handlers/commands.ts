@@ -1,6 +1,6 @@
 import { LOCK_KINDS, lockoutSchema, type LockKind } from '../../../../domain/account';
 import { dec } from '../../../../domain/decimal';
-import { correctionsSchema, rearmSchema } from '../../../../domain/firm/schema';
+import { rearmSchema } from '../../../../domain/firm/schema';
 import { ApiError } from '../../../../src/services/apiError';
 import { fakeFigures, fakeLocks } from '../fixtures';
 import { checked, type Routes } from '../routing';
@@ -37,20 +37,6 @@ export function commandRoutes({ account, tick }: World): Routes {
     'POST /accounts/:id/rearm'({ body }, id) {
       checked(rearmSchema, body);
       return unlock(id, 'overall');
-    },
-
-    'POST /accounts/:id/corrections'({ body }, id) {
-      const { startBalance, peak, dayStartBalance, dayStartEquity } = checked(correctionsSchema, body);
-      const known = account(id);
-      return tick(id, {
-        startBalance: startBalance ?? known.startBalance,
-        peak: peak ?? known.peak,
-        day: known.day && {
-          ...known.day,
-          startBalance: dayStartBalance ?? known.day.startBalance,
-          startEquity: dayStartEquity ?? known.day.startEquity,
-        },
-      });
     },
   };
 }

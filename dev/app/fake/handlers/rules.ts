@@ -2,7 +2,7 @@ import type { Account } from '../../../../domain/account';
 import { splitByCommitment } from '../../../../domain/commitMode';
 import { dec, larger, ZERO } from '../../../../domain/decimal';
 import { closeLevelOf, dailyFloor, overallFloor } from '../../../../domain/firm/floors';
-import { needsStartBalance, type FirmRules } from '../../../../domain/firm/schema';
+import { correctionsSchema, needsStartBalance, type FirmRules } from '../../../../domain/firm/schema';
 import { limitInMoney, rulesInputSchema, type Rules, type RulesPreview } from '../../../../domain/rules';
 import { ApiError } from '../../../../src/services/apiError';
 import { checked, type Routes } from '../routing';
@@ -53,6 +53,20 @@ function previewOf(account: Account, rules: Rules): RulesPreview {
   };
 }
 
+function corrected(known: Account, body: unknown): Account {
+  const { startBalance, peak, dayStartBalance, dayStartEquity } = checked(correctionsSchema, body);
+  return {
+    ...known,
+    startBalance: startBalance ?? known.startBalance,
+    peak: peak ?? known.peak,
+    day: known.day && {
+      ...known.day,
+      startBalance: dayStartBalance ?? known.day.startBalance,
+      startEquity: dayStartEquity ?? known.day.startEquity,
+    },
+  };
+}
+
 export function rulesRoutes({ account, rulesOf, saveRules, tick }: World): Routes {
   function readSave(id: string, body: unknown) {
     const { baseVersion, startBalance, ...wanted } = checked(rulesInputSchema, body);
@@ -67,7 +81,10 @@ export function rulesRoutes({ account, rulesOf, saveRules, tick }: World): Route
     const { rules, deferred } = current?.commitMode
       ? splitByCommitment(current, wanted, {
           startEquity: startEquityOf(after),
-          floorOf: (firm, kind) => firmFloorsOf(after, firm)[kind]?.floor ?? null,
+          closeLevelOf(firm, kind) {
+            const level = firmFloorsOf(after, firm)[kind];
+            return level ? closeLevelOf(level, firm.marginPct) : null;
+          },
         })
       : { rules: wanted, deferred: [] };
     const pending =
@@ -89,5 +106,13 @@ export function rulesRoutes({ account, rulesOf, saveRules, tick }: World): Route
     },
 
     'POST /accounts/:id/rules/preview': ({ body }, id) => readSave(id, body).preview,
+
+    'POST /accounts/:id/corrections': ({ body }, id) => tick(id, corrected(account(id), body)),
+
+    'POST /accounts/:id/corrections/preview'({ body }, id) {
+      const rules = rulesOf(id);
+      if (!rules) throw new ApiError(404, 'no_rules');
+      return previewOf(corrected(account(id), body), rules);
+    },
   };
 }
