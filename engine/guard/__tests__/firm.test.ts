@@ -63,8 +63,9 @@ describe("the firm's floors", () => {
     desk.trade(4000);
     desk.open('buy', 10);
     desk.pips(-125);
-    desk.passTo('2027-01-07T23:58:59Z');
+    desk.passTo('2027-01-07T22:00:00Z');
     expect(desk.paramsOf('reset_floor_near')).toMatchObject([{ equity: '191500', floor: '194000' }]);
+    desk.passTo('2027-01-07T23:58:59Z');
     expect(desk.volumes).toEqual([10]);
     desk.pass(1_000);
     expect(desk.volumes).toEqual([]);
@@ -177,6 +178,17 @@ describe('commit mode', () => {
     );
     expect(desk.setRules({ commitMode: true, firm, startBalance: 50_000 }).code).toBe('committed');
     expect(desk.step({ type: 'correct', corrections: { ...none, peak: '104000' } })).toBeNull();
+  });
+
+  test.each([
+    ['a smaller allowance over a floor that has stopped', 110_000, { pct: 0.1 }, '101200'],
+    ['a wider trail from a higher peak', 100_000, { pct: 10, peak: 104_000 }, '95200'],
+  ])('holds back %s', (_, balance, change, closeAt) => {
+    const firm = { overall: trailing('balance'), marginPct: 20 };
+    const desk = funded(firm, { commitMode: true, balance });
+    desk.setRules({ commitMode: true, firm: { ...firm, overall: { ...firm.overall, ...change } } });
+    expect(desk.guard.ruleSet.firm.overall.pct).toBe('6');
+    expect(desk.view.lossLimits).toContainEqual(expect.objectContaining({ kind: 'firm_overall', closeAt }));
   });
 });
 

@@ -5,7 +5,8 @@ import type { AccountRule, Situation } from './verdict';
 
 /** A firm's floor moves up with the balance at the reset, so an open loss that is legal now can fail the account then. */
 
-export const RESET_WARNING_MS = 30 * 60_000;
+/** Gold and indices are shut for the hour before midnight in Prague, so the warning must come before that. */
+export const RESET_WARNING_MS = 2 * 3_600_000;
 export const RESET_CLOSE_MS = 60_000;
 
 /** The new day's level that the open positions would break, if the reset is at most `withinMs` away. */
