@@ -12,6 +12,7 @@ import {
   spelledInput,
   wholeInput,
 } from './fields';
+import { presetNamed, rulesOfPreset } from './firm/presets';
 import { firmInputSchema, firmSchema } from './firm/schema';
 import { problem } from './problems';
 import { DEFAULT_RESET, readClockTime, readTimezone } from './tradingDay';
@@ -99,9 +100,24 @@ const ruleFieldsSchema = z
 
 export type RulesInput = z.input<typeof ruleFieldsSchema>;
 
+/** A programme that comes without floors stands for its preset. Beside floors it is only their label. */
+function withPreset(input: RulesInput, context: z.RefinementCtx): RulesInput {
+  const { programme, daily, overall } = input.firm ?? {};
+  if (typeof programme !== 'string' || daily !== undefined || overall !== undefined) return input;
+  const preset = presetNamed(programme);
+  if (!preset) {
+    context.addIssue({ code: 'custom', path: ['firm', 'programme'], message: problem('unknown_programme') });
+    return input;
+  }
+  const { firm, ...own } = rulesOfPreset(preset);
+  // The trader's own limit must not be read in the preset's unit.
+  const filled = input.dailyLossLimit === undefined && input.dailyLossMode === undefined ? own : preset.reset;
+  return { ...filled, ...input, firm: { ...firm, ...input.firm, programme: preset.id } };
+}
+
 /** Reading a number drops its unit, so the unit is checked first: "2%" is not 2.00, nor "$100" a whole account. */
 export const rulesInputSchema = z.preprocess((input: RulesInput, context) => {
-  const typed: Record<string, unknown> = { ...input };
+  const typed: Record<string, unknown> = withPreset({ ...input }, context);
   const modes = {
     dailyLossLimit: typed.dailyLossMode,
     perTradeMax: typed.perTradeMode,

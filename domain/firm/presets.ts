@@ -1,10 +1,10 @@
 import type { Rules } from '../rules';
 import type { DayReset } from '../tradingDay';
-import type { FirmId } from './firms';
+import { FIRMS, type FirmId } from './firms';
 import programmes from './programmes.json';
 import { DEFAULT_MARGIN_PCT, type FirmDailyRule, type FirmOverallRule } from './schema';
 
-/** A programme's published limits. Where sources disagree, the stricter reading stands. */
+/** A programme's published limits. Where sources disagree, the firm's main table stands. */
 export interface Preset {
   id: string;
   firm: FirmId;
@@ -25,6 +25,14 @@ export const PRESETS = programmes as Preset[];
 
 export const presetOf = (programme: string | null | undefined): Preset | undefined =>
   PRESETS.find((preset) => preset.id === programme);
+
+const lettersOf = (name: string) => name.toLowerCase().replace(/[^a-z\d]/g, '');
+
+/** By its id or its full name, however that is spaced. */
+export const presetNamed = (typed: string): Preset | undefined =>
+  PRESETS.find(({ id, firm, name }) =>
+    [id, FIRMS[firm].name + name].map(lettersOf).includes(lettersOf(typed)),
+  );
 
 type PresetRules = Pick<Rules, 'dailyLossLimit' | 'dailyLossMode' | 'dayResetTime' | 'timezone' | 'firm'>;
 

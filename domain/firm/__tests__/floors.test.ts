@@ -45,6 +45,33 @@ test.each(PRESETS)('the preset $id is a complete rule set with a 20 % margin', (
   });
 });
 
+describe('a programme', () => {
+  const own = { dailyLossLimit: 800, dailyLossMode: 'money' };
+
+  test.each(['ftmo-2-step', ' FTMO 2 Step'])(
+    'named %j on its own brings its floors and its reset',
+    (programme) => {
+      expect(rulesInputSchema.parse({ ...own, firm: { programme, marginPct: 30 } })).toMatchObject({
+        dailyLossLimit: '800',
+        timezone: 'Europe/Prague',
+        firm: { programme: 'ftmo-2-step', daily: { pct: '5' }, overall: { pct: '10' }, marginPct: '30' },
+      });
+    },
+  );
+
+  test('that is not known is refused on its own, and is a label beside floors', () => {
+    const firm = { programme: 'Arctic Funding' };
+    expect(rulesInputSchema.safeParse({ ...own, firm }).error.issues).toMatchObject([
+      { path: ['firm', 'programme'], message: 'unknown_programme' },
+    ]);
+    const daily = { pct: 2, base: 'initial', anchor: 'higher' };
+    expect(rulesInputSchema.parse({ ...own, firm: { ...firm, daily } }).firm).toMatchObject({
+      ...firm,
+      overall: null,
+    });
+  });
+});
+
 describeWithMarketData("the firms' published examples", () => {
   test('give their floors to the cent', () => {
     const examples = readMarketJson('..', 'firm-cases.json');
