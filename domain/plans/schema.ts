@@ -86,6 +86,9 @@ export const levelInputSchema = z
     return z.NEVER;
   });
 
+/** At 0 the trail starts at the entry, once the spread is made back. */
+export const activationInput = decimalInput('price', (pips) => (pips.lt(0) ? 'not_positive' : null));
+
 export const planInputSchema = z
   .object({
     accountId: id,
@@ -94,7 +97,7 @@ export const planInputSchema = z
     positionId: optionalInput(z.union([textInput(20), z.int().transform(String)])),
     pipSize: optionalInput(priceInput).describe('Replaces the pip that is worked out from the symbol'),
     trailDistancePips: optionalInput(priceInput),
-    trailActivationPips: optionalInput(priceInput),
+    trailActivationPips: optionalInput(activationInput),
     levels: z
       .array(levelInputSchema)
       .max(4 * MAX_LEVELS_OF_A_KIND, problem('too_many_levels'))

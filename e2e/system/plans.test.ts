@@ -110,6 +110,12 @@ describe('the trailing stop', () => {
     expect(await account.trade()).toMatchObject({ closeReason: 'sl_level', pips: '-20' });
   });
 
+  test.concurrent('starts at the entry if its activation is 0', async () => {
+    const account = await planned({ ...TRAIL, trailActivationPips: 0 });
+    await account.move(0, -2);
+    expect(await account.trade()).toMatchObject({ closeReason: 'trailing', pips: '-2' });
+  });
+
   test.concurrent('sees every tick of one poll', async () => {
     const account = await planned(TRAIL);
     await account.move(9, 15, 12);
