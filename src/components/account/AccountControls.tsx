@@ -16,7 +16,8 @@ export function AccountControls({ accountId }: { accountId: string }) {
   const [sheet, setSheet] = useState<'flatten' | 'lockout'>();
   const account = useAccount(accountId, ({ status, protection, positions, pendingOrders, locks }) => ({
     connected: status === 'connected',
-    canFlatten: protection !== 'watch_only' && positions.length + pendingOrders > 0,
+    watchOnly: protection === 'watch_only',
+    flat: positions.length + pendingOrders === 0,
     paused: locks.some(({ kind }) => kind === 'manual'),
   }));
   if (!account?.connected) return null;
@@ -55,7 +56,7 @@ export function AccountControls({ accountId }: { accountId: string }) {
           icon={OctagonX}
           label={t('flatten.action')}
           onPress={() => setSheet('flatten')}
-          disabled={offline || !account.canFlatten}
+          disabled={offline || account.watchOnly || account.flat}
         />
       </Row>
       {offline && (
@@ -63,7 +64,7 @@ export function AccountControls({ accountId }: { accountId: string }) {
           {pause.disabledReason}
         </Text>
       )}
-      <Text variant="caption">{t('spreadNote')}</Text>
+      <Text variant="caption">{t(account.watchOnly ? 'watchOnlyNote' : 'spreadNote')}</Text>
       {sheet === 'flatten' && <FlattenSheet {...sheetProps} />}
       {sheet === 'lockout' && <LockoutSheet {...sheetProps} />}
     </Stack>

@@ -16,7 +16,11 @@ export function LockoutSheet({ accountId, visible, onClose }: AccountSheetProps)
   const when = useWhen();
   const now = useNow(5_000);
   const lockOut = useEdit(useServices().accounts.lockOut);
-  const account = useAccount(accountId, ({ label, day }) => ({ label, resetsAt: day?.resetsAt }));
+  const account = useAccount(accountId, ({ label, day, protection }) => ({
+    label,
+    resetsAt: day?.resetsAt,
+    watchOnly: protection === 'watch_only',
+  }));
   const [choice, setChoice] = useState<LockoutChoice>({
     length: 'hour',
     date: format.dayOf(now + DAY_MS),
@@ -38,7 +42,7 @@ export function LockoutSheet({ accountId, visible, onClose }: AccountSheetProps)
       onClose={onClose}
       title={t('lockout.title')}
       subtitle={account?.label}
-      message={t('lockout.message')}
+      message={t(account?.watchOnly ? 'watchOnlyNote' : 'lockout.message')}
       confirmLabel={t('lockout.confirm')}
       onConfirm={confirm}
       busy={lockOut.busy}

@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { press } from '../../../../test/gestures';
 import { phone } from '../../../../test/phone';
 import {
   ACCOUNT_ID,
@@ -8,7 +9,6 @@ import {
   fakeLocks,
   fakePosition,
   minutesFromNow,
-  press,
   renderApp,
 } from '../../../../test/renderApp';
 
@@ -66,6 +66,14 @@ test('pauses and resumes, and says what a pause costs', async () => {
   expect(screen.getByText('You paused trading')).toBeOnTheScreen();
   await press('Resume');
   expect(await screen.findByText('Active')).toBeOnTheScreen();
+});
+
+test('promises no close on an account that it can only watch', async () => {
+  await open({ protection: 'watch_only', protectionReason: 'investor_password' });
+  expect(button('Flatten now')).toBeDisabled();
+  await press('Lock me out');
+  expect(screen.getAllByText(/a pause or lock closes nothing/)).toHaveLength(2);
+  expect(screen.queryByText(/Holdline closes/)).toBeNull();
 });
 
 test.each(['daily', 'self', 'streak'] as const)(
