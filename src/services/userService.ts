@@ -12,7 +12,6 @@ export function createUserService(http: Http, stores: Stores, session: Session) 
     update: (changes: UserChanges) => http.patch<User>('/me', changes).then(keep),
     changePassword: (body: z.input<typeof changePasswordSchema>) => http.put('/me/password', body),
     registerPushDevice: (token: string) => http.put('/me/push-device', { token }),
-    removePushDevice: () => http.delete('/me/push-device'),
 
     async remove() {
       await http.delete('/me');

@@ -11,7 +11,7 @@ export interface EventEntry {
   flatAfterMs?: number;
 }
 
-export type FeedRow = { kind: 'day'; key: string } | EventEntry;
+type FeedRow = { kind: 'day'; key: string } | EventEntry;
 
 const SAME_MOMENT_MS = 250;
 

@@ -2,7 +2,7 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 import { radius, space, useBreakpoint, useTheme, type Tone } from '../../theme';
 import { Touchable } from './Touchable';
 
-export interface CardProps extends ViewProps {
+interface CardProps extends ViewProps {
   variant?: 'plain' | 'raised' | 'glass';
   /** Colours the border. */
   tone?: Tone;

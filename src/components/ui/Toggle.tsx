@@ -43,7 +43,7 @@ function Switchable({ value, onChange, ...rest }: SwitchState & TouchableProps) 
   );
 }
 
-export function Toggle({ label, ...state }: SwitchState & { label: string }) {
+function Toggle({ label, ...state }: SwitchState & { label: string }) {
   return (
     <Switchable aria-label={label} {...state}>
       <Track {...state} />

@@ -37,9 +37,11 @@ function AccountList({ connect }: { connect: Action }) {
         )
       }
       ListFooterComponent={
-        <Text variant="caption" align="center" style={styles.note}>
-          {t('riskNote')}
-        </Text>
+        loaded ? (
+          <Text variant="caption" align="center" style={styles.note}>
+            {t('riskNote')}
+          </Text>
+        ) : null
       }
     />
   );

@@ -1,12 +1,19 @@
 import { FlashList } from '@shopify/flash-list';
 import Bell from 'lucide-react-native/icons/bell';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { StaleNotice } from '../../components/connection/StaleBanner';
 import { EventCard } from '../../components/feed';
-import { Button, EmptyState, LoadingView, PageScroll, Text, usePageScrollProps } from '../../components/ui';
+import {
+  Button,
+  EmptyState,
+  LoadFailure,
+  LoadingView,
+  PageScroll,
+  Text,
+  usePageScrollProps,
+} from '../../components/ui';
 import { usePagedQuery, useServices, useStaleness } from '../../hooks/data';
 import { useErrorText } from '../../i18n';
 import { readFailureOf } from '../../services/apiError';
@@ -17,7 +24,7 @@ import { useFormat } from '../../utils/format';
 import { ROW_RECYCLING } from '../../utils/rowRecycling';
 
 export function FeedList({ accountId }: { accountId: string | undefined }) {
-  const { t } = useTranslation(['feed', 'common']);
+  const { t } = useTranslation('feed');
   const format = useFormat();
   const errorText = useErrorText();
   const scrollProps = usePageScrollProps();
@@ -34,13 +41,7 @@ export function FeedList({ accountId }: { accountId: string | undefined }) {
     return (
       <PageScroll>
         {feed.error ? (
-          <EmptyState
-            icon={CloudOff}
-            tone="warning"
-            title={t('unavailable')}
-            message={errorText(feed.error)}
-            action={{ label: t('common:retry'), onPress: feed.refetch }}
-          />
+          <LoadFailure title={t('unavailable')} message={errorText(feed.error)} onRetry={feed.refetch} />
         ) : (
           <LoadingView />
         )}

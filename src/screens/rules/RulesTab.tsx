@@ -1,11 +1,10 @@
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, LoadingView, PageScroll } from '../../components/ui';
+import { LoadFailure, LoadingView, PageScroll } from '../../components/ui';
 import { useRefresh, useRules, useStaleness } from '../../hooks/data';
 import { RulesEditor } from './RulesEditor';
 
 export function RulesTab({ accountId }: { accountId: string }) {
-  const { t } = useTranslation(['rules', 'common']);
+  const { t } = useTranslation('rules');
   const saved = useRules(accountId);
   const staleReason = useStaleness()?.reason;
   const refresh = useRefresh();
@@ -14,13 +13,7 @@ export function RulesTab({ accountId }: { accountId: string }) {
   return (
     <PageScroll>
       {staleReason && staleReason !== 'connecting' ? (
-        <EmptyState
-          icon={CloudOff}
-          tone="warning"
-          title={t('unavailable.title')}
-          message={t('unavailable.message')}
-          action={{ label: t('common:retry'), onPress: refresh }}
-        />
+        <LoadFailure title={t('unavailable.title')} message={t('unavailable.message')} onRetry={refresh} />
       ) : (
         <LoadingView />
       )}

@@ -1,4 +1,4 @@
-export type PushPermission = 'granted' | 'denied' | 'undetermined';
+type PushPermission = 'granted' | 'denied' | 'undetermined';
 
 export interface Push {
   permission(): Promise<PushPermission>;

@@ -69,6 +69,5 @@ export function authRoutes({ state }: World): Routes {
     'PATCH /me': ({ body }) => Object.assign(state.user, checked(userChangesSchema, body)),
     'DELETE /me': forgetData,
     'PUT /me/push-device': ({ body }) => void checked(pushDeviceSchema, body),
-    'DELETE /me/push-device': () => undefined,
   };
 }

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
+import { press } from '../../../../test/gestures';
 import { phone } from '../../../../test/phone';
 import {
   ACCOUNT_ID,
@@ -10,7 +11,6 @@ import {
   fakeId,
   fakePosition,
   launchApp,
-  press,
   renderApp,
 } from '../../../../test/renderApp';
 import { formats } from '../../../utils/format';

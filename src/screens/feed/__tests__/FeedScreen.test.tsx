@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { press } from '../../../../test/gestures';
 import {
   createFake,
   fakeAccount,
@@ -6,7 +7,6 @@ import {
   fakeId,
   launchApp,
   minutesFromNow,
-  press,
   renderApp,
 } from '../../../../test/renderApp';
 
