@@ -3,9 +3,9 @@ import type { Page } from '@playwright/test';
 import { expect, test } from '../support/browser';
 import { expectAccessible } from './accessibility';
 import { codeMailedTo } from './inbox';
+import { button, field } from './locators';
 
-const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
-const press = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).click();
+const press = (page: Page, name: string) => button(page, name).click();
 
 test('a new user signs up by keyboard alone, and lands where the link pointed', async ({ page }) => {
   await page.goto('/feed');

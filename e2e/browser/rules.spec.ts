@@ -2,12 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import { expect, test } from '../support/browser';
 import { expectAccessible } from './accessibility';
-
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
-const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
-// A screen or tab stays in the page, hidden, while another lies over it.
-const shown = (page: Page, text: string | RegExp) =>
-  page.getByText(text, { exact: true }).filter({ visible: true });
+import { button, field, shown } from './locators';
 
 async function openRules(page: Page) {
   await page.getByRole('button', { name: /^Test account/ }).click();
@@ -25,6 +20,7 @@ test('a new user goes from sign-up to a protected account on a preset, without t
   await field(page, 'Password').press('Enter');
   await button(page, 'Connect account').click();
 
+  await page.getByRole('radio', { name: 'Challenge' }).click();
   await button(page, 'Firm and programme').click();
   await field(page, 'Search').fill('ftmo 2');
   await field(page, 'Search').press('Enter');
@@ -75,7 +71,6 @@ test('acceptance 2: a wrong password fails with "invalid credentials", and the a
   const sim = await stack.createBrokerAccount();
   await signIn(trader);
   await button(page, 'Connect account').click();
-  await page.getByRole('radio', { name: 'Personal' }).click();
   await field(page, 'Server').fill(' holdline-sim ');
   await field(page, 'Login').fill(sim.login);
   await field(page, 'Broker password').fill('not the password');

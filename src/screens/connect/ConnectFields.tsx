@@ -7,7 +7,7 @@ import { FIELD_KINDS } from '../../components/auth';
 import { FirmPolicy, ProgrammeField } from '../../components/firm';
 import { Card, Divider, FieldFrame, FormField, Segmented, Stack } from '../../components/ui';
 import { ServerField } from './ServerField';
-import { defaultLabel, type ConnectDraft } from './useConnectForm';
+import { defaultLabel, hasFirm, type ConnectDraft } from './useConnectForm';
 
 export function FirmFields({ disabled }: { disabled: boolean }) {
   const { t } = useTranslation(['connect', 'common']);
@@ -16,12 +16,11 @@ export function FirmFields({ disabled }: { disabled: boolean }) {
     field: { value: programme, onChange: setProgramme },
     fieldState,
   } = useController<ConnectDraft, 'programme'>({ name: 'programme' });
-  const hasFirm = kind !== 'personal';
   return (
     <>
       <Card>
         <Stack gap="lg">
-          <FieldFrame label={t('kind')}>
+          <FieldFrame label={t('kind')} hint={kind ? undefined : t('kindHint')}>
             <Segmented
               label={t('kind')}
               options={ACCOUNT_KINDS.map((value) => ({ value, label: t(`common:kind.${value}`) }))}
@@ -30,7 +29,7 @@ export function FirmFields({ disabled }: { disabled: boolean }) {
               disabled={disabled}
             />
           </FieldFrame>
-          {hasFirm && (
+          {hasFirm(kind) && (
             <ProgrammeField
               value={programme}
               onChange={setProgramme}
@@ -41,7 +40,7 @@ export function FirmFields({ disabled }: { disabled: boolean }) {
           )}
         </Stack>
       </Card>
-      {hasFirm && programme !== '' && <FirmPolicy preset={presetOf(programme)} />}
+      {hasFirm(kind) && programme !== '' && <FirmPolicy preset={presetOf(programme)} />}
     </>
   );
 }

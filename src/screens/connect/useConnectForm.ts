@@ -9,8 +9,8 @@ import { programmeName } from '../../utils/firmFigures';
 import { useFormat } from '../../utils/format';
 
 export interface ConnectDraft {
-  kind: Account['kind'];
-  /** Empty until one is chosen. */
+  /** This and `programme` are empty until one is chosen. */
+  kind: Account['kind'] | '';
   programme: string;
   server: string;
   login: string;
@@ -19,8 +19,10 @@ export interface ConnectDraft {
   startBalance: string;
 }
 
+export const hasFirm = (kind: ConnectDraft['kind']) => kind === 'challenge' || kind === 'funded';
+
 const programmeOf = ({ kind, programme }: Pick<ConnectDraft, 'kind' | 'programme'>) =>
-  kind === 'personal' ? undefined : programme;
+  hasFirm(kind) ? programme : undefined;
 
 /** The label of an account that was given none. Never the login, since a label can end up on a shared card. */
 export function defaultLabel(draft: Pick<ConnectDraft, 'kind' | 'programme' | 'server'>): string {
@@ -53,7 +55,7 @@ export function useConnectForm(earlier: Account | undefined, { onConnected, onFi
     resolver: zodResolver(draftSchema, undefined, { raw: true }),
     shouldFocusError: false,
     defaultValues: {
-      kind: earlier?.kind ?? 'challenge',
+      kind: earlier?.kind ?? '',
       programme: presetOf(earlierRules?.firm?.programme)?.id ?? '',
       server: earlier?.server ?? '',
       login: earlier?.login ?? '',

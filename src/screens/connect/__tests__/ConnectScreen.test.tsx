@@ -64,7 +64,6 @@ test('suggests servers, and says so of a name that it does not know', async () =
 
 test('each failure keeps the form and says why, and an ended session signs out', async () => {
   const fake = await openFilledIn();
-  await press('Personal', 'radio');
   for (const [fault, reason] of [
     ['invalid_credentials', /invalid credentials/],
     ['unknown_server', /unknown server/],
