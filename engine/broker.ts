@@ -181,7 +181,6 @@ export interface BrokerHistory {
   countDeals(from: number, to: number): Promise<number>;
   /** `from` included, `to` not, here and below. */
   deals(from: number, to: number): Promise<Deal[]>;
-  orders(from: number, to: number): Promise<PastOrder[]>;
   ordersOfPosition(positionId: string): Promise<PastOrder[]>;
   ticks(symbol: string, from: number, to: number): Promise<Tick[]>;
   /** Up to `count` bars that opened before `before`, oldest first; with null, up to the forming bar. */

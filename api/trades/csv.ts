@@ -1,5 +1,6 @@
 import { Readable } from 'node:stream';
-import { stringify, type Options } from 'csv-stringify/sync';
+import { stringify } from 'csv-stringify/sync';
+import { LRUCache } from 'lru-cache';
 import type { Database } from '../../db/client';
 import type { Trade } from '../../domain/trade';
 import type { Selection } from './selection';
@@ -37,30 +38,28 @@ const COLUMNS = [
   'estimated',
 ] satisfies (keyof Trade | 'account')[];
 
-/** Written by the trader or the broker. Escaping the other columns would turn a loss into text. */
-const FREE_TEXT: unknown[] = ['account', 'symbol', 'currency'];
-
-const FORMAT: Options = {
-  columns: COLUMNS,
-  record_delimiter: 'windows',
-  cast: {
-    string: (value, { column }) =>
-      FREE_TEXT.includes(column) ? { value, quoted: true, escape_formulas: true } : value,
-  },
-};
+const LINE_END = '\r\n';
 
 async function* linesOf(db: Database, selection: Selection): AsyncGenerator<string> {
+  // Only what a trader or broker wrote is escaped, each text once. Escaping the rest would turn a loss into text.
+  const escaped = new LRUCache<string, string>({
+    max: PAGE_TRADES,
+    memoMethod: (text) => stringify([[text]], { quoted: true, escape_formulas: true, eof: false }),
+  });
+  function cellOf(trade: Trade, column: (typeof COLUMNS)[number]) {
+    if (column === 'account') return escaped.memo(selection.accounts.get(trade.accountId)?.label ?? '');
+    if (column === 'symbol' || column === 'currency') return escaped.memo(trade[column]);
+    return column === 'estimated' ? trade.estimated.join(' ') : trade[column];
+  }
+
   // The byte order mark makes Excel read accents as UTF-8.
-  yield stringify([], { ...FORMAT, header: true, bom: true });
+  yield stringify([COLUMNS], { bom: true, record_delimiter: LINE_END });
   let cursor: string | null = null;
   do {
     const page = await readTradePage(db, selection, cursor, PAGE_TRADES);
-    const rows = page.items.map((trade) => ({
-      ...trade,
-      account: selection.accounts.get(trade.accountId)?.label,
-      estimated: trade.estimated.join(' '),
-    }));
-    yield stringify(rows, FORMAT);
+    yield page.items
+      .map((trade) => COLUMNS.map((column) => cellOf(trade, column)).join() + LINE_END)
+      .join('');
     cursor = page.nextCursor;
   } while (cursor);
 }

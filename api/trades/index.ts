@@ -15,7 +15,7 @@ import { summariseTrades } from './summary';
 const tags = ['Trades'];
 
 export const tradeRoutes: Routes = async (app, context) => {
-  const { db } = context;
+  const { db, engines } = context;
 
   app.get(
     '/trades',
@@ -99,6 +99,13 @@ export const tradeRoutes: Routes = async (app, context) => {
       const account = await ownedAccount(db, user.id, params.id);
       const trade = await readTrade(db, account.id, params.tradeId);
       if (!trade) throw new ApiError('not_found');
+      const { forensicsPending, positionId } = trade;
+      if (forensicsPending && account.status === 'connected') {
+        // What is known is answered now, and `trades_changed` announces the rest.
+        engines
+          .call(account, (engine, ref) => engine.lookUpTrade.mutate({ ...ref, positionId }))
+          .catch(() => null);
+      }
       return trade;
     },
   );

@@ -143,6 +143,24 @@ describe('past trades', () => {
     ]);
   });
 
+  test.concurrent('get their forensics out of turn when one is opened', async () => {
+    const many = Array.from({ length: 900 }, (_, index) => ({
+      ...deals[0],
+      ticket: index + 1,
+      position_id: index + 1,
+      time_msc: deal.time_msc + index * 60_000,
+    }));
+    const account = await connect({ broker: { deals: many } });
+    await imported(account);
+    const open = (id) => account.trader.get(`/accounts/${account.id}/trades/${id}`);
+    await readUntil(
+      () => open(1),
+      (oldest) => !oldest.forensicsPending,
+    );
+    expect(await open(2)).toMatchObject({ forensicsPending: true });
+    await account.trader.delete(`/accounts/${account.id}`);
+  });
+
   test.concurrent('arrive even when the terminal downloads them late', async () => {
     const sim = await stack.createBrokerAccount({ deals });
     await sim.faults({ lateHistoryMs: 4_000 });

@@ -49,6 +49,10 @@ export const engineRouter = trpc.router({
   editPlan: onPlan.input(withDraft).mutation(({ ctx, input }) => ctx.editPlan(input)),
   cancelPlan: onPlan.mutation(({ ctx, input }) => ctx.cancelPlan(input)),
 
+  lookUpTrade: onAccount
+    .input(z.object({ positionId: z.string() }))
+    .mutation(({ ctx, input }) => ctx.lookUpTrade(input)),
+
   symbols: onAccount.query(({ ctx, input }) => ctx.symbols(input)),
   symbol: onSymbol.query(({ ctx, input }) => ctx.symbol(input)),
   candles: onSymbol

@@ -48,6 +48,9 @@ export interface EngineService {
   editPlan: Call<{ planId: string; draft: PlanDraft }, ExitPlan>;
   cancelPlan: Call<{ planId: string }, ExitPlan>;
 
+  /** Has the forensics of this position's trades read before any others that are waiting. */
+  lookUpTrade: Call<{ positionId: string }, null>;
+
   symbols: Call<unknown, SymbolSpec[]>;
   symbol: Call<{ symbol: string }, SymbolDetail>;
   candles: Call<{ symbol: string; timeframe: Timeframe; before: number | null; limit: number }, Page<Candle>>;

@@ -38,8 +38,8 @@ export class Bookkeeper {
     this.feedIsUp = event.type === 'snapshot';
   }
 
-  tradesChanged(): void {
-    this.work?.nudge();
+  nudge(openedPositionId?: string): void {
+    this.work?.nudge(openedPositionId);
   }
 
   readonly summarise = async (request: SummaryRequest): Promise<HistorySummary> => {

@@ -45,7 +45,7 @@ export class AccountRunner {
   readonly startedAt = Date.now();
   ordersInFlight = 0;
   isRunning = true;
-  private readonly bookkeeper: Bookkeeper;
+  readonly bookkeeper: Bookkeeper;
   private readonly alarm = new Alarm(() => this.step({ type: 'clock' }));
   private charts: MarketData | undefined;
   private guardCanStore = true;
@@ -234,7 +234,7 @@ export class AccountRunner {
   private onStored(updates: AccountUpdate[]): void {
     for (const update of updates) {
       this.publisher.publish(update);
-      if (update.type === 'trades_changed') this.bookkeeper.tradesChanged();
+      if (update.type === 'trades_changed') this.bookkeeper.nudge();
     }
   }
 }

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { refuse, type Outcome } from '../../domain/refusal';
+import { refuse, succeed, type Outcome } from '../../domain/refusal';
 import type { Fleet } from '../fleet/fleet';
 import type { AccountRef, EngineService } from '../rpc/service';
 import {
@@ -65,6 +65,11 @@ export function createEngineService(
     createPlan: call((runner, { draft }) => savePlan(runner, 'create_plan', randomUUID(), draft)),
     editPlan: call((runner, { planId, draft }) => savePlan(runner, 'edit_plan', planId, draft)),
     cancelPlan: call((runner, { planId }) => changePlan(runner, { type: 'cancel_plan', planId })),
+
+    lookUpTrade: call(async ({ bookkeeper }, { positionId }) => {
+      bookkeeper.nudge(positionId);
+      return succeed(null);
+    }),
 
     symbols: call(listSymbols),
     symbol: call((runner, { symbol }) => describeSymbol(runner, symbol)),

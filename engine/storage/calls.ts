@@ -20,7 +20,7 @@ export interface StorageCalls {
   summarise(accountId: string, request: SummaryRequest): Promise<HistorySummary>;
   startWork(workId: string, claim: Claim, openPositionIds: string[]): void;
   setOpenPositions(workId: string, openPositionIds: string[]): void;
-  nudgeWork(workId: string): void;
+  nudgeWork(workId: string, openedPositionId?: string): void;
   stopWork(workId: string): void;
   close(): Promise<void>;
 }

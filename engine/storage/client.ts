@@ -38,7 +38,7 @@ export function connectToStorage(port: ThreadPort) {
     void thread.startWork(workId, claim, openPositionIds);
     return {
       setOpenPositions: (ids: string[]) => void thread.setOpenPositions.asEvent(workId, ids),
-      nudge: () => void thread.nudgeWork.asEvent(workId),
+      nudge: (openedPositionId?: string) => void thread.nudgeWork.asEvent(workId, openedPositionId),
       stop(): void {
         owners.delete(workId);
         void thread.stopWork(workId);

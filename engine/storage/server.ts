@@ -65,7 +65,7 @@ export function serveStorage(port: ThreadPort, settings: StorageSettings): void 
       const work = works.get(workId);
       if (work) work.openPositionIds = openPositionIds;
     },
-    nudgeWork: (workId) => works.get(workId)?.nudge(),
+    nudgeWork: (workId, openedPositionId) => works.get(workId)?.nudge(openedPositionId),
     stopWork(workId) {
       void works.get(workId)?.stop();
       works.delete(workId);

@@ -89,17 +89,6 @@ export class DealHistory {
     return deals.filter(({ time }) => time >= from && time < to).sort(inDealOrder);
   }
 
-  /** Brokers select by the setup or the done time, so an order counts if either lies in the range. */
-  async orders(from: number, to: number): Promise<PastOrder[]> {
-    const orders = await this.reader.list(
-      { name: 'history_orders_get', args: this.clock.secondsCovering(from, to) },
-      (row) => toPastOrder(orderRecord.parse(row), this.clock),
-    );
-    return orders.filter(({ setupTime, doneTime }) =>
-      [setupTime, doneTime].some((at) => at >= from && at < to),
-    );
-  }
-
   async ordersOfPosition(position: string): Promise<PastOrder[]> {
     const records = await this.reader.list({ name: 'history_orders_get', kwargs: { position } }, (row) =>
       orderRecord.parse(row),

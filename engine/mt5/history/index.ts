@@ -21,7 +21,6 @@ export function createHistory(
     recentDeals: deals.recentDeals.bind(deals),
     countDeals: deals.countDeals.bind(deals),
     deals: deals.deals.bind(deals),
-    orders: deals.orders.bind(deals),
     ordersOfPosition: deals.ordersOfPosition.bind(deals),
     ticks: prices.ticks.bind(prices),
     bars: prices.bars.bind(prices),
