@@ -71,11 +71,12 @@ export class Requests {
     const wasOvertaken = sent && (!sent.wasVolumeShown || trade.reducedByOthersAt >= sent.at - POLL_MS);
     if (deal.entry !== Entry.Out && !wasOvertaken) world.fail('added_exposure', `A close reversed ${trade}`);
     if (trade.isOvershoot || trade.causes.has(reason)) return;
+    const closed = Math.min(deal.volume, trade.position.volume);
 
-    if (reason === 'locked' && (trade.closedByPauses += deal.volume) > trade.forbiddenVolume + VOLUME_NOISE)
+    if (reason === 'locked' && (trade.closedByPauses += closed) > trade.forbiddenVolume + VOLUME_NOISE)
       world.fail('fired_twice', `A pause closed more of ${trade} than was added under it`);
     if (!plan || (reason !== 'tp_level' && reason !== 'sl_level')) return;
-    trade.closedByLevels += deal.volume;
+    trade.closedByLevels += closed;
     if (trade.closedByLevels > (plan.volume * plan.possible.duePct) / 100 + VOLUME_NOISE)
       world.fail(
         'fired_twice',
