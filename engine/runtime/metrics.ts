@@ -31,13 +31,15 @@ export function createMetrics() {
 /** Gauges that are read off the running accounts at each scrape, so that they cost nothing in between. */
 export function addGauges({ metrics, lease, background }: EngineContext, roster: Roster): void {
   const registers = [metrics.registry];
-  async function* views() {
-    for (const runner of roster.all()) {
-      await background.turn();
-      const view = runner.view();
-      if (view) yield view;
-    }
+  // All turns are queued at once: taken one after another, a busy engine's scrape would time out.
+  async function readViews() {
+    const found = await Promise.all(
+      roster.all().map((runner) => background.turn().then(() => runner.view())),
+    );
+    return found.filter((view) => view !== null);
   }
+  let reading: ReturnType<typeof readViews> | undefined;
+  const views = () => (reading ??= readViews().finally(() => (reading = undefined)));
 
   new Gauge({
     name: 'holdline_accounts',
@@ -45,8 +47,7 @@ export function addGauges({ metrics, lease, background }: EngineContext, roster:
     labelNames: ['protection'],
     registers,
     async collect() {
-      const found: string[] = [];
-      for await (const { protection } of views()) found.push(protection);
+      const found = (await views()).map(({ protection }) => protection);
       for (const protection of PROTECTIONS) {
         this.set({ protection }, found.filter((each) => each === protection).length);
       }
@@ -57,9 +58,7 @@ export function addGauges({ metrics, lease, background }: EngineContext, roster:
     help: 'Positions that should be closed and are not yet',
     registers,
     async collect() {
-      let count = 0;
-      for await (const { positions } of views()) count += positions.filter(({ closing }) => closing).length;
-      this.set(count);
+      this.set((await views()).flatMap(({ positions }) => positions).filter(({ closing }) => closing).length);
     },
   });
   new Gauge({
