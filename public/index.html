@@ -31,6 +31,10 @@
       #root {
         display: flex;
       }
+      /* What takes the focus scrolls clear of the floating tab bar. */
+      [tabindex] {
+        scroll-margin-bottom: 88px;
+      }
     </style>
     <script src="/register-worker.js" defer></script>
   </head>

@@ -1,12 +1,9 @@
 import type { Page, WebSocketRoute } from '@playwright/test';
 import { expect, test } from '../support/browser';
 import { expectAccessible } from './accessibility';
+import { button, shown } from './locators';
 
 const prices = { EURUSD: 1.1 };
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
-// A screen stays in the page, hidden, while another lies over it.
-const shown = (page: Page, text: string | RegExp) =>
-  page.getByText(text, { exact: true }).filter({ visible: true });
 const openAccount = (page: Page) => page.getByRole('button', { name: /^Test account/ }).click();
 
 test('acceptance 1: a new user sees the empty dashboard, with a Connect button', async ({
@@ -103,7 +100,11 @@ test('acceptance 6: a position that reaches the per-trade cap is closed, live in
   await expect(page).toHaveURL(new RegExp(`/trades/${capped}$`));
 });
 
-test('pauses, resumes and flattens at the broker', async ({ page, stack, signIn }) => {
+test('pauses, resumes and flattens at the broker, and the trade joins the history', async ({
+  page,
+  stack,
+  signIn,
+}) => {
   const { trader, sim, until } = await stack.connect({ prices });
   await sim.open('EURUSD', 'sell', 1);
   await signIn(trader);
@@ -121,6 +122,10 @@ test('pauses, resumes and flattens at the broker', async ({ page, stack, signIn 
   await button(page, 'Close everything').click();
   await expect(shown(page, /^No open positions\./)).toBeVisible();
   expect((await sim.state()).positions).toEqual([]);
+
+  await page.getByRole('tab', { name: 'History' }).click();
+  await expect(shown(page, 'Win rate')).toBeVisible();
+  await expectAccessible(page);
 });
 
 test('shows no protection while the socket or the broker is away, and catches up after', async ({
