@@ -11,7 +11,7 @@ export async function webBuild(): Promise<{ folder: string; remove(): Promise<vo
   const folder = path.resolve('dist', `web-${randomUUID()}`);
   await promisify(execFile)(
     process.execPath,
-    [require.resolve('expo/bin/cli'), 'export', '-p', 'web', '--output-dir', folder],
+    [require.resolve('expo/bin/cli'), 'export', '-p', 'web', '--source-maps', '--output-dir', folder],
     { env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_NO_DOTENV: '1', CI: '1' } },
   );
   return { folder, remove: () => rm(folder, { recursive: true }) };
