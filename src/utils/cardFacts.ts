@@ -70,7 +70,7 @@ export function cardFactsOf(
     subline: lesser.join(' · '),
     basics: known(
       [t('entry'), filledOpen && format.price(filledOpen, digits)],
-      [t('exit'), format.price(trade.filledClose, digits)],
+      [t(trade.legs.length > 1 ? 'averageExit' : 'exit'), format.price(trade.filledClose, digits)],
       [t('duration'), openTime && format.duration(durationOf(trade))],
     ),
     extras: known(

@@ -19,16 +19,16 @@ export const wordSize = ({ side, volume }: Trade, t: TradeText, format: Format):
 
 /** One plain sentence on what the trade could have made, and did not. */
 export function wordLeftBehind(trade: Trade, t: TradeText, format: Format): string {
-  const { pips, mfePips, leftBehindPips, leftBehindAmount, currency } = trade;
+  const { pips, mfePips, leftBehindAmount, currency } = trade;
   if (pips === null) return t('leftBehind.noOpening');
-  if (mfePips === null || leftBehindPips === null) {
-    return t(trade.forensicsPending ? 'leftBehind.pending' : 'leftBehind.noPrices');
-  }
+  if (mfePips === null) return t(trade.forensicsPending ? 'leftBehind.pending' : 'leftBehind.noPrices');
   if (dec(mfePips).isZero()) return t('leftBehind.neverAhead');
-  if (dec(leftBehindPips).decimalPlaces(1).isZero()) return t('leftBehind.nothing');
+  // From the figures as they are shown, so that the sentence adds up.
+  const leftBehindPips = dec(mfePips).decimalPlaces(1).minus(dec(pips).decimalPlaces(1));
+  if (leftBehindPips.lte(0)) return t('leftBehind.nothing');
 
   const inPips = wordPips(format.pips(leftBehindPips), t);
-  return t('leftBehind.some', {
+  return t(trade.legs.length > 1 ? 'leftBehind.someInParts' : 'leftBehind.some', {
     best: format.signedPips(mfePips),
     closed: format.signedPips(pips),
     left: leftBehindAmount === null ? inPips : `${inPips} (${format.money(leftBehindAmount, currency)})`,

@@ -1,5 +1,4 @@
 import { FlashList } from '@shopify/flash-list';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo } from 'react';
@@ -15,7 +14,7 @@ import { useFormat } from '../../utils/format';
 import { ROW_RECYCLING } from '../../utils/rowRecycling';
 import { groupByDay } from '../../utils/tradeDays';
 import { StaleNotice } from '../connection/StaleBanner';
-import { EmptyState, LoadingView, Notice, PageScroll, Stack, usePageScrollProps } from '../ui';
+import { EmptyState, LoadFailure, LoadingView, Notice, PageScroll, Stack, usePageScrollProps } from '../ui';
 import { DayHeading } from './DayHeading';
 import { ImportProgress } from './ImportProgress';
 import { TotalsCard } from './TotalsCard';
@@ -71,13 +70,7 @@ function FilteredList({ filter, onClear }: { filter: TradeFilter; onClear: () =>
   function emptyState() {
     if (!list.items && list.error) {
       return (
-        <EmptyState
-          icon={CloudOff}
-          tone="warning"
-          title={t('common:loadFailed')}
-          message={errorText(list.error)}
-          action={retry}
-        />
+        <LoadFailure title={t('common:loadFailed')} message={errorText(list.error)} onRetry={retry.onPress} />
       );
     }
     if (list.items?.length !== 0) return <LoadingView />;

@@ -31,6 +31,7 @@ export function ExecutionFigures({ trade }: { trade: Trade }) {
       estimate,
     };
   };
+  const latencySpan = trade.estimated.includes('latency') ? 'latencyAtBroker' : 'latencySentToFilled';
   const tiles: Tile[] = [
     slippage('entrySlippage', trade.requestedOpen),
     slippage('exitSlippage', trade.requestedClose),
@@ -42,7 +43,7 @@ export function ExecutionFigures({ trade }: { trade: Trade }) {
     {
       label: t('latency'),
       value: latencyMs === null ? null : format.latency(latencyMs),
-      note: t(trade.estimated.includes('latency') ? 'latencyAtBroker' : 'latencySentToFilled'),
+      note: t(latencyMs === null && !trade.forensicsPending ? 'latencyNotRecorded' : latencySpan),
       estimate: 'latency',
     },
     { label: t('commission'), value: format.signedMoney(trade.commission, currency) },

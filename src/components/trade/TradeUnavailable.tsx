@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useTranslation } from 'react-i18next';
 import { useErrorText } from '../../i18n';
 import { ApiError } from '../../services/apiError';
-import { EmptyState, LoadingView } from '../ui';
+import { EmptyState, LoadFailure, LoadingView } from '../ui';
 
 /** Stands in a page whose trade is still loading, or could not be read. */
 export function TradeUnavailable({ error, onRetry }: { error: Error | null; onRetry: () => void }) {
@@ -24,12 +23,6 @@ export function TradeUnavailable({ error, onRetry }: { error: Error | null; onRe
       }}
     />
   ) : (
-    <EmptyState
-      icon={CloudOff}
-      tone="warning"
-      title={t('common:loadFailed')}
-      message={errorText(error)}
-      action={{ label: t('common:retry'), onPress: onRetry }}
-    />
+    <LoadFailure title={t('common:loadFailed')} message={errorText(error)} onRetry={onRetry} />
   );
 }

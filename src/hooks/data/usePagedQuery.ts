@@ -1,5 +1,5 @@
 import { useInfiniteQuery, type QueryKey } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import type { Page } from '../../../domain/envelopes';
 
 interface PagedQuery<Item> {
@@ -20,6 +20,14 @@ export function usePagedQuery<Item>({ queryKey, readPage, keepOffline }: PagedQu
   });
   const { data, error, hasNextPage, isFetching, isFetchingNextPage, fetchNextPage, refetch } = query;
 
+  // A list asks only once, and a refresh may be under way then, or cancel the page later.
+  const nextCursor = data?.pages.at(-1)?.nextCursor;
+  const [askedCursor, setAskedCursor] = useState<typeof nextCursor>();
+  const owesPage = hasNextPage && askedCursor === nextCursor && !isFetching && !error;
+  useEffect(() => {
+    if (owesPage) void fetchNextPage({ cancelRefetch: false });
+  }, [owesPage, fetchNextPage]);
+
   return {
     /** Undefined until the first page is here. */
     items: useMemo(() => data?.pages.flatMap((page) => page.items), [data]),
@@ -29,7 +37,8 @@ export function usePagedQuery<Item>({ queryKey, readPage, keepOffline }: PagedQu
     hasMore: hasNextPage,
     loadingMore: isFetchingNextPage,
     loadMore() {
-      if (hasNextPage && !isFetching) void fetchNextPage();
+      setAskedCursor(nextCursor);
+      if (hasNextPage) void fetchNextPage({ cancelRefetch: false });
     },
     refetch: () => refetch(),
   };

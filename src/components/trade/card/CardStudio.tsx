@@ -46,7 +46,10 @@ export function CardStudio({ trade }: { trade: Trade }) {
       base64: await takeBase64(draw),
     }));
 
-  const shareButton = <Button label={t('card.share')} icon={Share2} busy={busy} onPress={shareImage} />;
+  const awaitsCandles = template === 'chart' && candles.isPending;
+  const shareButton = (
+    <Button label={t('card.share')} icon={Share2} busy={busy || awaitsCandles} onPress={shareImage} />
+  );
 
   return (
     <Page title={t('card.title')} back footer={!wide && shareButton}>

@@ -53,7 +53,7 @@ export function SpotlightTemplate({ facts }: TemplateProps) {
           >
             {facts.headline}
           </Ink>
-          <Ink size={15} weight="bold" color={bright}>
+          <Ink size={15} weight="bold" color={bright} marginTop={4}>
             {facts.subline}
           </Ink>
         </Box>

@@ -13,6 +13,9 @@ import {
   launchApp,
   renderApp,
 } from '../../../../test/renderApp';
+import { i18n } from '../../../i18n';
+import { formats } from '../../../utils/format';
+import { wordLeftBehind } from '../../../utils/tradeWording';
 
 const mockWrite = jest.fn();
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
@@ -73,6 +76,20 @@ describe('the history', () => {
     const busyDay = Array.from({ length: 150 }, (_, index) => fakeTrade({ id: String(index), pnl: '1' }));
     await renderApp('/history', fakeWith([...busyDay, loss]));
     await expectText('+$150.00');
+  });
+
+  test('the next page still comes when a refresh gets in its way', async () => {
+    const trades = Array.from({ length: 150 }, (_, index) => fakeTrade({ id: String(index) }));
+    const { socket } = await renderApp('/history', fakeWith(trades));
+    await totals();
+    const list = () => screen.UNSAFE_getAllByProps({ onEndReachedThreshold: 3 })[0].props;
+    const listed = () => list().data.filter(({ kind }) => kind === 'trade').length;
+    expect(listed()).toBe(100);
+    await act(async () => {
+      list().onEndReached();
+      socket.emit({ type: 'trades_changed', accountId: ACCOUNT_ID });
+    });
+    await waitFor(() => expect(listed()).toBe(150));
   });
 
   test('a reversed date range says so, and asks the server nothing', async () => {
@@ -147,6 +164,13 @@ describe('forensics', () => {
     expect(screen.getByLabelText('Exit slippage')).not.toHaveTextContent(/Estimated/);
     for (const name of ['Latency', 'MFE (best)'])
       expect(screen.getByLabelText(name)).toHaveTextContent(/Unknown/);
+  });
+
+  test('the sentence adds up as it is shown', () => {
+    const trade = fakeTrade({ mfePips: '57.368', pips: '43.319', leftBehindAmount: null });
+    expect(wordLeftBehind(trade, i18n.getFixedT('en', 'trade'), formats.en)).toBe(
+      'It reached +57.4 pips and closed at +43.3, leaving 14.1 pips behind.',
+    );
   });
 
   test('tells a failed read from a trade that does not exist', async () => {
