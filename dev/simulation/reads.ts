@@ -1,6 +1,6 @@
 import type { GuardInput, GuardRead } from '../../engine/guard/contract';
 import type { BrokerClock } from '../../engine/mt5/clock';
-import { toDeal } from '../../engine/mt5/translate';
+import { toDeal, toPastOrder } from '../../engine/mt5/translate';
 import { isTradable } from '../broker/prices/priceHistory';
 import type { World } from './world';
 
@@ -15,7 +15,10 @@ export function answerRead({ account, referee }: World, clock: BrokerClock, read
       );
       const ids = new Set([...read.openPositionIds, ...recentIds]);
       const deals = shown.filter((deal) => deal.time_msc >= since || ids.has(deal.position_id));
-      return { type: 'history', deals: deals.map((deal) => toDeal(deal, clock)) };
+      const orders = (read.withOrders ? read.openPositionIds : [])
+        .flatMap((id) => account.pastOrders.ofPosition(id))
+        .map((order) => toPastOrder(order, clock));
+      return { type: 'history', deals: deals.map((deal) => toDeal(deal, clock)), orders };
     }
     case 'prices': {
       const quotes = read.symbols.flatMap((symbol) => {

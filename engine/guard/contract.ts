@@ -5,7 +5,7 @@ import type { ExitPlan, PlanDraft } from '../../domain/plans/schema';
 import type { Refusal } from '../../domain/refusal';
 import type { RuleSet, RulesSave } from '../../domain/rules';
 import type { DayReset } from '../../domain/tradingDay';
-import type { BrokerSymbol, Deal, FeedEvent, OrderRequest, OrderResult, Tick } from '../broker';
+import type { BrokerSymbol, Deal, FeedEvent, OrderRequest, OrderResult, PastOrder, Tick } from '../broker';
 
 /** What goes into a guard and what comes out. */
 
@@ -53,7 +53,7 @@ export type GuardInput =
   | GuardCommand
   | { type: 'clock' }
   | { type: 'order_result'; orderId: number; result: OrderResult }
-  | { type: 'history'; deals: Deal[] }
+  | { type: 'history'; deals: Deal[]; orders?: PastOrder[] }
   | { type: 'prices'; at: number; quotes: Tick[] }
   | { type: 'summary'; request: SummaryRequest; summary: HistorySummary }
   /** The background import has stored older deals, so the summary is out of date. */
@@ -62,7 +62,8 @@ export type GuardInput =
 
 /** Each is answered with the input of the same type. Failed reads are retried; `prices` gives up with no quotes. */
 export type GuardRead =
-  | { type: 'history'; since: number; openPositionIds: string[] }
+  /** `withOrders` asks for the open positions' past orders too. */
+  | { type: 'history'; since: number; openPositionIds: string[]; withOrders: boolean }
   | ({ type: 'prices' } & PricesRequest)
   | { type: 'summary'; request: SummaryRequest };
 

@@ -21,6 +21,7 @@ import { Backstop } from './firm/backstop';
 import { correct } from './firm/corrections';
 import { closeDaysPeaks, raisePeak, rebuildTodaysPeak } from './firm/peaks';
 import { enforceLocks } from './locks/enforcement';
+import { keepUnseenOrders } from './locks/keptExposure';
 import { lockOut, pause, rearm, resume } from './locks/lockCommands';
 import { endExpiredLocks } from './locks/locks';
 import type { GuardMemory } from './memory';
@@ -198,6 +199,7 @@ export class Guard {
         return this.senders.onResult(input.orderId, input.result);
       case 'history':
         this.takeDeals(input.deals);
+        keepUnseenOrders(state, input.orders ?? []);
         sync.onHistory();
         return rebuildTodaysPeak(state);
       case 'prices':

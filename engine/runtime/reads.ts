@@ -40,12 +40,23 @@ async function readPrices(sources: ReadSources, { at, symbols }: PricesRequest):
   return { type: 'prices', at, quotes: quotes.filter((quote) => quote !== null) };
 }
 
+async function readHistory(
+  broker: BrokerHistory,
+  { since, openPositionIds, withOrders }: GuardRead & { type: 'history' },
+): Promise<GuardInput> {
+  const deals = await broker.recentDeals(since, openPositionIds);
+  const orders = await Promise.all(
+    (withOrders ? openPositionIds : []).map((id) => broker.ordersOfPosition(id)),
+  );
+  return { type: 'history', deals, orders: orders.flat() };
+}
+
 /** Never rejects. Null means that the account stopped before there was an answer. */
 export function answerRead(sources: ReadSources, read: GuardRead): Promise<GuardInput | null> {
   if (read.type === 'prices') return readPrices(sources, read);
   return keepTrying<GuardInput>(sources, async () =>
     read.type === 'history'
-      ? { type: 'history', deals: await sources.broker.recentDeals(read.since, read.openPositionIds) }
+      ? readHistory(sources.broker, read)
       : { ...read, summary: await sources.summarise(read.request) },
   );
 }

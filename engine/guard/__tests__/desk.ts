@@ -14,6 +14,7 @@ const cents = (amount) => Math.round(amount * 100) / 100 + 0;
 export class Desk {
   positions = [];
   orders = [];
+  filledOrders = [];
   deals = [];
   requests = [];
   events = [];
@@ -141,7 +142,11 @@ export class Desk {
     if (read.type === 'prices') this.step({ type: 'prices', at: read.at, quotes: this.quotesAtReset });
     if (read.type === 'summary') this.step({ ...read, summary: this.summary });
     if (read.type === 'history' && !this.historyHangs)
-      this.step({ type: 'history', deals: this.frozen.deals ?? this.deals });
+      this.step({
+        type: 'history',
+        deals: this.frozen.deals ?? this.deals,
+        orders: read.withOrders ? this.filledOrders : [],
+      });
   }
 
   receive(order) {
@@ -328,7 +333,8 @@ export class Desk {
   }
 
   fillOrder(ticket) {
-    const { side, volume } = this.orders.find((order) => order.ticket === ticket);
+    const { side, volume, setupTime } = this.orders.find((order) => order.ticket === ticket);
+    this.filledOrders.push({ ticket, setupTime, doneTime: this.now + 1 });
     this.orders = this.orders.filter((order) => order.ticket !== ticket);
     return this.open(side, volume.toNumber(), { order: ticket });
   }

@@ -119,6 +119,17 @@ describe('a pause', () => {
     expect(desk.volumes).toEqual([0.6]);
   });
 
+  test('keeps the fill of an earlier order that it never saw, and closes the new trade beside it', () => {
+    const desk = deskWith({});
+    desk.loseFeed();
+    const earlier = desk.placeOrder('buy', 0.2);
+    desk.step({ type: 'pause' });
+    desk.fillOrder(earlier);
+    desk.open('buy', 0.3);
+    desk.reconnect();
+    expect(desk.closes).toEqual(['0.3 locked']);
+  });
+
   test('keeps a position that opened just before it and showed just after', () => {
     const desk = deskWith({});
     desk.lag('positions', 'deals');

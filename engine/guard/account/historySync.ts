@@ -2,6 +2,7 @@ import { sumOf } from '../../../domain/decimal';
 import type { Deal } from '../../broker';
 import { balanceChangeOf } from '../../ledger/deals';
 import { DEAL_WINDOW_MS, type HistorySummary, type SummaryRequest } from '../contract';
+import { beganBlind } from '../locks/keptExposure';
 import type { GuardState } from '../state';
 import { anchorDay, dayUnder, estimateOpening, figuresOf, resetOf, type DayFigures } from './day';
 import { LONGEST_LAG_MS } from './lateNews';
@@ -91,11 +92,12 @@ export class HistorySync {
   }
 
   private read(): void {
-    const { book, out, now } = this.state;
+    const { book, memory, out, now } = this.state;
     this.isReading = true;
     this.secondLookAt = Infinity;
     const openPositionIds = book.holdings.map((holding) => holding.position.id);
-    out.reads.push({ type: 'history', since: now - DEAL_WINDOW_MS, openPositionIds });
+    const withOrders = memory.kept !== null && beganBlind(memory.kept);
+    out.reads.push({ type: 'history', since: now - DEAL_WINDOW_MS, openPositionIds, withOrders });
   }
 
   private completeDay(): void {

@@ -1,6 +1,6 @@
 import { dec, larger, smaller, sumOf, ZERO, type Decimal } from '../../../domain/decimal';
 import type { Side } from '../../../domain/market';
-import type { BrokerOrder, Deal } from '../../broker';
+import type { BrokerOrder, Deal, PastOrder } from '../../broker';
 import { compareTickets, isEntry, isExit, isReversal, sideOfDeal } from '../../ledger/deals';
 import { exposureBefore } from '../../ledger/exposure';
 import { positionKey, type Holding } from '../account/holding';
@@ -15,7 +15,7 @@ const LIST_LAG_MS = 5_000;
 
 const pendingOrders = ({ book }: GuardState) => book.snapshot?.orders.filter((order) => order.pending) ?? [];
 
-const keptOrder = ({ symbol, side, volume }: BrokerOrder) => ({
+const keptOrder = ({ symbol, side, volume }: Pick<BrokerOrder, 'symbol' | 'side' | 'volume'>) => ({
   symbol,
   side,
   volume: volume.toString(),
@@ -59,6 +59,18 @@ export function exposureNow(state: GuardState, cause: KeptExposure['cause']): Ke
   };
 }
 
+export const beganBlind = (kept: KeptExposure): boolean => kept.unseen[0] === 0;
+
+/** An order that was placed before the pause and filled after it, all with no feed, shows only in the history. */
+export function keepUnseenOrders({ deals, memory: { kept } }: GuardState, orders: PastOrder[]): void {
+  for (const { ticket, setupTime, doneTime } of orders) {
+    if (!kept || setupTime > kept.unseen[1] || doneTime <= kept.unseen[1]) continue;
+    const fill = deals.all().find((deal) => deal.order === ticket && isEntry(deal));
+    if (fill)
+      kept.orders[ticket] ??= keptOrder({ ...fill, side: sideOfDeal(fill), volume: dec(fill.volume) });
+  }
+}
+
 function addFills({ deals }: GuardState, kept: KeptExposure): void {
   for (const [ticket, order] of Object.entries(kept.orders)) {
     const fills = deals.all().filter((deal) => deal.order === ticket && isEntry(deal));
@@ -95,7 +107,7 @@ export function updateKeptExposure(state: GuardState, kept: KeptExposure): void 
     const grewUnseen = () =>
       deals.of(holding.position.id).some((deal) => isEntry(deal) && cameBefore(deal.time));
     // Deals that lack a late close must not raise what we saw for ourselves.
-    const wasSeen = allowed.gt(0) && kept.unseen[0] > 0;
+    const wasSeen = allowed.gt(0) && !beganBlind(kept);
     if (!cameBefore(heldSince) && (!grewUnseen() || (wasSeen && !hasAllDeals(state, holding)))) continue;
     const older = cameBefore(heldSince) ? volume : leastHeldSince(state, holding, kept.unseen[1]);
     const stays = smaller(older, orderedBefore(state, holding, kept.cause));
@@ -123,7 +135,7 @@ export function keptVolume(
   { key, position, volume }: Holding,
 ): Decimal {
   const allowed = dec(kept.positions[key] ?? ZERO);
-  const mayBeOlder = !state.isHistoryCurrent && kept.unseen[0] === 0 && position.openTime <= kept.unseen[1];
+  const mayBeOlder = !state.isHistoryCurrent && beganBlind(kept) && position.openTime <= state.liveSince;
   if (allowed.gte(volume) || mayBeOlder) return volume;
 
   // Volume that no deal explains yet may be the fill of a kept order that has left the list.
