@@ -1,13 +1,12 @@
 import { and, desc, eq, inArray, isNotNull, isNull, lte, sql } from 'drizzle-orm';
-import { z } from 'zod';
 import type { Queryable, Transaction } from '../db/client';
 import { drawings } from '../db/schema/drawings';
 import { users } from '../db/schema/users';
 import {
   drawingSchema,
+  drawingsQuerySchema,
   drawingsSavedSchema,
   drawingsSaveSchema,
-  drawingSymbolInput,
   MAX_DRAWINGS_A_SYMBOL,
   MAX_DRAWINGS_A_USER,
   mergeDrawings,
@@ -91,13 +90,16 @@ export const drawingRoutes: Routes = async (app, { db }) => {
     '/drawings',
     {
       schema: {
-        summary: "All of the user's drawings on a symbol, in one page",
+        summary: "The user's drawings on a symbol; without `limit`, all of them",
         tags: ['chart'],
-        querystring: z.object({ symbol: drawingSymbolInput }),
+        querystring: drawingsQuerySchema,
         response: { 200: pageOf(drawingSchema) },
       },
     },
-    async ({ user, query }) => ({ items: await listDrawings(db, user.id, query.symbol), nextCursor: null }),
+    async ({ user, query: { symbol, cursor, limit } }) => {
+      const rest = (await listDrawings(db, user.id, symbol)).filter(({ id }) => id >= (cursor ?? ''));
+      return { items: rest.slice(0, limit), nextCursor: rest[limit]?.id ?? null };
+    },
   );
 
   app.put(

@@ -21,10 +21,12 @@ const MAX_CANDLES_A_PAGE = 5_000;
 
 export const candleQuerySchema = z.object({
   symbol: textInput(40),
-  tf: spelledInput(timeframeNamed, 'invalid').describe(TIMEFRAMES.join(', ')),
+  tf: spelledInput(timeframeNamed, 'invalid').meta({ enum: TIMEFRAMES }),
   accountId: optionalInput(id).describe("Without it, the user's first account that has the symbol"),
   cursor: optionalInput(z.iso.datetime({ offset: true, error: problem('invalid') })).describe(
     'The last `nextCursor`, or any ISO 8601 time: gives the candles that opened before it',
   ),
-  limit: wholeInput(1, MAX_CANDLES_A_PAGE, 'limit_range').default(500),
+  limit: wholeInput(1, MAX_CANDLES_A_PAGE, 'limit_range')
+    .default(500)
+    .describe('Up to 5,000; 500 if left out'),
 });

@@ -1,5 +1,14 @@
 import { z } from 'zod';
-import { choiceInput, decimalInput, decimalText, id, isoTime, textInput } from './fields';
+import {
+  choiceInput,
+  decimalInput,
+  decimalText,
+  id,
+  isoTime,
+  optionalInput,
+  textInput,
+  wholeInput,
+} from './fields';
 import { problem } from './problems';
 
 export const DRAWING_TOOLS = ['trend', 'hline', 'fib'] as const;
@@ -26,7 +35,13 @@ export type Drawing = z.infer<typeof drawingSchema>;
 /** Drawings are kept under this spelling, so that letter case never hides one. */
 export const drawingSymbolOf = (symbol: string): string => symbol.toUpperCase();
 
-export const drawingSymbolInput = textInput(40).transform(drawingSymbolOf);
+const drawingSymbolInput = textInput(40).transform(drawingSymbolOf);
+
+export const drawingsQuerySchema = z.object({
+  symbol: drawingSymbolInput,
+  cursor: optionalInput(id),
+  limit: wholeInput(1, MAX_DRAWINGS_A_SYMBOL, 'limit_range').default(MAX_DRAWINGS_A_SYMBOL),
+});
 
 const pointInput = z.object({
   time: z.iso
@@ -38,10 +53,17 @@ const pointInput = z.object({
 
 const changeSchema = z
   .object({
-    id: id.toLowerCase(),
+    id: id.toLowerCase().describe('Chosen by the client'),
     tool: choiceInput(DRAWING_TOOLS),
-    points: z.array(pointInput).max(2, problem('invalid')),
-    version: z.int32().min(0).default(0).describe('The version that was changed; 0 for a new drawing'),
+    points: z
+      .array(pointInput)
+      .max(2, problem('invalid'))
+      .describe('One for `hline`; two for `trend` and `fib`'),
+    version: z
+      .int32()
+      .min(0)
+      .default(0)
+      .describe('The version that was changed, as last read. Leave it out for a new drawing'),
     deleted: z.boolean().default(false),
   })
   .refine(({ tool, points }) => points.length === POINTS_OF_TOOL[tool], {
@@ -55,7 +77,9 @@ export const drawingsSaveSchema = z.object({
   drawings: z
     .array(changeSchema)
     .max(2 * MAX_DRAWINGS_A_SYMBOL, problem('too_long'))
-    .describe('Only what changed. A drawing that is left out stays as it is'),
+    .describe(
+      'Only what changed. A drawing that is left out stays as it is; send it with `deleted` to delete it',
+    ),
 });
 export type DrawingsSave = z.infer<typeof drawingsSaveSchema>;
 
@@ -78,7 +102,7 @@ export function mergeDrawings(stored: DrawingChange[], changes: DrawingChange[])
   const changed = new Map<string, DrawingChange>();
   const outdated = new Set<string>();
   for (const change of changes) {
-    const { id, version } = change;
+    const { id } = change;
     if (outdated.has(id)) continue;
     const current = changed.get(id) ?? storedById.get(id);
     const alike =
@@ -86,6 +110,8 @@ export function mergeDrawings(stored: DrawingChange[], changes: DrawingChange[])
       current.deleted === change.deleted &&
       samePoints(current.points, change.points);
     if (alike) continue;
+    // Whoever knows a stored drawing's id has seen its first version at least.
+    const version = current ? Math.max(change.version, 1) : change.version;
     if (version === (current?.version ?? 0)) changed.set(id, { ...change, version: version + 1 });
     else outdated.add(id);
   }

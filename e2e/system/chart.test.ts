@@ -195,6 +195,26 @@ describe('drawings', () => {
     expect(await prices(trader)).toEqual(['1', '2', '3', '4']);
   });
 
+  test('an edit without a version counts, unless it would undo another edit', async () => {
+    const trader = await stack.signUp();
+    const drawing = line('1');
+    await save(trader, drawing);
+    await save(trader, movedTo(drawing, '2'));
+    expect((await save(trader, drawing)).outdated).toEqual([drawing.id]);
+    expect(await prices(trader)).toEqual(['2']);
+  });
+
+  test('come in pages of `limit`', async () => {
+    const trader = await stack.signUp();
+    const { items } = await save(trader, line('1'), line('2'), line('3'));
+    const first = await trader.get('/drawings?symbol=EURUSD&limit=2');
+    expect(first.items).toEqual(items.slice(0, 2));
+    expect(await trader.get(`/drawings?symbol=EURUSD&limit=2&cursor=${first.nextCursor}`)).toEqual({
+      items: items.slice(2),
+      nextCursor: null,
+    });
+  });
+
   test('stop at 200 a symbol, even when saves race, and the saved ones stay', async () => {
     const trader = await stack.signUp();
     await save(trader, ...Array.from({ length: 199 }, () => line('1')));

@@ -1,7 +1,7 @@
 import { candleQuerySchema, TIMEFRAME_MS } from '../../../../domain/candles';
 import {
+  drawingsQuerySchema,
   drawingsSaveSchema,
-  drawingSymbolInput,
   MAX_DRAWINGS_A_SYMBOL,
   mergeDrawings,
   type DrawingChange,
@@ -45,7 +45,7 @@ export function chartRoutes({ account, socket, state }: World): Routes {
     },
 
     'GET /drawings': ({ query }) => ({
-      items: listed(checked(drawingSymbolInput, query.symbol)),
+      items: listed(checked(drawingsQuerySchema, query).symbol),
       nextCursor: null,
     }),
 
