@@ -1,5 +1,5 @@
-import AxeBuilder from '@axe-core/playwright';
 import { expect, test } from '../support/browser';
+import { expectAccessible } from './accessibility';
 import { chartOn } from './chartPage';
 
 const MINUTE = 60_000;
@@ -43,7 +43,7 @@ for (const [device, options] of Object.entries(DEVICES)) {
       const [held, spanned] = [await chart.timeAt(from.x), await chart.timeAt(to.x)];
 
       await chart.drag(from, to);
-      if (device === 'mouse') await expect(page.getByTestId('chart')).toBeFocused();
+      if (device === 'mouse') await expect(page.getByRole('application')).toBeFocused();
       expect(await chart.timeAt(to.x)).toBe(held);
 
       await chart.zoomIn(to);
@@ -57,7 +57,8 @@ for (const [device, options] of Object.entries(DEVICES)) {
       const fitted = await heightOfCandles();
       await chart.drag(chart.at(0.98, 0.3), chart.at(0.98, 0.6));
       expect(await heightOfCandles()).toBeLessThan(fitted * 0.7);
-      await chart.press('Fit prices');
+      if (device === 'mouse') await page.mouse.dblclick(chart.at(0.98, 0.5).x, chart.at(0.98, 0.5).y);
+      else await chart.press('Fit prices');
       await expect.poll(heightOfCandles).toBe(fitted);
     });
 
@@ -121,9 +122,8 @@ for (const [device, options] of Object.entries(DEVICES)) {
       }
 
       await page.getByRole('radio', { name: 'M5' }).click();
-      await expect(
-        page.getByRole('application', { name: /EURUSD M5/ }).getByTestId('drawn-lines'),
-      ).toBeVisible();
+      await expect(page.getByRole('application', { name: /EURUSD M5/ })).toBeVisible();
+      await expect(page.getByTestId('drawn-lines')).toBeVisible();
       for (const { points } of drawings) {
         const places = [];
         for (const { time, price } of points) {
@@ -166,7 +166,7 @@ test.describe('on a desktop in New York', () => {
     expect(await chart.timeAt(sundayX - 8)).toBe(Date.parse('2025-11-07T16:59Z'));
     await expect(page.getByTestId('time-axis').getByText('16:30')).toBeInViewport();
 
-    await page.getByTestId('chart').focus();
+    await page.getByRole('application').focus();
     for (let press = 0; press < 20; press++) await page.keyboard.press('PageUp');
     await page.keyboard.press('PageDown');
     await expect(page.getByText('Loading older candles…')).toBeVisible();
@@ -243,13 +243,9 @@ test('follows ticks, shows where Holdline closes, and marks that trade on its ca
   for (const label of ['Holdline closes', 'Stop loss', 'Take profit', /^Buy 1\.00/]) {
     await expect(page.getByTestId('chart').getByText(label)).toBeVisible();
   }
-  await expect(page.getByTestId('price-axis')).toContainText('1.09927');
+  await expect(page.getByTestId('price-axis').getByText('1.09927')).toBeVisible();
 
-  for (const scheme of ['light', 'dark']) {
-    await page.getByRole('button', { name: new RegExp(scheme, 'i') }).click();
-    const { violations } = await new AxeBuilder({ page }).analyze();
-    expect(violations.filter(({ impact }) => ['serious', 'critical'].includes(impact))).toEqual([]);
-  }
+  await expectAccessible(page);
 
   await account.sim.tick('EURUSD', 1.09927);
   await expect(chart.readout).toContainText('C 1.09927');

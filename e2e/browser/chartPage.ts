@@ -111,7 +111,9 @@ export async function chartOn(page: Page, device: 'mouse' | 'touch' = 'mouse') {
     async placeOf({ time, price }) {
       const [left, right] = [at(0.1, 0).x, at(0.6, 0).x];
       const [early, late] = [await timeAt(left), await timeAt(right)];
-      const labels = await middlesOf(page.getByTestId('price-axis').getByText(/\d/));
+      const labels = await middlesOf(
+        page.getByTestId('price-axis').getByText(/\d/).filter({ visible: true }),
+      );
       const [low, high] = labels.slice(0, 2).map(({ y, text }) => ({ y, price: Number(text) }));
       return {
         x: left + ((right - left) * (Date.parse(time) - early)) / (late - early),

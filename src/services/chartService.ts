@@ -1,6 +1,7 @@
 import type { Drawing, DrawingsSave, DrawingsSaved } from '../../domain/drawing';
 import type { Page } from '../../domain/envelopes';
 import type { Candle, Timeframe } from '../../domain/market';
+import { ApiError } from './apiError';
 import type { Http } from './http';
 
 type CandleQuery = {
@@ -10,6 +11,10 @@ type CandleQuery = {
   limit: number;
   cursor?: string | null;
 };
+
+/** A name that no symbol could have is refused before the broker is asked. */
+export const isUnknownSymbol = (error: unknown): boolean =>
+  error instanceof ApiError && (error.status === 422 || error.status === 404);
 
 export function createChartService(http: Http) {
   return {

@@ -1,4 +1,13 @@
-import { memo, useLayoutEffect, useMemo, useRef, useState, type ReactNode, type Ref } from 'react';
+import {
+  memo,
+  useDeferredValue,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
@@ -15,6 +24,8 @@ import { TimeLabels } from './layers/TimeLabels';
 import type { Chart } from './model/chart';
 import type { Size } from './model/geometry';
 import { gridOf } from './model/grid';
+import type { Projection } from './model/projection';
+import { covers } from './model/sheet';
 import { useDesktopInput } from './useDesktopInput';
 
 interface LayersProps {
@@ -32,8 +43,6 @@ interface CandleChartProps extends LayersProps {
 /** The chart that a trader moves and draws on. It fills the room that it is given. */
 export function CandleChart({ label, children, ...layers }: CandleChartProps) {
   const { chart, axisWidth } = layers;
-  const { tones } = useTheme();
-  const frame = useRef<View>(null);
   const surface = useRef<View>(null);
   const floating = useRef<View>(null);
   const [room, setRoom] = useState<Size | null>(null);
@@ -47,7 +56,7 @@ export function CandleChart({ label, children, ...layers }: CandleChartProps) {
     [room, axisWidth],
   );
 
-  useDesktopInput(chart, { frame, surface, floating });
+  useDesktopInput(chart, { surface, floating });
   useLayoutEffect(() => {
     if (plot) chart.camera.resize(plot);
   }, [chart, plot]);
@@ -55,17 +64,13 @@ export function CandleChart({ label, children, ...layers }: CandleChartProps) {
   return (
     <View style={styles.fill}>
       <View
-        ref={frame}
         testID="chart"
-        role="application"
-        aria-label={label}
-        tabIndex={0}
         // A tab that is out of sight measures nothing.
         onLayout={({ nativeEvent: { layout } }) => layout.height > TIME_AXIS_HEIGHT && setRoom(layout)}
-        style={[styles.fill, styles.frame, { outlineColor: tones.accent.solid }]}
+        style={[styles.fill, styles.frame]}
       >
-        {plot && <Layers {...layers} plot={plot} />}
-        <Surface chart={chart} ref={surface} />
+        {plot && <Scene {...layers} plot={plot} />}
+        <Surface chart={chart} label={label} ref={surface} />
       </View>
       <View ref={floating} style={[styles.floating, { right: axisWidth }]}>
         {children}
@@ -74,18 +79,51 @@ export function CandleChart({ label, children, ...layers }: CandleChartProps) {
   );
 }
 
-const Surface = memo(function Surface({ chart, ref }: { chart: Chart; ref: Ref<View> }) {
+interface SurfaceProps {
+  chart: Chart;
+  label: string;
+  ref: Ref<View>;
+}
+
+/** Over the layers, not around them: a browser paints a focus ring again whenever its content slides. */
+const Surface = memo(function Surface({ chart, label, ref }: SurfaceProps) {
+  const { tones } = useTheme();
   return (
-    <GestureDetector gesture={chartGestures(chart.controls)}>
-      <View ref={ref} collapsable={false} style={styles.fill} />
-    </GestureDetector>
+    <View
+      ref={ref}
+      role="application"
+      aria-label={label}
+      tabIndex={0}
+      style={[styles.surface, { outlineColor: tones.accent.solid }]}
+    >
+      {/* The focus stays outside it, or Enter would count as a tap on its middle. */}
+      <GestureDetector gesture={chartGestures(chart.controls)}>
+        <View collapsable={false} style={styles.fill} />
+      </GestureDetector>
+    </View>
   );
 });
 
-const Layers = memo(function Layers({ chart, digits, axisWidth, plot }: LayersProps & { plot: Size }) {
+type SceneProps = LayersProps & { plot: Size };
+
+/** The next sheet is drawn in the time left between frames, while the last one slides on. */
+function Scene(props: SceneProps) {
+  const { store } = props.chart.camera;
+  const next = useStore(store, ({ sheet }) => sheet);
+  const drawn = useDeferredValue(next);
+  const mustHurry = useStore(store, ({ sheet, view }) => sheet !== drawn && !covers(drawn, view));
+  return <Layers {...props} sheet={mustHurry ? next : drawn} />;
+}
+
+const Layers = memo(function Layers({
+  chart,
+  digits,
+  axisWidth,
+  plot,
+  sheet,
+}: SceneProps & { sheet: Projection }) {
   const { camera } = chart;
   const { colors } = useTheme();
-  const sheet = useStore(camera.store, (state) => state.sheet);
   const grid = useMemo(() => gridOf(sheet, digits), [sheet, digits]);
 
   return (
@@ -124,7 +162,8 @@ const Layers = memo(function Layers({ chart, digits, axisWidth, plot }: LayersPr
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  frame: { outlineOffset: -2, userSelect: 'none' },
+  frame: { userSelect: 'none' },
+  surface: { flex: 1, outlineOffset: -2 },
   layers: { position: 'absolute', inset: 0, pointerEvents: 'none' },
   edges: { position: 'absolute', borderRightWidth: 1, borderBottomWidth: 1 },
   floating: { position: 'absolute', left: 0, top: 0, bottom: TIME_AXIS_HEIGHT, pointerEvents: 'box-none' },

@@ -77,7 +77,6 @@ const styles = StyleSheet.create({
   readout: { rowGap: space.xxs, paddingVertical: space.sm, paddingHorizontal: space.md, borderTopWidth: 1 },
   wide: {
     flexDirection: 'row',
-
     columnGap: space.xl,
     paddingVertical: 10,
     paddingHorizontal: space.lg,

@@ -9,7 +9,7 @@ import { useFormat } from '../../utils/format';
 import { LoadingView, Notice, Row, Stack, Text } from '../ui';
 import { CandleLayer } from './layers/CandleLayer';
 import { TIME_AXIS_HEIGHT, widthOfLabel } from './layers/labels';
-import { PriceLabels } from './layers/PriceAxis';
+import { StillPriceAxis } from './layers/PriceAxis';
 import { TimeLabels } from './layers/TimeLabels';
 import { TradeLayer } from './layers/TradeLayer';
 import { gridOf } from './model/grid';
@@ -89,7 +89,7 @@ function Plot({ trade, series, width }: { trade: Trade; series: Series; width: n
         <TimeLabels sheet={view} ticks={grid.times} />
       </View>
       <View style={[styles.prices, { width: axisWidth }]}>
-        <PriceLabels y={view.y} height={view.height} ticks={grid.prices} tags={extremes} digits={digits} />
+        <StillPriceAxis view={view} ticks={grid.prices} tags={extremes} digits={digits} />
       </View>
     </View>
   );

@@ -3,9 +3,7 @@ import type { View } from 'react-native';
 import type { Chart } from './model/chart';
 
 export interface ChartElements {
-  /** Holds the focus. */
-  frame: RefObject<View | null>;
-  /** Lies over the layers, and takes the pointer. */
+  /** Lies over the layers, and takes the pointer and the keys. */
   surface: RefObject<View | null>;
   floating: RefObject<View | null>;
 }

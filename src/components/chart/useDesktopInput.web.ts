@@ -11,7 +11,11 @@ const PINCH_TRAVEL = 100;
 const LARGEST_STEP = 0.5;
 const POINTS_A_LINE = 32;
 
-function turnWheel({ camera }: Chart, event: WheelEvent): void {
+const isOnPriceAxis = ({ camera }: Chart, event: MouseEvent): boolean =>
+  event.offsetX > camera.store.getState().view.width;
+
+function turnWheel(chart: Chart, event: WheelEvent): void {
+  const { camera } = chart;
   event.preventDefault();
   const unit = event.deltaMode === WheelEvent.DOM_DELTA_PIXEL ? 1 : POINTS_A_LINE;
   const [across, down] = [event.deltaX * unit, event.deltaY * unit];
@@ -20,9 +24,8 @@ function turnWheel({ camera }: Chart, event: WheelEvent): void {
     return camera.panBy({ x: -(across || down), y: 0 });
 
   const step = clamp(down / (event.ctrlKey ? PINCH_TRAVEL : WHEEL_TRAVEL), -LARGEST_STEP, LARGEST_STEP);
-  const x = event.offsetX;
-  if (x > camera.store.getState().view.width) camera.stretchPrices(Math.exp(step));
-  else camera.zoomAt(x, Math.exp(-step));
+  if (isOnPriceAxis(chart, event)) camera.stretchPrices(Math.exp(step));
+  else camera.zoomAt(event.offsetX, Math.exp(-step));
 }
 
 function pressKey(chart: Chart, event: KeyboardEvent): void {
@@ -41,28 +44,33 @@ function hover({ controls }: Chart, event: PointerEvent): void {
 const elementOf = (view: RefObject<View | null>) => view.current as unknown as HTMLElement;
 
 /** What a desktop has besides presses and drags: the wheel, the keys and a hovering cursor. */
-export function useDesktopInput(chart: Chart, { frame, surface, floating }: ChartElements): void {
+export function useDesktopInput(chart: Chart, { surface, floating }: ChartElements): void {
   useEffect(() => {
-    const [keys, pointer] = [elementOf(frame), elementOf(surface)];
+    const element = elementOf(surface);
     const listening = new AbortController();
     const options = { signal: listening.signal, passive: false };
-    const takeKeys = () => keys.focus({ preventScroll: true });
+    const takeKeys = () => element.focus({ preventScroll: true });
 
-    keys.addEventListener('keydown', (event) => pressKey(chart, event), options);
-    pointer.addEventListener('wheel', (event) => turnWheel(chart, event), options);
+    element.addEventListener('keydown', (event) => pressKey(chart, event), options);
+    element.addEventListener('wheel', (event) => turnWheel(chart, event), options);
+    element.addEventListener(
+      'dblclick',
+      (event) => isOnPriceAxis(chart, event) && chart.camera.fitPrices(),
+      options,
+    );
     // React and its responder system would each look at every move of a drag, to no end.
     for (const move of ['pointermove', 'mousemove', 'touchmove']) {
-      pointer.addEventListener(move, (event) => event.stopPropagation(), { ...options, passive: true });
+      element.addEventListener(move, (event) => event.stopPropagation(), { ...options, passive: true });
     }
-    pointer.addEventListener('pointermove', (event) => hover(chart, event), options);
-    pointer.addEventListener('pointerleave', (event) => hover(chart, event), options);
+    element.addEventListener('pointermove', (event) => hover(chart, event), options);
+    element.addEventListener('pointerleave', (event) => hover(chart, event), options);
     // A floating button goes away once pressed, and would take the focus with it.
     const keepFocus = () => setTimeout(() => document.activeElement === document.body && takeKeys());
     elementOf(floating).addEventListener('click', keepFocus, options);
     elementOf(floating).addEventListener('keyup', keepFocus, options);
 
     const unsubscribes = [
-      chart.controls.store.subscribe(({ cursor }) => pointer.style.setProperty('cursor', cursor)),
+      chart.controls.store.subscribe(({ cursor }) => element.style.setProperty('cursor', cursor)),
       // With a tool chosen, Enter draws and Escape gives up.
       chart.sketch.store.subscribe(({ tool }, before) => tool && tool !== before.tool && takeKeys()),
     ];
@@ -70,5 +78,5 @@ export function useDesktopInput(chart: Chart, { frame, surface, floating }: Char
       listening.abort();
       unsubscribes.forEach((unsubscribe) => unsubscribe());
     };
-  }, [chart, frame, surface, floating]);
+  }, [chart, surface, floating]);
 }

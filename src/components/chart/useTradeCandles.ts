@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import type { Trade } from '../../../domain/trade';
 import { useServices } from '../../hooks/data';
-import { createChartService } from '../../services/chartService';
+import { createChartService, isUnknownSymbol } from '../../services/chartService';
 import { seriesOf } from './model/series';
 import { candlesAround, reachesTrade } from './model/tradeFrame';
 
@@ -12,8 +12,13 @@ export function useTradeCandles(trade: Trade) {
   return useQuery({
     queryKey: ['tradeCandles', query],
     queryFn: async ({ signal }) => {
-      const series = seriesOf(query.tf, await createChartService(http).candles(query, signal));
-      return reachesTrade(series, trade) ? series : null;
+      try {
+        const series = seriesOf(query.tf, await createChartService(http).candles(query, signal));
+        return reachesTrade(series, trade) ? series : null;
+      } catch (error) {
+        if (isUnknownSymbol(error)) return null;
+        throw error;
+      }
     },
   });
 }

@@ -3,13 +3,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { TIMEFRAMES } from '../../../domain/market';
+import { SymbolSearch } from '../../components/symbols';
 import { IconButton, Page, PickerSheet, Segmented } from '../../components/ui';
 import type { TabScreenProps } from '../../navigation/routes';
+import { isUnknownSymbol } from '../../services/chartService';
 import { layout, space } from '../../theme';
 import { ChartCard } from './ChartCard';
 import { ChartFailure, ChartLoading, Disconnected, NoAccount, UnknownSymbol } from './ChartStates';
-import { SymbolButton, SymbolSearch } from './SymbolSearch';
-import { isUnknownSymbol, useChartSource } from './useChartSource';
+import { SymbolButton } from './SymbolButton';
+import { useChartSource } from './useChartSource';
 import { useDrawingBooks } from './useDrawings';
 
 const TIMEFRAME_OPTIONS = TIMEFRAMES.map((value) => ({ value, label: value }));

@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import ChartCandlestick from 'lucide-react-native/icons/chart-candlestick';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Unplug from 'lucide-react-native/icons/unplug';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, LoadingView } from '../../components/ui';
+import { EmptyState, LoadFailure, LoadingView } from '../../components/ui';
 import { useAccountsLoaded, useRefresh, useStaleness, type AccountSummary } from '../../hooks/data';
 import { useErrorText } from '../../i18n';
 import { ApiError } from '../../services/apiError';
@@ -20,16 +19,8 @@ export function ChartLoading() {
 }
 
 export function ChartFailure({ error, onRetry }: { error: unknown; onRetry(): void }) {
-  const { t } = useTranslation(['chart', 'common']);
-  return (
-    <EmptyState
-      icon={CloudOff}
-      tone="warning"
-      title={t('state.failed.title')}
-      message={useErrorText()(error)}
-      action={{ label: t('common:retry'), onPress: onRetry }}
-    />
-  );
+  const { t } = useTranslation('chart');
+  return <LoadFailure title={t('state.failed.title')} message={useErrorText()(error)} onRetry={onRetry} />;
 }
 
 export function NoAccount() {

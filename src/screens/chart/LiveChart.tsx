@@ -41,7 +41,6 @@ export function LiveChart({ source, firstSeries, sketch }: LiveChartProps) {
       <CandleChart
         chart={chart}
         digits={digits}
-
         axisWidth={axisWidth}
         label={Platform.OS === 'web' ? `${label}. ${t('plotKeys')}` : label}
       >

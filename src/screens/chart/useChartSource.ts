@@ -5,6 +5,7 @@ import type { SymbolSpec } from '../../../domain/market';
 import { useAccount, useAccountSummaries, useServices } from '../../hooks/data';
 import type { TabParams } from '../../navigation/routes';
 import { ApiError } from '../../services/apiError';
+import { isUnknownSymbol } from '../../services/chartService';
 import { useChartSettings } from './chartSettings';
 
 /** A symbol, and the account whose broker quotes it. */
@@ -14,10 +15,6 @@ export interface ChartSource {
 }
 
 const FIRST_SYMBOL = 'EURUSD';
-
-/** A name that no symbol could have is refused before the broker is asked. */
-export const isUnknownSymbol = (error: unknown): boolean =>
-  error instanceof ApiError && (error.status === 422 || error.status === 404);
 
 /** What to chart: the route's wishes, then what was charted last, then the account's open position. */
 export function useChartSource(params: TabParams['Chart']) {

@@ -1,6 +1,5 @@
 import { useEffect, useLayoutEffect } from 'react';
 import { useStore } from 'zustand';
-
 import type { Chart } from '../../components/chart/model/chart';
 import { timeOfSlot } from '../../components/chart/model/series';
 import { tradeMarkOf } from '../../components/chart/model/tradeMarks';

@@ -7,8 +7,9 @@ import type { Camera } from '../model/camera';
 import type { Chart } from '../model/chart';
 import { clamp, type Point, type Size } from '../model/geometry';
 import { slotUnder } from '../model/projection';
+import { LABEL_HEIGHT } from '../model/rowTops';
 import { useSlotTime } from '../useSlotTime';
-import { Label, LABEL_HEIGHT, PriceLabel, TIME_AXIS_HEIGHT, widthOfLabel } from './labels';
+import { Label, PriceLabel, TIME_AXIS_HEIGHT, widthOfLabel } from './labels';
 import { Shifted } from './Placed';
 
 const Hair = memo(function Hair({ width, height }: Size) {

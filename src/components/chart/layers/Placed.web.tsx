@@ -2,7 +2,7 @@ import type { ClippedProps, PlacedProps, ShiftedProps } from './Placed.native';
 
 /** Plain elements: a frame moves dozens of these, and a web `View` costs several times as much to render. */
 
-const BOX = { position: 'absolute', display: 'flex', flexDirection: 'column' } as const;
+export const BOX = { position: 'absolute', display: 'flex', flexDirection: 'column' } as const;
 
 export function Placed({ left = 0, top = 0, width, children }: PlacedProps) {
   return <div style={{ ...BOX, left, top, width: width ?? '100%' }}>{children}</div>;

@@ -3,12 +3,11 @@ import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useStore } from 'zustand';
 import { space, useTheme } from '../../../theme';
+import type { Camera } from '../model/camera';
 import type { Chart, PriceLine } from '../model/chart';
-import { clamp, nearest } from '../model/geometry';
-import { stackLabels } from '../model/labelStack';
-import { Label, LABEL_HEIGHT } from './labels';
-import { Shifted } from './Placed';
-import { usePriceScale } from './usePriceScale';
+import { nameTops, ruleTops } from '../model/rowTops';
+import { Label } from './labels';
+import { PriceRows } from './PriceRows';
 
 const DASHES = { solid: undefined, bold: undefined, dashed: '6 4', dotted: '1 3' };
 
@@ -30,8 +29,14 @@ const Rule = memo(function Rule({
   );
 });
 
-const Name = memo(function Name({ tone, stroke, label }: Pick<PriceLine, 'tone' | 'stroke' | 'label'>) {
+type NameProps = Omit<PriceLine, 'key'> & { camera: Camera };
+
+const Name = memo(function Name({ camera, price, tone, stroke, label, labelBeyond }: NameProps) {
   const { colors, tones } = useTheme();
+  const arrow = useStore(
+    camera.store,
+    ({ view: { prices } }) => labelBeyond && (price > prices[1] ? '↑' : price < prices[0] && '↓'),
+  );
   const { text, edge } = tones[tone];
   const look =
     stroke === 'bold'
@@ -39,42 +44,30 @@ const Name = memo(function Name({ tone, stroke, label }: Pick<PriceLine, 'tone' 
       : { color: text, background: colors.card };
   return (
     <Label {...look} style={[styles.name, { borderColor: edge }]}>
-      {label}
+      {arrow ? `${arrow} ${labelBeyond}` : label}
     </Label>
   );
 });
 
-export function PriceLines({ chart, width }: { chart: Chart; width: number }) {
+export const PriceLines = memo(function PriceLines({ chart, width }: { chart: Chart; width: number }) {
+  const { camera } = chart;
   const { lines } = useStore(chart.priceLines);
-  const { y, height, shows } = usePriceScale(chart.camera);
-  const placed = lines.map((line) => ({ ...line, y: y(line.price) }));
-  const inSight = placed.filter(({ price }) => shows(price));
-
-  const beyond = [
-    { arrow: '↑', past: placed.filter((line) => line.labelBeyond && line.y < 0) },
-    { arrow: '↓', past: placed.filter((line) => line.labelBeyond && line.y > height) },
-  ].flatMap(({ arrow, past }) => {
-    const line = nearest(past, (each) => Math.abs(each.y), Infinity);
-    return line ? { ...line, y: clamp(line.y, 0, height), label: `${arrow} ${line.labelBeyond}` } : [];
-  });
-
+  const named = lines.filter(({ label }) => label);
   return (
     <>
-      {inSight.map(({ key, y: top, tone, stroke }) => (
-        <Shifted key={key} top={Math.round(top)}>
-          <Rule width={width} tone={tone} stroke={stroke} />
-        </Shifted>
-      ))}
-      {stackLabels([...beyond, ...inSight.filter(({ label }) => label)], LABEL_HEIGHT + 2, height).map(
-        (line) => (
-          <Shifted key={line.key} top={line.top}>
-            <Name tone={line.tone} stroke={line.stroke} label={line.label} />
-          </Shifted>
-        ),
-      )}
+      <PriceRows camera={camera} topsIn={(view) => ruleTops(lines, view)}>
+        {lines.map(({ key, tone, stroke }) => (
+          <Rule key={key} width={width} tone={tone} stroke={stroke} />
+        ))}
+      </PriceRows>
+      <PriceRows camera={camera} topsIn={(view) => nameTops(named, view)}>
+        {named.map(({ key, ...line }) => (
+          <Name key={key} camera={camera} {...line} />
+        ))}
+      </PriceRows>
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   name: { alignSelf: 'flex-start', marginLeft: space.sm, borderWidth: 1 },

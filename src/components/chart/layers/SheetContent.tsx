@@ -20,16 +20,13 @@ interface SheetContentProps {
 export const SheetContent = memo(function SheetContent({ chart, sheet, grid, plotWidth }: SheetContentProps) {
   const { shapes: saved, draft, selectedId, digits } = useStore(chart.sketch.store);
   const marks = useStore(chart.controls.store, (state) => state.marks);
-  const shapes = draft ? [...saved.filter(({ id }) => id !== draft.id), draft] : saved;
+  const held = draft ?? saved.find(({ id }) => id === selectedId);
+  const shapes = held ? [...saved.filter(({ id }) => id !== held.id), held] : saved;
   return (
     <>
       <Svg aria-hidden width={sheet.width} height={sheet.height}>
         <CandleLayer sheet={sheet} grid={grid} />
-        <DrawingLayer
-          sheet={sheet}
-          shapes={shapes}
-          held={draft ?? saved.find(({ id }) => id === selectedId)}
-        />
+        <DrawingLayer sheet={sheet} shapes={shapes} held={held} />
         <TradeLayer sheet={sheet} marks={marks} />
       </Svg>
       <FibLabels sheet={sheet} shapes={shapes} digits={digits} plotWidth={plotWidth} />

@@ -4,7 +4,8 @@ import { useLanguage } from '../../../i18n';
 import { fonts, useTheme } from '../../../theme';
 import type { TimeTick } from '../model/grid';
 import type { Projection } from '../model/projection';
-import { Label, LABEL_HEIGHT, TIME_AXIS_HEIGHT } from './labels';
+import { LABEL_HEIGHT } from '../model/rowTops';
+import { Label, TIME_AXIS_HEIGHT } from './labels';
 import { Placed } from './Placed';
 
 const WIDTH = 60;

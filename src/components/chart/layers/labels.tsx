@@ -2,10 +2,10 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, Text, type StyleProp, type TextStyle } from 'react-native';
 import { fonts, space } from '../../../theme';
 import { useFormat } from '../../../utils/format';
+import { LABEL_HEIGHT } from '../model/rowTops';
 
 /** The small parts that every layer is labelled with. They keep one size, as the axes around them do. */
 
-export const LABEL_HEIGHT = 18;
 export const TIME_AXIS_HEIGHT = 26;
 
 export const widthOfLabel = (text: string): number => Math.ceil(text.length * 6.6) + 14;
@@ -48,7 +48,15 @@ export const PriceLabel = memo(function PriceLabel({
 });
 
 const styles = StyleSheet.create({
-  label: { fontFamily: fonts.medium, fontSize: 11, lineHeight: LABEL_HEIGHT, fontVariant: ['tabular-nums'] },
-  tag: { fontFamily: fonts.bold, paddingHorizontal: 6, borderRadius: space.xs, overflow: 'hidden' },
+  label: {
+    fontFamily: fonts.medium,
+    fontSize: 11,
+    lineHeight: LABEL_HEIGHT,
+    fontVariant: ['tabular-nums'],
+    // A browser goes over each box that is clipped or positioned on every frame.
+    overflow: 'visible',
+    position: 'static',
+  },
+  tag: { fontFamily: fonts.bold, paddingHorizontal: 6, borderRadius: space.xs },
   price: { paddingLeft: 6, paddingRight: 0, marginRight: space.xxs },
 });

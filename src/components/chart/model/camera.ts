@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 import { clamp, type Point, type Size } from './geometry';
 import { project, type Projection } from './projection';
 import { lastSlotOf, type Series } from './series';
-import { covers, sheetAround } from './sheet';
+import { lasts, sheetAround } from './sheet';
 import {
   keptOnBars,
   panned,
@@ -18,8 +18,10 @@ interface CameraState {
   viewport: Viewport;
   /** What the plot shows now. */
   view: Projection;
-  /** What was last drawn. */
+  /** What is to be drawn, and then slid into view. */
   sheet: Projection;
+  /** From the first frame of a pan or zoom until it has come to rest. */
+  moving: boolean;
 }
 
 /** How long the view must rest before the sheet is drawn true again. */
@@ -37,6 +39,8 @@ const UNMEASURED: Size = { width: 1, height: 1 };
 /** Moves the view over a series, and decides when the sheet has to be drawn again. */
 export function createCamera(firstSeries: Series) {
   let series = firstSeries;
+  /** Ahead of `series` by the ticks that came while the view moved. */
+  let newest = firstSeries;
   let size = UNMEASURED;
   let viewport = viewportAtLatest(series, USUAL_SLOT_WIDTH);
   let glide: { speed: number; since: number } | null = null;
@@ -45,12 +49,13 @@ export function createCamera(firstSeries: Series) {
 
   function drawnTrue(): CameraState {
     const view = project(series, viewport, size);
-    return { viewport, view, sheet: sheetAround(view, { spare: true }) };
+    return { viewport, view, sheet: sheetAround(view, { spare: true }), moving: restTimer !== undefined };
   }
 
   const store = createStore(drawnTrue);
 
   function cutTo(wanted: Viewport): void {
+    series = newest;
     viewport = keptOnBars(wanted, series, size.width);
     store.setState(drawnTrue());
   }
@@ -79,7 +84,12 @@ export function createCamera(firstSeries: Series) {
     const view = project(series, viewport, size);
     const { sheet } = store.getState();
     const spare = view.slotWidth === sheet.slotWidth;
-    store.setState({ viewport, view, sheet: covers(sheet, view) ? sheet : sheetAround(view, { spare }) });
+    store.setState({
+      viewport,
+      view,
+      sheet: lasts(sheet, view) ? sheet : sheetAround(view, { spare }),
+      moving: true,
+    });
     clearTimeout(restTimer);
     restTimer = setTimeout(rest, REST_MS);
   }
@@ -115,13 +125,11 @@ export function createCamera(firstSeries: Series) {
 
     /** A new bar pushes the view along only while the newest is in sight. */
     show(next: Series): void {
-      if (next === series) return;
+      if (next === newest) return;
+      newest = next;
       const arrived = showsLatest(viewport, series) ? lastSlotOf(next) - lastSlotOf(series) : 0;
-      const fillsBlank =
-        next.firstSlot < series.firstSlot && store.getState().sheet.fromSlot < series.firstSlot;
-      series = next;
-      // While the view moves, a tick waits for the next redraw instead of costing a frame.
-      const canWait = restTimer !== undefined && arrived === 0 && !fillsBlank;
+      // While the view moves, a tick waits for it to rest instead of costing a frame.
+      const canWait = restTimer !== undefined && arrived === 0 && next.firstSlot === series.firstSlot;
       if (!canWait) cutTo({ ...viewport, rightSlot: viewport.rightSlot + arrived });
     },
 

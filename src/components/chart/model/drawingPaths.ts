@@ -48,19 +48,24 @@ interface FibLabel {
   top: number;
 }
 
-/** Labels end just left of a retracement, and move onto it where the plot's edge would cut them. */
+const overlap = (a: FibLabel, b: FibLabel): boolean =>
+  Math.abs(a.top - b.top) < FIB_LABEL.height - 2 && Math.abs(a.left - b.left) < USUAL_TEXT_WIDTH;
+
+/**
+ * Labels end just left of a retracement, and move onto it where the plot's edge would cut them. Where two
+ * retracements want the same spot, the later one has it.
+ */
 export function fibLabelsOf(shapes: Shape[], sheet: Projection, plotWidth: number): FibLabel[] {
   const plotLeft = (sheet.width - plotWidth) / 2;
-  return fibsOn(shapes, sheet).flatMap(({ shape, left, right, levels }) => {
+  const labels: FibLabel[] = [];
+  for (const { shape, left, right, levels } of fibsOn(shapes, sheet).reverse()) {
     const end = Math.round(Math.max(left - LABEL_INSET, Math.min(plotLeft + USUAL_TEXT_WIDTH, right)));
-    const labels: FibLabel[] = [];
     levels.sort((a, b) => RATIOS_BY_RANK.indexOf(a.ratio) - RATIOS_BY_RANK.indexOf(b.ratio));
     for (const { ratio, price, y } of levels) {
       const top = Math.round(y - FIB_LABEL.height / 2);
-      const isTaken = labels.some((label) => Math.abs(label.top - top) < FIB_LABEL.height - 2);
-      if (y < 0 || y > sheet.height || isTaken) continue;
-      labels.push({ key: `${shape.id} ${ratio}`, ratio, price, left: end - FIB_LABEL.width, top });
+      const label = { key: `${shape.id} ${ratio}`, ratio, price, left: end - FIB_LABEL.width, top };
+      if (y >= 0 && y <= sheet.height && !labels.some((other) => overlap(label, other))) labels.push(label);
     }
-    return labels;
-  });
+  }
+  return labels;
 }

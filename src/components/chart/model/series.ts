@@ -82,13 +82,18 @@ export function withOlder(series: Series, page: Page<Candle>): Series {
   };
 }
 
-/** The broker's newest bars replace ours. Null if they share no bar with ours, which would leave a hole. */
+/**
+ * The broker's newest bars replace ours, except a live one that its history has not reached yet. Null if they
+ * share no bar with ours, which would leave a hole.
+ */
 export function withLatest(series: Series, page: Page<Candle>): Series | null {
   const latest = page.items.map(toBar);
   const joinTime = latest[0]?.time ?? -Infinity;
   const join = countOpenedBy(series.bars, joinTime) - 1;
   if (series.bars[join]?.time !== joinTime) return null;
-  return { ...series, bars: series.bars.slice(0, join).concat(latest) };
+  const endTime = (latest.at(-1)?.time ?? joinTime) + TIMEFRAME_MS[series.timeframe];
+  const live = series.bars.slice(join).filter(({ time }) => time >= endTime);
+  return { ...series, bars: series.bars.slice(0, join).concat(latest, live) };
 }
 
 /** Folds live minutes in. A new bar is timed from the last, since H4 and D1 follow the broker's midnight. */

@@ -7,10 +7,17 @@ import { stretched } from './viewport';
  */
 
 /** On each side, as a share of the plot. */
-const SPARE_WIDTH = 0.5;
-const SPARE_HEIGHT = 0.3;
-/** Past this, stretched labels start to show. */
-const MOST_STRETCH = 1.3;
+const SPARE_WIDTH = 0.6;
+const SPARE_HEIGHT = 0.4;
+
+interface Leeway {
+  /** Room left on every side, as a share of the plot. */
+  margin: number;
+  /** Labels on the sheet stretch with it, which soon shows. */
+  mostStretch: number;
+}
+const AMPLE: Leeway = { margin: 0.1, mostStretch: 1.3 };
+const BARE: Leeway = { margin: 0, mostStretch: 1.5 };
 
 /** Eight points are whole pixels at every usual screen density, so a sheet at rest is not blurred. */
 const inWholePixels = (points: number): number => Math.round(points / 8) * 8;
@@ -41,14 +48,17 @@ export function placementOf(sheet: Projection, view: Projection) {
   };
 }
 
-export function covers(sheet: Projection, view: Projection): boolean {
+function coversWith({ margin, mostStretch }: Leeway, sheet: Projection, view: Projection): boolean {
   const { left, top, stretch } = placementOf(sheet, view);
   return (
     sheet.slotWidth === view.slotWidth &&
-    Math.max(stretch, 1 / stretch) <= MOST_STRETCH &&
-    left <= 0 &&
-    top <= 0 &&
-    left + sheet.width >= view.width &&
-    top + sheet.height * stretch >= view.height
+    Math.max(stretch, 1 / stretch) <= mostStretch &&
+    Math.min(-left, left + sheet.width - view.width) >= margin * view.width &&
+    Math.min(-top, top + sheet.height * stretch - view.height) >= margin * view.height
   );
 }
+
+/** False once the next sheet should be started, so that it is ready when this one runs out. */
+export const lasts = (sheet: Projection, view: Projection): boolean => coversWith(AMPLE, sheet, view);
+
+export const covers = (sheet: Projection, view: Projection): boolean => coversWith(BARE, sheet, view);

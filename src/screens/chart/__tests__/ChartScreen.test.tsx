@@ -1,13 +1,13 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { press } from '../../../../test/gestures';
 import {
   ACCOUNT_ID,
   createFake,
   fakeAccount,
   fakeId,
   fakePosition,
-  press,
   renderApp,
 } from '../../../../test/renderApp';
 

@@ -3,6 +3,7 @@ import { fakePosition } from '../../../../../dev/app/fake/fixtures';
 import { fakeTrade } from '../../../../../dev/app/fake/handlers/trades';
 import { createCamera } from '../camera';
 import { candlePathsOf } from '../candlePaths';
+import { fibLabelsOf } from '../drawingPaths';
 import { pathOfSegments } from '../geometry';
 import { gridOf, wallTimeOf } from '../grid';
 import { stackLabels } from '../labelStack';
@@ -64,6 +65,11 @@ describe('series', () => {
     expect(withLatest(series, page(hours(5, 8))).bars).toEqual(seriesOf('H1', page(hours(13))).bars);
     expect(withLatest(series, page(hours(5, 11)))).toBeNull();
   });
+
+  test("a live bar stays while the broker's history is behind it", () => {
+    const series = withMinutes(seriesOf('H1', page(hours(10))), hours(1, 10));
+    expect(withLatest(series, page(hours(5, 5))).bars).toEqual(seriesOf('H1', page(hours(11))).bars);
+  });
 });
 
 describe('camera', () => {
@@ -115,6 +121,19 @@ describe('camera', () => {
     );
     expect(camera.store.getState().view.toSlot).toBe(-394);
     expect(sheets.size).toBeLessThan(20);
+  });
+
+  test('a tick during a pan shows once the view rests', () => {
+    const { camera, series, afterFrame } = cameraOver();
+    camera.panBy({ x: 8, y: 0 });
+    const { sheet } = afterFrame();
+    camera.show(withMinutes(series, [candle(START + 1_999 * HOUR, 777, 777, 777, 777)]));
+    camera.panBy({ x: 8, y: 0 });
+    expect(afterFrame().sheet).toBe(sheet);
+
+    jest.runAllTimers();
+    expect(camera.store.getState().moving).toBe(false);
+    expect(camera.store.getState().sheet.series.bars.at(-1).close).toBe(777);
   });
 
   test('older bars move nothing, and a new bar moves the view only at the live edge', () => {
@@ -206,6 +225,15 @@ describe('drawings', () => {
       { time: '2025-11-10T15:00:00.000Z', price: '200' },
     ],
   };
+
+  test('of two retracements in one place, only the later is labelled', () => {
+    const labels = fibLabelsOf(
+      [fib, { ...fib, id: 'b' }],
+      viewOf(seriesOf('H1', page(hours(200))), [0, 400]),
+      SIZE.width,
+    );
+    expect(labels.map(({ key }) => key[0])).toEqual(Array(7).fill('b'));
+  });
 
   test('a retracement counts back from the end of the move', () => {
     expect(fibOf(fib, view).levels.map(({ price }) => price.toFixed(1))).toEqual([

@@ -29,17 +29,21 @@ const lastPriceLine = ({ open, close }: Bar): PriceLine => ({
   prominent: true,
 });
 
-/**
- * Gives the chart its last price and the levels of the account's open positions. It is a component of its
- * own, with nothing to show, so that a tick renders nothing else.
- */
-export function PriceLineFeed({
-  chart,
-  source: { accountId, symbol },
-}: {
+interface PriceLineFeedProps {
   chart: Chart;
   source: ChartSource;
-}) {
+}
+
+/**
+ * Gives the chart its last price and the levels of the account's open positions. It is a component of its
+ * own, with nothing to show, so that a tick renders nothing else. Like the candles, it waits out a move.
+ */
+export function PriceLineFeed(props: PriceLineFeedProps) {
+  const moving = useStore(props.chart.camera.store, (state) => state.moving);
+  return !moving && <Feed {...props} />;
+}
+
+function Feed({ chart, source: { accountId, symbol } }: PriceLineFeedProps) {
   const lastBar = useStore(chart.camera.store, ({ view }) => view.series.bars.at(-1));
   const { t } = useTranslation(['chart', 'common']);
   const format = useFormat();

@@ -1,29 +1,9 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { PickerSheet, Text, Touchable } from '../../components/ui';
 import { useServices } from '../../hooks/data';
 import { useErrorText } from '../../i18n';
-import { layout, radius, space, useTheme } from '../../theme';
-
-export function SymbolButton({ symbol, ...press }: { symbol: string; disabled: boolean; onPress(): void }) {
-  const { t } = useTranslation('chart');
-  const { colors, tones } = useTheme();
-  return (
-    <Touchable
-      aria-label={t('symbol.change', { symbol })}
-      {...press}
-      style={[styles.button, { backgroundColor: colors.card, borderColor: tones.accent.edge }]}
-    >
-      <Search size={16} color={tones.accent.text} strokeWidth={2.3} />
-      <Text variant="subheading" weight="heavy" numberOfLines={1} style={styles.name}>
-        {symbol}
-      </Text>
-    </Touchable>
-  );
-}
+import { PickerSheet } from '../ui';
 
 interface SymbolSearchProps {
   accountId: string;
@@ -59,17 +39,3 @@ export function SymbolSearch({ accountId, current, onSelect, onClose }: SymbolSe
     />
   );
 }
-
-const styles = StyleSheet.create({
-  button: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.sm,
-    minHeight: layout.touch,
-    maxWidth: 150,
-    paddingHorizontal: 14,
-    borderRadius: radius.pill,
-    borderWidth: 1,
-  },
-  name: { flexShrink: 1 },
-});

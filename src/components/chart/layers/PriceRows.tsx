@@ -1,0 +1,1 @@
+export { PriceRows } from './PriceRows.native';
