@@ -2,6 +2,7 @@ import type { z } from 'zod';
 import type { Account, accountChangesSchema, ConnectInput } from '../../domain/account';
 import type { Page } from '../../domain/envelopes';
 import type { correctionsSchema, rearmSchema } from '../../domain/firm/schema';
+import type { RulesPreview } from '../../domain/rules';
 import type { Stores } from '../stores';
 import type { Http } from './http';
 
@@ -46,6 +47,8 @@ export function createAccountService(http: Http, stores: Stores) {
     rearm: (id: string, body: z.input<typeof rearmSchema>) => keep(http.post(`/accounts/${id}/rearm`, body)),
     correct: (id: string, body: z.input<typeof correctionsSchema>) =>
       keep(http.post(`/accounts/${id}/corrections`, body)),
+    previewCorrections: (id: string, body: z.input<typeof correctionsSchema>, signal?: AbortSignal) =>
+      http.post<RulesPreview>(`/accounts/${id}/corrections/preview`, body, { signal }),
 
     async remove(id: string) {
       await http.delete(`/accounts/${id}`);

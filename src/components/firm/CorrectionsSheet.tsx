@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { correctionsSchema, type Corrections } from '../../../domain/firm/schema';
 import type { RuleSet } from '../../../domain/rules';
 import { useAccount, useServices } from '../../hooks/data';
+import { useCorrectionsPreview } from '../../hooks/rules/useRulesPreview';
 import { useEditForm } from '../../hooks/useEditForm';
-import { outlookAfter } from '../../utils/firmFigures';
+import { useErrorText } from '../../i18n';
 import { useFormat } from '../../utils/format';
 import { ConfirmSheet, FormField, toast } from '../ui';
 import { FloorWells } from './FigureWells';
@@ -12,8 +13,16 @@ import { FloorWells } from './FigureWells';
 export function CorrectionsSheet({ rules, onClose }: { rules: RuleSet; onClose: () => void }) {
   const { t } = useTranslation('firm');
   const format = useFormat();
+  const errorText = useErrorText();
   const { accounts } = useServices();
-  const account = useAccount(rules.accountId, (whole) => whole);
+  const { accountId } = rules;
+  const ours = useAccount(accountId, ({ currency, startBalance, peak, day }) => ({
+    currency,
+    startBalance,
+    peak,
+    dayStartBalance: day?.startBalance,
+    dayStartEquity: day?.startEquity,
+  }));
 
   const trails = (rules.firm?.overall?.trail ?? 'none') !== 'none';
   const names = correctionsSchema.keyof().options.filter((name) => name !== 'peak' || trails);
@@ -24,24 +33,20 @@ export function CorrectionsSheet({ rules, onClose }: { rules: RuleSet; onClose: 
     schema: correctionsSchema,
     defaultValues: textsOf(),
     async send(corrections) {
-      await accounts.correct(rules.accountId, textsOf(corrections));
+      await accounts.correct(accountId, textsOf(corrections));
       toast.success(t('correct.done'));
       onClose();
     },
   });
   const typed = correctionsSchema.safeParse(useWatch({ control: field('startBalance').control })).data;
-  if (!account) return null;
+  const { preview, outdated, error: refusal } = useCorrectionsPreview(accountId, textsOf(typed));
+  if (!ours) return null;
 
-  const isEmpty = typed !== undefined && names.every((name) => typed[name] === null);
-  const outlook = typed && outlookAfter(account, rules, typed);
-  // Under an overall lock nothing is open, and there is no stronger lock to fall into.
-  const fires = !isEmpty && Boolean(outlook?.fires) && account.lockState !== 'paused_overall';
-  const ours = {
-    startBalance: account.startBalance,
-    peak: account.peak,
-    dayStartBalance: account.day?.startBalance,
-    dayStartEquity: account.day?.startEquity,
-  };
+  const isEmpty = names.every((name) => typed?.[name] == null);
+  const effect = isEmpty || refusal ? undefined : preview;
+  const fires = effect !== undefined && (effect.wouldClose.length > 0 || effect.wouldLock !== null);
+  // One stray digit can close everything, so no figure is sent before its effect has been shown.
+  const isUnchecked = typed !== undefined && (!effect || outdated);
 
   return (
     <ConfirmSheet
@@ -53,23 +58,23 @@ export function CorrectionsSheet({ rules, onClose }: { rules: RuleSet; onClose: 
       onConfirm={submit}
       onClose={onClose}
       busy={busy}
-      disabled={disabled || isEmpty}
-      error={error ?? (fires ? t('correct.fires') : undefined)}
+      disabled={disabled || isUnchecked}
+      error={error ?? (refusal ? errorText(refusal) : fires ? t('correct.fires') : undefined)}
     >
       {names.map((name) => (
         <FormField
           key={name}
           {...field(name)}
           // Closing positions takes a press of the red button, not a habitual Enter.
-          {...((fires || isEmpty) && name === names.at(-1) && { onSubmitEditing: undefined })}
+          {...((fires || isUnchecked) && name === names.at(-1) && { onSubmitEditing: undefined })}
           label={t(`figure.${name}`)}
-          hint={t('correct.ours', { amount: format.money(ours[name], account.currency) })}
-          suffix={account.currency}
+          hint={t('correct.ours', { amount: format.money(ours[name], ours.currency) })}
+          suffix={ours.currency}
           inputMode="decimal"
           autoComplete="off"
         />
       ))}
-      {outlook && <FloorWells floors={outlook} currency={account.currency} />}
+      {typed && preview && !refusal && <FloorWells floors={preview.floors} currency={ours.currency} />}
     </ConfirmSheet>
   );
 }

@@ -53,11 +53,14 @@ test('a correction shows its floors, warns if a limit would fire, and changes on
   const fake = await open();
   await press('Correct');
   await type('Balance at day start', '101000');
-  sees(/positions close at once/);
+  expect(screen.getByLabelText('Save figures')).toBeDisabled();
+  await screen.findByText(/positions close at once/);
+  expect(screen.getByLabelText('Save anyway')).toBeEnabled();
 
   await type('Balance at day start', '10 100');
   await type('Peak', '10.250,50');
-  ['$9,696.00', '$9,650.50'].forEach(sees);
+  await screen.findByText('$9,650.50');
+  sees('$9,696.00');
   fake.fail(new ApiError(409, 'committed'), 'corrections');
   await press('Save figures');
   sees(/Commit mode forbids/);
