@@ -33,7 +33,6 @@ function trailsLess({ overall: current }: FirmRules, { overall: wanted }: FirmRu
   if (!current || !wanted || current.trail === 'none') return false;
   return (
     OVERALL_TRAILS.indexOf(wanted.trail) < OVERALL_TRAILS.indexOf(current.trail) ||
-    isRaised(current.pct, wanted.pct) ||
     (wanted.base === 'peak' && current.base !== 'peak') ||
     (wanted.stopsAtInitial && !current.stopsAtInitial)
   );

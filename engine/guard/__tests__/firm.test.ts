@@ -164,7 +164,6 @@ describe('commit mode', () => {
       null,
       { ...firm, marginPct: 5 },
       { ...firm, daily: null },
-      { ...firm, overall: { ...firm.overall, peak: 100_000 } },
       { ...firm, overall: { ...firm.overall, trail: 'balance' } },
     ];
     for (const wanted of looser) {
@@ -177,12 +176,19 @@ describe('commit mode', () => {
       'committed',
     );
     expect(desk.setRules({ commitMode: true, firm, startBalance: 50_000 }).code).toBe('committed');
+    const lowerPeak = { ...firm, overall: { ...firm.overall, peak: 100_000 } };
+    expect(desk.setRules({ commitMode: true, firm: lowerPeak }).code).toBe('committed');
     expect(desk.step({ type: 'correct', corrections: { ...none, peak: '104000' } })).toBeNull();
   });
 
   test.each([
     ['a smaller allowance over a floor that has stopped', 110_000, { pct: 0.1 }, '101200'],
-    ['a wider trail from a higher peak', 100_000, { pct: 10, peak: 104_000 }, '95200'],
+    [
+      'a wider trail, but not the higher peak that comes with it',
+      100_000,
+      { pct: 10, peak: 104_000 },
+      '99200',
+    ],
   ])('holds back %s', (_, balance, change, closeAt) => {
     const firm = { overall: trailing('balance'), marginPct: 20 };
     const desk = funded(firm, { commitMode: true, balance });

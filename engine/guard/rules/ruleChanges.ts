@@ -47,6 +47,14 @@ export function refuseLooserBasis(state: GuardState, basis: Basis): Refusal | nu
   return isAsTight ? null : refuse('committed', { until: iso(day.end) });
 }
 
+/** A peak never waits for the reset, when it would wipe out the highs made meanwhile. */
+function withPeakOf(wanted: Rules, current: Rules): Rules {
+  const [peak, firm] = [wanted.firm?.overall?.peak, current.firm];
+  return peak && firm?.overall
+    ? { ...current, firm: { ...firm, overall: { ...firm.overall, peak } } }
+    : current;
+}
+
 interface CheckedSave {
   /** What applies now. */
   rules: Rules;
@@ -65,14 +73,16 @@ export function checkSave(state: GuardState, save: RulesSave): Outcome<CheckedSa
   }
   if (!ruleSet?.commitMode) return succeed({ rules: wanted, pending: null, deferred: [], startBalance });
 
-  const refusal = startBalance === state.startBalance ? null : refuseLooserBasis(state, { startBalance });
+  const peaks = peaksUnder(state, wanted);
+  const corrects = startBalance !== state.startBalance || peaks !== state.memory.peaks;
+  const refusal = corrects ? refuseLooserBasis(state, { startBalance, peaks }) : null;
   if (refusal) return refusal;
   const yardstick: Yardstick = {
     startEquity: figuresOf(state, day)?.start.equity ?? null,
     closeLevelOf: (firm, kind) =>
       limitsUnder(state, { ...ruleSet, firm }, { startBalance })?.losses[`firm_${kind}`]?.closeAt ?? null,
   };
-  const { rules, deferred } = splitByCommitment(ruleSet, wanted, yardstick);
+  const { rules, deferred } = splitByCommitment(withPeakOf(wanted, ruleSet), wanted, yardstick);
   const pending = deferred.length > 0 ? { rules: wanted, appliesAt: iso(day.end) } : null;
   return succeed({ rules, pending, deferred, startBalance });
 }
