@@ -1,9 +1,9 @@
 import { startTransition, useState } from 'react';
-import { dec, floorToStep, type Decimal } from '../../../../domain/decimal';
+import { dec, floorToStep, ZERO, type Decimal } from '../../../../domain/decimal';
 import { optionalInput, priceInput } from '../../../../domain/fields';
-import type { Quote } from '../../../../domain/market';
+import type { Quote, Side } from '../../../../domain/market';
 import { ladderOf, type LadderTrade } from '../../../../domain/plans/ladder';
-import type { VolumeRules } from '../../../../domain/plans/levels';
+import { movedInFavour, type VolumeRules } from '../../../../domain/plans/levels';
 import { activationInput } from '../../../../domain/plans/schema';
 import { useAccount, useQuotes } from '../../../hooks/data';
 import { usePosition } from '../../../hooks/plans/usePosition';
@@ -15,9 +15,10 @@ const entryInput = optionalInput(priceInput);
 const isTradable = (lots: string, { volumeMin, volumeStep }: VolumeRules) =>
   dec(lots).gte(volumeMin) && floorToStep(dec(lots), volumeStep).eq(lots);
 
-const freshTrade = (entry: Decimal, lots: Decimal): LadderTrade => ({
+/** It opens a spread behind its entry, and that is where a trail starts from. */
+const freshTrade = (side: Side, entry: Decimal, spread: Decimal, lots: Decimal): LadderTrade => ({
   entry,
-  current: entry,
+  current: movedInFavour(side, entry, spread.negated()),
   base: lots,
   held: lots,
   trailStop: null,
@@ -31,7 +32,9 @@ function useSupposedTrade({ accountId, values, position, symbol: { data: symbol 
   const [quote, setQuote] = useState<Quote>();
   useQuotes(accountId, position ? undefined : symbol?.name, (next) => startTransition(() => setQuote(next)));
 
-  const market = (quote?.symbol === symbol?.name ? quote : symbol)?.[values.side === 'buy' ? 'ask' : 'bid'];
+  const { bid, ask } = (quote?.symbol === symbol?.name ? quote : symbol) ?? {};
+  const market = values.side === 'buy' ? ask : bid;
+  const spread = bid && ask ? dec(ask).minus(bid) : ZERO;
   const entryText = typedEntry.symbol === values.symbol ? typedEntry.text : '';
   const lots = priceInput.safeParse(lotsText);
   const entry = entryInput.safeParse(entryText);
@@ -39,7 +42,8 @@ function useSupposedTrade({ accountId, values, position, symbol: { data: symbol 
   const price = entry.success ? (entry.data ?? market) : null;
 
   return {
-    trade: price && lots.data && !offStep ? freshTrade(dec(price), dec(lots.data)) : null,
+    trade:
+      price && lots.data && !offStep ? freshTrade(values.side, dec(price), spread, dec(lots.data)) : null,
     lots: { text: lotsText, setText: setLotsText, problem: lots.error?.issues[0]?.message, offStep },
     entry: {
       text: entryText,
