@@ -205,6 +205,7 @@ test("every engine call refuses a user who is not the account's owner", async ()
     corrections: { startBalance: '5', peak: null, dayStartBalance: null, dayStartEquity: null },
     until: Date.now() + 3_600_000,
     marginPct: '5',
+    positionId: '1',
     symbol: 'EURUSD',
     timeframe: 'M1',
     before: null,
