@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { layout, palette, radius, useTheme } from '../../theme';
 import { ListRow, type ListRowProps } from './ListRow';
-import { Touchable, type TouchableProps } from './Touchable';
+import { Touchable } from './Touchable';
 
 interface SwitchState {
   value: boolean;
@@ -31,33 +31,21 @@ function Track({ value: on, disabled }: Omit<SwitchState, 'onChange'>) {
   );
 }
 
-function Switchable({ value, onChange, ...rest }: SwitchState & TouchableProps) {
-  return (
-    <Touchable
-      role="switch"
-      aria-checked={value}
-      onPress={() => onChange(!value)}
-      style={styles.target}
-      {...rest}
-    />
-  );
-}
-
-function Toggle({ label, ...state }: SwitchState & { label: string }) {
-  return (
-    <Switchable aria-label={label} {...state}>
-      <Track {...state} />
-    </Switchable>
-  );
-}
-
 type ToggleRowProps = SwitchState & Pick<ListRowProps, 'title' | 'detail' | 'icon' | 'tone'>;
 
 export function ToggleRow({ value, onChange, disabled, ...row }: ToggleRowProps) {
   return (
-    <Switchable aria-label={row.title} accessibilityHint={row.detail} {...{ value, onChange, disabled }}>
+    <Touchable
+      role="switch"
+      aria-label={row.title}
+      aria-checked={value}
+      accessibilityHint={row.detail}
+      disabled={disabled}
+      onPress={() => onChange(!value)}
+      style={styles.target}
+    >
       <ListRow {...row} trailing={<Track value={value} disabled={disabled} />} />
-    </Switchable>
+    </Touchable>
   );
 }
 

@@ -32,6 +32,7 @@ export function defaultLabel(draft: Pick<ConnectDraft, 'kind' | 'programme' | 's
 
 const inputOf = ({ programme, ...draft }: ConnectDraft): ConnectInput => ({
   ...draft,
+  kind: draft.kind || undefined,
   label: draft.label.trim() || defaultLabel({ ...draft, programme }),
 });
 
