@@ -31,5 +31,11 @@ jest.mock('expo-network', () => require('./phone').network);
 jest.mock('expo-notifications', () => require('./phone').notifications);
 jest.mock('expo-local-authentication', () => require('./phone').localAuthentication);
 
+// The whole app runs on real timers (lists, tabs, retries), so it also draws between a test's steps, as on a phone.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
+require('./hermes');
 require('./phone');
 require('../src/i18n');

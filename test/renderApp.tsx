@@ -1,4 +1,4 @@
-import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, configure, render, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { App } from '../App';
 import { createFake, type Fake } from '../dev/app/fake';
@@ -22,10 +22,4 @@ export async function launchApp(path: string, fake: Fake): Promise<Fake> {
 export function renderApp(path = '/', fake: Fake = createFake()): Promise<Fake> {
   fake.signIn();
   return launchApp(path, fake);
-}
-
-/** Presses a control once it is there, and lets the fake answer whatever that asks of it. */
-export async function press(name: string | RegExp, role = 'button'): Promise<void> {
-  const control = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
 }
