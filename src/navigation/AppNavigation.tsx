@@ -57,20 +57,20 @@ export function AppNavigation() {
         >
           {signedIn ? (
             <>
-              <Stack.Screen name="Tabs" component={TabNavigator} />
-              <Stack.Screen name="Connect" component={ConnectScreen} />
-              <Stack.Screen name="Account" component={AccountScreen} />
-              <Stack.Screen name="PlanBuilder" component={PlanBuilderScreen} />
-              <Stack.Screen name="Trade" component={TradeScreen} />
-              <Stack.Screen name="TradeCard" component={TradeCardScreen} />
-              <Stack.Screen name="NotFound" component={NotFoundScreen} />
+              <Stack.Screen name="Tabs" getComponent={() => TabNavigator} />
+              <Stack.Screen name="Connect" getComponent={() => ConnectScreen} />
+              <Stack.Screen name="Account" getComponent={() => AccountScreen} />
+              <Stack.Screen name="PlanBuilder" getComponent={() => PlanBuilderScreen} />
+              <Stack.Screen name="Trade" getComponent={() => TradeScreen} />
+              <Stack.Screen name="TradeCard" getComponent={() => TradeCardScreen} />
+              <Stack.Screen name="NotFound" getComponent={() => NotFoundScreen} />
             </>
           ) : (
             <>
-              <Stack.Screen name="SignIn" component={SignInScreen} />
-              <Stack.Screen name="SignUp" component={SignUpScreen} />
-              <Stack.Screen name="CodeSignIn" component={CodeSignInScreen} />
-              <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
+              <Stack.Screen name="SignIn" getComponent={() => SignInScreen} />
+              <Stack.Screen name="SignUp" getComponent={() => SignUpScreen} />
+              <Stack.Screen name="CodeSignIn" getComponent={() => CodeSignInScreen} />
+              <Stack.Screen name="ResetPassword" getComponent={() => ResetPasswordScreen} />
             </>
           )}
         </Stack.Navigator>

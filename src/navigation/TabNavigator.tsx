@@ -24,11 +24,11 @@ export function TabNavigator() {
       screenLayout={({ children }) => <TabScene>{children}</TabScene>}
       tabBar={(props) => <PillTabBar {...props} />}
     >
-      <Tabs.Screen name="History" component={HistoryScreen} />
-      <Tabs.Screen name="Chart" component={ChartScreen} />
-      <Tabs.Screen name="Dashboard" component={DashboardScreen} />
-      <Tabs.Screen name="Feed" component={FeedScreen} />
-      <Tabs.Screen name="Settings" component={SettingsScreen} />
+      <Tabs.Screen name="History" getComponent={() => HistoryScreen} />
+      <Tabs.Screen name="Chart" getComponent={() => ChartScreen} />
+      <Tabs.Screen name="Dashboard" getComponent={() => DashboardScreen} />
+      <Tabs.Screen name="Feed" getComponent={() => FeedScreen} />
+      <Tabs.Screen name="Settings" getComponent={() => SettingsScreen} />
     </Tabs.Navigator>
   );
 }
