@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { chromiumOptions } from './e2e/support/chromium';
 
@@ -9,7 +10,7 @@ export default defineConfig({
   outputDir: `test-results/${process.env.BROWSER_RUN}`,
   globalSetup: './e2e/support/browserSetup.ts',
   fullyParallel: true,
-  workers: 2,
+  workers: Math.min(3, availableParallelism()),
   forbidOnly: !!process.env.CI,
   timeout: 90_000,
   expect: { timeout: 15_000 },
