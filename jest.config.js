@@ -48,7 +48,7 @@ module.exports = {
     node('server', ['api', 'engine', 'domain', 'db', 'server', 'dev', 'bridge', 'bench']),
     node('system', ['e2e/system']),
     app('ios', ['**/*.test.ts?(x)']),
-    // Every screen, and the editor whose time picker differs by platform.
-    app('android', ['**/everyScreen.test.tsx', '**/RulesEditor.test.tsx']),
+    // Every screen, and the two parts that differ by platform: the time picker and the lock.
+    app('android', ['**/{everyScreen,RulesEditor,appLock}.test.tsx']),
   ],
 };
