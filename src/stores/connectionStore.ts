@@ -27,8 +27,8 @@ export function staleReasonOf({ hasNetwork, readFailure, socket }: ConnectionSta
   return socket === 'down' ? 'reconnecting' : 'connecting';
 }
 
-/** The online check that every edit passes. While first connecting, nothing has failed yet. */
-export function canEdit(connection: ConnectionState): boolean {
-  const reason = staleReasonOf(connection);
-  return reason === null || reason === 'connecting';
-}
+/**
+ * The online check that every edit passes. Edits go over HTTP, so a dropped socket alone blocks none: a trader
+ * who cannot see prices must still be able to flatten. Each drop is followed by a read, which tests HTTP.
+ */
+export const canEdit = ({ hasNetwork, readFailure }: ConnectionState): boolean => hasNetwork && !readFailure;

@@ -3,7 +3,7 @@ import OctagonX from 'lucide-react-native/icons/octagon-x';
 import Pause from 'lucide-react-native/icons/pause';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAccount, useEdit, useServices } from '../../hooks/data';
+import { useAccount, useEdit, useIsAccountLive, useServices } from '../../hooks/data';
 import { Button, Row, Stack, Text, toast } from '../ui';
 import { FlattenSheet } from './FlattenSheet';
 import { LockoutSheet } from './LockoutSheet';
@@ -14,6 +14,7 @@ export function AccountControls({ accountId }: { accountId: string }) {
   const { t } = useTranslation('account');
   const pause = useEdit(useServices().accounts.pause);
   const [sheet, setSheet] = useState<'flatten' | 'lockout'>();
+  const live = useIsAccountLive(accountId);
   const account = useAccount(accountId, ({ status, protection, positions, pendingOrders, locks }) => ({
     connected: status === 'connected',
     watchOnly: protection === 'watch_only',
@@ -29,6 +30,8 @@ export function AccountControls({ accountId }: { accountId: string }) {
   }
 
   const offline = pause.disabledReason !== undefined;
+  // Stale figures may lack the very position that the trader wants closed.
+  const knownFlat = live && account.flat;
   const sheetProps = { accountId, visible: true, onClose: () => setSheet(undefined) };
   return (
     <Stack gap="sm">
@@ -56,7 +59,7 @@ export function AccountControls({ accountId }: { accountId: string }) {
           icon={OctagonX}
           label={t('flatten.action')}
           onPress={() => setSheet('flatten')}
-          disabled={offline || account.watchOnly || account.flat}
+          disabled={offline || account.watchOnly || knownFlat}
         />
       </Row>
       {offline && (

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useAccount, useEdit, useServices } from '../../hooks/data';
+import { useAccount, useEdit, useIsAccountInSight, useServices } from '../../hooks/data';
 import { ConfirmSheet, Row, Text, toast, Well } from '../ui';
 import { LiveAmount } from './LiveAmount';
 import type { AccountSheetProps } from './ReconnectSheet';
@@ -7,6 +7,7 @@ import type { AccountSheetProps } from './ReconnectSheet';
 export function FlattenSheet({ accountId, visible, onClose }: AccountSheetProps) {
   const { t } = useTranslation('account');
   const flatten = useEdit(useServices().accounts.flatten);
+  const inSight = useIsAccountInSight(accountId);
   const account = useAccount(accountId, ({ label, positions }) => ({ label, count: positions.length }));
 
   async function confirm() {
@@ -30,17 +31,19 @@ export function FlattenSheet({ accountId, visible, onClose }: AccountSheetProps)
       disabled={flatten.disabledReason !== undefined}
       error={obstacle && `${obstacle} ${t('flatten.otherWay')}`}
     >
-      <Well>
-        <Row justify="space-between" wrap>
-          <Text weight="semibold">{t('positions.count', { count: account?.count ?? 0 })}</Text>
-          <LiveAmount
-            accountId={accountId}
-            select={({ day }) => day?.floatingPnl}
-            signed
-            variant="subheading"
-          />
-        </Row>
-      </Well>
+      {inSight && (
+        <Well>
+          <Row justify="space-between" wrap>
+            <Text weight="semibold">{t('positions.count', { count: account?.count ?? 0 })}</Text>
+            <LiveAmount
+              accountId={accountId}
+              select={({ day }) => day?.floatingPnl}
+              signed
+              variant="subheading"
+            />
+          </Row>
+        </Well>
+      )}
     </ConfirmSheet>
   );
 }

@@ -59,6 +59,18 @@ test('flattens only after a confirmation, and says so when that fails', async ()
   expect(button('Flatten now')).toBeDisabled();
 });
 
+test('flattens with the socket down, even a position that it has not heard of', async () => {
+  const fake = await open(fakeFigures([]));
+  await act(async () => fake.socket.setCondition('down'));
+  fake.tick(ACCOUNT_ID, fakeFigures([fakePosition()]));
+  expect(screen.getByText('Reconnecting…')).toBeOnTheScreen();
+
+  await press('Flatten now');
+  expect(screen.queryByText(/^No open positions/)).toBeNull();
+  await press('Close everything');
+  expect(fake.account(ACCOUNT_ID).positions).toEqual([]);
+});
+
 test('pauses and resumes, and says what a pause costs', async () => {
   await open();
   expect(screen.getByText(/costs you the spread/)).toBeOnTheScreen();
