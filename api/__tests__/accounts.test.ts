@@ -122,6 +122,14 @@ describe('connecting', () => {
     expect(await trader.list('/accounts')).toHaveLength(1);
   });
 
+  test('a duplicate sent several times at once is refused alike each time, and leaves nothing', async () => {
+    const { sim, trader } = await stack.connect();
+    const send = async () => (await trader.request('POST', '/accounts', formOf(sim))).body.error.code;
+
+    expect(await Promise.all([send(), send(), send()])).toEqual(Array(3).fill('already_connected'));
+    expect(await trader.list('/accounts')).toMatchObject([{ status: 'connected' }]);
+  });
+
   test('limits on accounts and on connects are refused clearly, and never stop a flatten', async () => {
     const strict = await stack.addApi({
       MAX_ACCOUNTS_PER_USER: '1',

@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { and, eq, or } from 'drizzle-orm';
+import { and, eq, ne } from 'drizzle-orm';
 import { engineWithRoom } from '../../db/fleet';
 import { accounts } from '../../db/schema/accounts';
 import type { Account, AccountLive } from '../../domain/account';
@@ -19,10 +19,10 @@ const ENGINES_TRIED = 3;
 const NEXT_ENGINE_MS = 250;
 
 /** A refused login leaves a failed account, to retry. One that no engine took, or a duplicate, leaves nothing. */
-const leavesNothing = or(
-  and(eq(accounts.status, 'connecting'), eq(accounts.epoch, 0)),
-  eq(accounts.failureReason, 'already_connected'),
-);
+const leavesNothing = (error: unknown) =>
+  error instanceof ApiError && error.code === 'already_connected'
+    ? ne(accounts.status, 'connected')
+    : and(eq(accounts.status, 'connecting'), eq(accounts.epoch, 0));
 
 type Login = Pick<OwnedAccount, 'userId' | 'server' | 'login'>;
 
@@ -60,24 +60,31 @@ async function logIn(context: ApiContext, account: OwnedAccount, password?: stri
   return toAccount(await ownedAccount(context.db, account.userId, account.id), live);
 }
 
+async function placeAndLogIn(context: ApiContext, userId: string, request: ConnectRequest): Promise<Account> {
+  const { db } = context;
+  const { account, isNew, isShared } = await placeAccount(context, userId, request);
+  const itsRow = eq(accounts.id, account.id);
+  try {
+    return await logIn(context, account, request.password);
+  } catch (error) {
+    if (isNew) await db.delete(accounts).where(and(itsRow, leavesNothing(error)));
+    // The request that made the row was refused and took it away. This one is owed a verdict of its own.
+    if (isShared && (await db.$count(accounts, itsRow)) === 0)
+      return await placeAndLogIn(context, userId, request);
+    throw error;
+  } finally {
+    await notifyAccountChanged(db, account);
+  }
+}
+
 export async function connectAccount(
   context: ApiContext,
   userId: string,
   typed: ConnectRequest,
 ): Promise<Account> {
-  const { db } = context;
-  const request = { ...typed, server: await catalogueSpelling(db, typed.server) };
+  const request = { ...typed, server: await catalogueSpelling(context.db, typed.server) };
   await countAttempt(context, { ...request, userId });
-
-  const { account, isNew } = await placeAccount(context, userId, request);
-  try {
-    return await logIn(context, account, request.password);
-  } catch (error) {
-    if (isNew) await db.delete(accounts).where(and(eq(accounts.id, account.id), leavesNothing));
-    throw error;
-  } finally {
-    await notifyAccountChanged(db, account);
-  }
+  return placeAndLogIn(context, userId, request);
 }
 
 export async function reconnectAccount(

@@ -13,6 +13,10 @@ export type ConnectRequest = z.output<typeof connectSchema>;
 /** It never got as far as the broker's account, so it has no rules, locks or history. */
 const isMereAttempt = (account: OwnedAccount) => account.status === 'failed' && account.currency === null;
 
+/** Another request for the same login is still at work on it, and may yet delete it. */
+const isInOtherHands = ({ currency, status, failureReason }: OwnedAccount) =>
+  currency === null && (status === 'connecting' || failureReason === 'already_connected');
+
 function rowToReuse(owned: OwnedAccount[], { server, login, label }: ConnectRequest) {
   const onServer = (account: OwnedAccount) => account.server.toLowerCase() === server.toLowerCase();
   const attempts = owned.filter(isMereAttempt);
@@ -58,6 +62,10 @@ export function placeAccount({ db, settings }: ApiContext, userId: string, reque
     } else {
       throw new ApiError('too_many_accounts');
     }
-    return { account: await ownedAccount(tx, userId, id), isNew: !earlier };
+    return {
+      account: await ownedAccount(tx, userId, id),
+      isNew: !earlier,
+      isShared: earlier !== undefined && isInOtherHands(earlier),
+    };
   });
 }
