@@ -3,6 +3,7 @@ import type { SignedIn } from '../../domain/auth';
 import { brokerAccount } from '../clients/brokerAccount';
 import { readUntil } from '../clients/eventually';
 import { httpClient, type HttpClient } from '../clients/http';
+import { codeMailedTo } from '../clients/inbox';
 import { DEMO_ACCOUNTS, type DemoAccount } from './accounts';
 import { inventHistory } from './history';
 
@@ -16,16 +17,22 @@ async function openAtBroker(brokerUrl: string, { terms, habits }: DemoAccount) {
   return brokerAccount(brokerUrl, terms.login, terms.investorPassword ?? terms.password);
 }
 
-async function signIn(apiUrl: string): Promise<HttpClient> {
+async function signIn(apiUrl: string, mailUrl: string): Promise<HttpClient> {
   const visitor = httpClient(`${apiUrl}/api`);
   const known = await visitor.request<SignedIn>('POST', '/auth/sign-in', TEST_LOGIN);
-  const { token } = known.ok ? known.body : await visitor.post<SignedIn>('/auth/sign-up', TEST_LOGIN);
-  return httpClient(`${apiUrl}/api`, token);
+  const { token, user } = known.ok ? known.body : await visitor.post<SignedIn>('/auth/sign-up', TEST_LOGIN);
+  const api = httpClient(`${apiUrl}/api`, token);
+  if (!user.emailConfirmed) {
+    // Alerts are mailed only to a confirmed address.
+    await visitor.post('/auth/code', { email: user.email });
+    await api.post('/auth/confirm-email', { code: await codeMailedTo(mailUrl, user.email) });
+  }
+  return api;
 }
 
 /** Sets the test login up through the same calls that a trader would make. It adds only what is missing. */
-export async function seedTestLogin(apiUrl: string, brokerUrl: string): Promise<void> {
-  const api = await signIn(apiUrl);
+export async function seedTestLogin(apiUrl: string, brokerUrl: string, mailUrl: string): Promise<void> {
+  const api = await signIn(apiUrl, mailUrl);
   const { items: connected } = await api.get<{ items: Account[] }>('/accounts');
   const finishing: (() => Promise<void>)[] = [];
 

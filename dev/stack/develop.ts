@@ -79,11 +79,13 @@ export async function develop(app?: AppServer): Promise<void> {
   const report = (problem: string) => (error: unknown) => stopping || console.error(problem, error);
   await Promise.all([
     app?.start(api.url).catch(report('The Expo bundler could not be reached:')),
-    seedTestLogin(api.url, broker.url).catch(report("The test login's accounts could not be set up:")),
+    seedTestLogin(api.url, broker.url, mail.url).catch(
+      report("The test login's accounts could not be set up:"),
+    ),
   ]);
   if (stopping) return;
   const addresses = {
-    ...(app && { App: `http://localhost:${app.port}` }),
+    ...(app && { App: `http://localhost:${app.port} (blank while the first visit builds it)` }),
     'Test login': `${TEST_LOGIN.email} / ${TEST_LOGIN.password}`,
     'Simulated broker': broker.url,
     'Mail inbox': mail.url,

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
+import { codeMailedTo } from '../../dev/clients/inbox';
 import { expect, test } from '../support/browser';
 import { expectAccessible } from './accessibility';
-import { codeMailedTo } from './inbox';
 import { button, field } from './locators';
 
 const press = (page: Page, name: string) => button(page, name).click();

@@ -1,6 +1,6 @@
+import { codeMailedTo } from '../../dev/clients/inbox';
 import { expect, test } from '../support/browser';
 import { expectAccessible } from './accessibility';
-import { codeMailedTo } from './inbox';
 
 test('a trading account is renamed, disconnected and deleted, each after asking', async ({
   page,
@@ -22,7 +22,7 @@ test('a trading account is renamed, disconnected and deleted, each after asking'
   await expect(row).toBeFocused();
 
   await row.click();
-  await sheet.getByRole('button', { name: 'Rename' }).click();
+  await sheet.getByRole('button', { name: 'Edit details' }).click();
   await expect(sheet.getByRole('textbox', { name: 'Name' })).toBeFocused();
   await sheet.getByRole('textbox', { name: 'Name' }).fill('Phase <b>two</b>');
   await page.keyboard.press('Enter');

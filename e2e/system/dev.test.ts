@@ -71,6 +71,7 @@ test('without PostgreSQL, one message says what to set', async () => {
 
 test('the printed test login has three accounts in different states, with weeks of trades', async () => {
   const trader = await testLogin();
+  expect(await trader.get('/me')).toMatchObject({ emailConfirmed: true });
   const accounts = await trader.list('/accounts');
   expect(accounts).toMatchObject([
     { kind: 'challenge', protection: 'protected', lockState: 'active', positions: { length: 3 } },

@@ -1,4 +1,4 @@
-import { eventually } from '../support';
+import { eventually } from './eventually';
 
 /** The newest code that the local SMTP server has received for this address. */
 export const codeMailedTo = (mailUrl: string, to: string) =>
