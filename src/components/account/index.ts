@@ -2,6 +2,7 @@ export { AccountControls } from './AccountControls';
 export { AccountFigures } from './AccountFigures';
 export { AccountsPending } from './AccountsPending';
 export { DayDetails } from './DayDetails';
+export { KindField } from './KindField';
 export { LiveAmount } from './LiveAmount';
 export { LockCard } from './LockCard';
 export { PositionCard } from './PositionCard';

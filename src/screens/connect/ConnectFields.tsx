@@ -1,16 +1,16 @@
 import Hash from 'lucide-react-native/icons/hash';
 import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ACCOUNT_KINDS } from '../../../domain/account';
 import { presetOf } from '../../../domain/firm/presets';
+import { KindField } from '../../components/account';
 import { FIELD_KINDS } from '../../components/auth';
 import { FirmPolicy, ProgrammeField } from '../../components/firm';
-import { Card, Divider, FieldFrame, FormField, Segmented, Stack } from '../../components/ui';
+import { Card, Divider, FormField, Stack } from '../../components/ui';
 import { ServerField } from './ServerField';
 import { defaultLabel, hasFirm, type ConnectDraft } from './useConnectForm';
 
 export function FirmFields({ disabled }: { disabled: boolean }) {
-  const { t } = useTranslation(['connect', 'common']);
+  const { t } = useTranslation('connect');
   const { value: kind, onChange: setKind } = useController<ConnectDraft, 'kind'>({ name: 'kind' }).field;
   const {
     field: { value: programme, onChange: setProgramme },
@@ -20,15 +20,12 @@ export function FirmFields({ disabled }: { disabled: boolean }) {
     <>
       <Card>
         <Stack gap="lg">
-          <FieldFrame label={t('kind')} hint={kind ? undefined : t('kindHint')}>
-            <Segmented
-              label={t('kind')}
-              options={ACCOUNT_KINDS.map((value) => ({ value, label: t(`common:kind.${value}`) }))}
-              value={kind}
-              onChange={setKind}
-              disabled={disabled}
-            />
-          </FieldFrame>
+          <KindField
+            value={kind}
+            onChange={setKind}
+            hint={kind ? undefined : t('kindHint')}
+            disabled={disabled}
+          />
           {hasFirm(kind) && (
             <ProgrammeField
               value={programme}

@@ -3,9 +3,10 @@ import Plug from 'lucide-react-native/icons/plug';
 import Trash from 'lucide-react-native/icons/trash';
 import Unplug from 'lucide-react-native/icons/unplug';
 import { useState } from 'react';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { accountChangesSchema } from '../../../domain/account';
-import { ReconnectSheet } from '../../components/account/ReconnectSheet';
+import { KindField, ReconnectSheet } from '../../components/account';
 import { FormField, ListRow, Notice, Sheet, Stack, toast } from '../../components/ui';
 import { useDisabledReason, useServices, type AccountSummary } from '../../hooks/data';
 import { useEditForm } from '../../hooks/useEditForm';
@@ -17,7 +18,7 @@ interface ManageAccountProps {
 }
 
 const TASKS = [
-  { task: 'rename', icon: Pencil, tone: 'accent' },
+  { task: 'edit', icon: Pencil, tone: 'accent' },
   { task: 'reconnect', icon: Plug, tone: 'gain' },
   { task: 'disconnect', icon: Unplug, tone: 'warning' },
   { task: 'delete', icon: Trash, tone: 'loss' },
@@ -33,8 +34,8 @@ export function ManageAccount({ account, onClose }: ManageAccountProps) {
   switch (task) {
     case undefined:
       return <TaskMenu account={account} onClose={onClose} onChoose={setTask} />;
-    case 'rename':
-      return <RenameSheet account={account} onClose={onClose} />;
+    case 'edit':
+      return <DetailsSheet account={account} onClose={onClose} />;
     case 'reconnect':
       return <ReconnectSheet visible accountId={id} onClose={onClose} />;
     case 'disconnect':
@@ -75,20 +76,25 @@ function TaskMenu({ account, onClose, onChoose }: ManageAccountProps & { onChoos
   );
 }
 
-function RenameSheet({ account, onClose }: ManageAccountProps) {
-  const { t } = useTranslation('settings', { keyPrefix: 'accounts.rename' });
+function DetailsSheet({ account, onClose }: ManageAccountProps) {
+  const { t } = useTranslation('settings', { keyPrefix: 'accounts.edit' });
   const { accounts } = useServices();
   const form = useEditForm({
     schema: accountChangesSchema,
-    defaultValues: { label: account.label },
+    defaultValues: { kind: account.kind, label: account.label },
     async send(changes) {
       await accounts.update(account.id, changes);
       toast.success(t('done'));
       onClose();
     },
   });
+  const { value: kind = '', onChange: setKind } = useController({
+    control: form.field('kind').control,
+    name: 'kind',
+  }).field;
   return (
     <FormSheet title={t('title')} form={form} onClose={onClose}>
+      <KindField value={kind} onChange={setKind} hint={t('kindHint')} />
       <FormField {...form.field('label')} label={t('label')} autoFocus selectTextOnFocus />
     </FormSheet>
   );

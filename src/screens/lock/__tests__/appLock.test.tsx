@@ -41,7 +41,7 @@ test('the app switcher sees nothing, and a glance at it needs no unlocking', asy
 test('coming back locks an open sheet too, and keeps what was typed in it', async () => {
   await launchWithLock();
   await press(/Challenge 10K/);
-  await press(/Rename/);
+  await press(/Edit details/);
   await type('Name', 'Half a thought');
 
   phone.recognisesOwner = false;

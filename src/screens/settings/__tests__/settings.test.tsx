@@ -22,13 +22,14 @@ const expectSignedOut = async () => expect(await screen.findByText('Sign in to H
 const sentTo = (fake, route) => fake.requests.filter(({ method, path }) => `${method} ${path}` === route);
 
 describe('a trading account', () => {
-  test('is renamed, disconnected after a warning, and reconnected with a new password', async () => {
+  test('gets a new name and type, is disconnected after a warning, and reconnected with a new password', async () => {
     const fake = await openSettings();
     await press(/Challenge 10K/);
-    await press(/Rename/);
+    await press(/Edit details/);
     await type('Name', '  Phase two ');
+    await press('Funded', 'radio');
     await press('Save');
-    expect(fake.account(ACCOUNT_ID).label).toBe('Phase two');
+    expect(fake.account(ACCOUNT_ID)).toMatchObject({ label: 'Phase two', kind: 'funded' });
 
     await press(/Phase two/);
     await press(/^Disconnect/);
