@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { and, desc, eq, gt, inArray, lt, sql, type SQL } from 'drizzle-orm';
 import type { BlindReason } from '../domain/account';
+import { HOUR_MS } from '../domain/duration';
 import { EVENT_TYPE_OF, type CodedEvent, type EventCode, type EventType } from '../domain/events/catalogue';
 import type { Queryable } from './client';
 import { cancelJob, queueJob } from './jobs';
@@ -18,7 +19,7 @@ const SETTLE_SECONDS = 30;
 const BURST_MS = 10_000;
 
 /** Trouble that has had no all-clear is not reported again any sooner. */
-export const REMIND_AFTER_MS = 3_600_000;
+export const REMIND_AFTER_MS = HOUR_MS;
 
 type Trouble = [trouble: EventCode, allClear: EventCode];
 

@@ -1,9 +1,8 @@
 import { z } from 'zod';
+import { MINUTE_MS } from './duration';
 import { id, optionalInput, spelledInput, textInput, wholeInput } from './fields';
 import { TIMEFRAMES, type Timeframe } from './market';
 import { problem } from './problems';
-
-const MINUTE_MS = 60_000;
 
 export const TIMEFRAME_MS: Record<Timeframe, number> = {
   M1: MINUTE_MS,

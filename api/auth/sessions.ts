@@ -4,12 +4,11 @@ import type { Queryable } from '../../db/client';
 import { sessions } from '../../db/schema/access';
 import { users } from '../../db/schema/users';
 import type { SignedIn, User } from '../../domain/auth';
+import { DAY_MS } from '../../domain/duration';
 import { notifyUser } from '../notices';
 import { fastHash } from './secrets';
 
 export type UserRow = typeof users.$inferSelect;
-
-const DAY_MS = 86_400_000;
 
 /** From a token's last use. It is long, because a phone whose token expires gets no more alerts. */
 const LIFETIME_MS = 90 * DAY_MS;

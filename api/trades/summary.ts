@@ -3,11 +3,11 @@ import type { Database } from '../../db/client';
 import { trades, tradeSums } from '../../db/schema/ledger';
 import { eachSum, PERIOD_HOURS, type SumColumn } from '../../db/tradeSums';
 import { dec, type Decimal } from '../../domain/decimal';
+import { HOUR_MS } from '../../domain/duration';
 import type { TradeTotals } from '../../domain/trade';
 import type { Period } from '../../domain/tradeFilter';
 import { matchingSums, runsOf, within, type Selection } from './selection';
 
-const HOUR_MS = 3_600_000;
 const FEWEST_CURVE_STEPS = 30;
 const MOST_CURVE_STEPS = 120;
 /** This many are quick to read one by one, which gives the truest curve. */

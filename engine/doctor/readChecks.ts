@@ -1,5 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { BrokerClock, DAY, HOUR } from '../mt5/clock';
+import { DAY_MS, HOUR_MS } from '../../domain/duration';
+import { BrokerClock } from '../mt5/clock';
 import { ask, readSymbol, type Patient } from './patient';
 import { inMs, timed, type Finding, type Report } from './report';
 
@@ -43,7 +44,7 @@ async function clockIsLearnt({ seen }: Patient): Promise<Finding> {
   if (!seen.learntClock)
     return { held: null, detail: "no live ticks, or this host's clock is off by over 90 s" };
   const now = Date.now();
-  const hours = (new BrokerClock({ stored: seen.learntClock, save() {} }).toBroker(now) - now) / HOUR;
+  const hours = (new BrokerClock({ stored: seen.learntClock, save() {} }).toBroker(now) - now) / HOUR_MS;
   return { held: true, detail: `the broker runs on UTC${hours < 0 ? '' : '+'}${hours}` };
 }
 
@@ -85,7 +86,7 @@ export async function checkReads(patient: Patient, report: Report, watchMs: numb
   const { history } = patient.link;
   await report.check('The deal history settles after the login', async () => {
     await history.settled();
-    return { held: true, detail: `its count is ${await history.countDeals(0, Date.now() + DAY)}` };
+    return { held: true, detail: `its count is ${await history.countDeals(0, Date.now() + DAY_MS)}` };
   });
   await report.check('Reads are quick enough to poll', () => readsAreQuick(patient));
   await report.check('No tick is lost between polls', () => noTickIsLost(patient, watchMs));

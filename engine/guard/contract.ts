@@ -1,3 +1,4 @@
+import { HOUR_MS } from '../../domain/duration';
 import type { CodedEvent } from '../../domain/events/catalogue';
 import type { Corrections } from '../../domain/firm/schema';
 import type { Side } from '../../domain/market';
@@ -10,7 +11,7 @@ import type { BrokerSymbol, Deal, FeedEvent, OrderRequest, OrderResult, PastOrde
 /** What goes into a guard and what comes out. */
 
 /** The guard holds the deals of this long: enough for today and yesterday under any reset. */
-export const DEAL_WINDOW_MS = 50 * 3_600_000;
+export const DEAL_WINDOW_MS = 50 * HOUR_MS;
 
 export interface PricesRequest {
   at: number;

@@ -1,4 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import { HOUR_MS } from '../../domain/duration';
 import type { Deal, PastOrder } from '../broker';
 import { isFlat, tradesOfPosition } from '../ledger/trades';
 import type { HistoryContext } from './context';
@@ -11,7 +12,7 @@ import { PastPrices } from './pastPrices';
 import { loadTradesToLookUp, rebuildTrades } from './tradeStore';
 
 const BATCH_TRADES = 20;
-const FRESH_MS = 3_600_000;
+const FRESH_MS = HOUR_MS;
 /** After an older trade, rest this many times as long as it took, which leaves the terminal to the charts. */
 const REST_FACTOR = 4;
 const SHORTEST_REST_MS = 50;

@@ -1,3 +1,4 @@
+import { DAY_MS, SECOND_MS } from '../../domain/duration';
 import type { Deal } from '../broker';
 import type { HistoryContext } from './context';
 import { loadOldestDeal, tallyStoredDeals } from './dealStore';
@@ -8,8 +9,6 @@ import type { Span } from './excursion';
  * that differ, so one method serves the first import, a resumed one, downtime and history that arrives late.
  */
 
-const SECOND_MS = 1_000;
-const DAY_MS = 86_400_000;
 const BEFORE_MT5 = Date.UTC(2005, 0);
 /** A slice is decoded on the guards' thread, so its size is what a tick may have to wait for. */
 const SLICE_DEALS = 100;

@@ -1,11 +1,8 @@
 import { dec } from '../../domain/decimal';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../domain/duration';
 import type { Side, Timeframe } from '../../domain/market';
 import { isUsableQuote, type BrokerHistory, type Tick } from '../broker';
 import type { Span } from './excursion';
-
-const MINUTE_MS = 60_000;
-const HOUR_MS = 60 * MINUTE_MS;
-const DAY_MS = 24 * HOUR_MS;
 
 /** Asked for older ticks, a terminal downloads gigabytes, and may run out of memory under its guard. */
 const TICK_HISTORY_MS = 92 * DAY_MS;

@@ -1,12 +1,10 @@
 import { LRUCache } from 'lru-cache';
 import { IANAZone } from 'luxon';
 import { z } from 'zod';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../domain/duration';
 
-export const MINUTE = 60_000;
-export const HOUR = 60 * MINUTE;
-export const DAY = 24 * HOUR;
-const OFFSET_STEP = 30 * MINUTE;
-const MAX_OFFSET = 14 * HOUR;
+const OFFSET_STEP = 30 * MINUTE_MS;
+const MAX_OFFSET = 14 * HOUR_MS;
 const MAX_SKEW = 90_000;
 
 /** How far a clock is ahead of UTC at an instant, in milliseconds. */
@@ -15,11 +13,11 @@ type OffsetRule = (at: number) => number;
 /** Asking `Intl` takes far longer than a tick may, so it is asked once for each day. */
 function zoneRule(name: string): OffsetRule {
   const zone = IANAZone.create(name);
-  const exact = (at: number) => zone.offset(at) * MINUTE;
-  const atMidnight = new LRUCache<number, number>({ max: 8000, memoMethod: (day) => exact(day * DAY) });
+  const exact = (at: number) => zone.offset(at) * MINUTE_MS;
+  const atMidnight = new LRUCache<number, number>({ max: 8000, memoMethod: (day) => exact(day * DAY_MS) });
   let steady = { day: NaN, offset: 0 };
   return (at) => {
-    const day = Math.floor(at / DAY);
+    const day = Math.floor(at / DAY_MS);
     if (day === steady.day) return steady.offset;
     const offset = atMidnight.memo(day);
     if (offset !== atMidnight.memo(day + 1)) return exact(at);
@@ -30,7 +28,7 @@ function zoneRule(name: string): OffsetRule {
 
 const newYork = zoneRule('America/New_York');
 const easternEurope = zoneRule('Europe/Athens');
-const newYorkClose: OffsetRule = (at) => newYork(at) + 7 * HOUR;
+const newYorkClose: OffsetRule = (at) => newYork(at) + 7 * HOUR_MS;
 
 /** Winter, summer, or the weeks in which only America has changed its clocks. */
 const seasonOf = (at: number) => newYork(at) + easternEurope(at);
@@ -84,7 +82,7 @@ export class BrokerClock {
 
   /** The hour that autumn repeats always reads as its first pass, so a deal's time never wavers. */
   toUtc(brokerTime: number): number {
-    const earlierOffset = this.offsetAt(brokerTime - DAY);
+    const earlierOffset = this.offsetAt(brokerTime - DAY_MS);
     return brokerTime - this.offsetAt(brokerTime - earlierOffset);
   }
 
@@ -96,7 +94,7 @@ export class BrokerClock {
 
   /** Date arguments, in whole broker seconds with both ends included, that cover `from` up to `to`. */
   secondsCovering(from: number, to: number): [number, number] {
-    const around = (at: number) => [this.offsetAt(at - HOUR), this.offsetAt(at + HOUR)];
+    const around = (at: number) => [this.offsetAt(at - HOUR_MS), this.offsetAt(at + HOUR_MS)];
     const seconds = (time: number) => Math.max(0, Math.floor(time / 1000));
     return [seconds(from + Math.min(...around(from))), seconds(to - 1 + Math.max(...around(to)))];
   }

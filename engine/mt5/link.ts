@@ -1,8 +1,9 @@
 import type { Logger } from 'pino';
+import { DAY_MS } from '../../domain/duration';
 import type { BrokerLink, FeedEvent, LoginFailure } from '../broker';
 import { DEAL_WINDOW_MS } from '../guard/contract';
 import { Attachment, RETRY_MS } from './attachment';
-import { BrokerClock, DAY, type ClockStore } from './clock';
+import { BrokerClock, type ClockStore } from './clock';
 import { createHistory } from './history';
 import type { BrokerLogin, TerminalHost } from './protocol';
 import { Senders } from './senders';
@@ -103,7 +104,7 @@ export function openBrokerLink(options: BrokerLinkOptions): OpenedBrokerLink {
   function redateDeals(): void {
     clearTimeout(redating);
     history
-      .recentDeals(Date.now() - DEAL_WINDOW_MS - DAY, [])
+      .recentDeals(Date.now() - DEAL_WINDOW_MS - DAY_MS, [])
       .then((deals) => supervisor.watcher?.restate(deals))
       .catch(() => {
         if (status !== 'closed') redating = setTimeout(redateDeals, RETRY_MS);

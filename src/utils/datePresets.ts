@@ -14,5 +14,5 @@ export function datePresets() {
   return ranges.map(([name, from, to]) => ({ name, from: from.toISODate(), to: to.toISODate() }));
 }
 
-export const presetOf = ({ from, to }: { from?: string; to?: string }) =>
+export const datePresetOf = ({ from, to }: { from?: string; to?: string }) =>
   datePresets().find((preset) => preset.from === from && preset.to === to)?.name;

@@ -1,5 +1,6 @@
 import { MAX_LOCKOUT_DAYS } from '../../../domain/account';
 import { dec } from '../../../domain/decimal';
+import { DAY_MS } from '../../../domain/duration';
 import { refuse, type Refusal } from '../../../domain/refusal';
 import type { Rules } from '../../../domain/rules';
 import type { HistorySync } from '../account/historySync';
@@ -8,8 +9,6 @@ import { adoptRules, limitsUnder } from '../rules/ruleChanges';
 import { situationOf } from '../rules/verdict';
 import { iso, type GuardState } from '../state';
 import { beginPause, endLock, strongestLock } from './locks';
-
-const DAY_MS = 86_400_000;
 
 const lockedUntil = (until: number | null | undefined) =>
   refuse('locked', until ? { until: iso(until) } : {});

@@ -1,4 +1,5 @@
 import { LOCK_KINDS, type LockKind } from '../../../domain/account';
+import { MINUTE_MS } from '../../../domain/duration';
 import type { Deal } from '../../broker';
 import type { CloseMark } from '../../ledger/magic';
 import type { Holding } from '../account/holding';
@@ -6,8 +7,6 @@ import type { GuardMemory, KeptExposure, StoredLock } from '../memory';
 import type { Breach } from '../rules/verdict';
 import { iso, type GuardState } from '../state';
 import { exposureNow } from './keptExposure';
-
-const MINUTE_MS = 60_000;
 
 export const strongestLock = ({ locks }: GuardMemory): LockKind | undefined =>
   LOCK_KINDS.find((kind) => locks[kind]);

@@ -1,4 +1,5 @@
 import type { CloseReason } from '../../../domain/closeReason';
+import { DAY_MS } from '../../../domain/duration';
 import type { Rules } from '../../../domain/rules';
 import type { TradingDay } from '../../../domain/tradingDay';
 import { compareTickets } from '../../ledger/deals';
@@ -7,7 +8,6 @@ import { positionKey } from '../account/holding';
 import type { GuardState } from '../state';
 
 const LOCK_REASONS: CloseReason[] = ['locked', 'daily_loss', 'daily_profit', 'overall_loss'];
-const DAY_MS = 86_400_000;
 
 export interface Streak {
   losses: number;

@@ -1,4 +1,5 @@
 import { larger, ZERO } from '../../../domain/decimal';
+import { HOUR_MS } from '../../../domain/duration';
 import { floorParams } from './firmFloors';
 import { firmLevels, type LossLevel } from './limits';
 import type { AccountRule, Situation } from './verdict';
@@ -6,7 +7,7 @@ import type { AccountRule, Situation } from './verdict';
 /** A firm's floor moves up with the balance at the reset, so an open loss that is legal now can fail the account then. */
 
 /** Gold and indices are shut for the hour before midnight in Prague, so the warning must come before that. */
-export const RESET_WARNING_MS = 2 * 3_600_000;
+export const RESET_WARNING_MS = 2 * HOUR_MS;
 export const RESET_CLOSE_MS = 60_000;
 
 /** The new day's level that the open positions would break, if the reset is at most `withinMs` away. */

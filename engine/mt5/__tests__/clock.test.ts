@@ -1,4 +1,5 @@
-import { BrokerClock, HOUR } from '../clock';
+import { HOUR_MS } from '../../../domain/duration';
+import { BrokerClock } from '../clock';
 
 const at = (iso) => Date.parse(`${iso}Z`);
 const [WINTER, ONLY_AMERICA_CHANGED, SUMMER] = [
@@ -11,12 +12,12 @@ function clockThatSaw(...readings) {
   const store = { stored: null, save: (clock) => (store.stored = JSON.parse(JSON.stringify(clock))) };
   const clock = new BrokerClock(store);
   for (const [now, hours] of readings)
-    for (const ms of [0, 300]) clock.learn(now + ms + hours * HOUR, now + ms);
+    for (const ms of [0, 300]) clock.learn(now + ms + hours * HOUR_MS, now + ms);
   return new BrokerClock(store);
 }
 
 const hoursAhead = (clock) =>
-  [WINTER, ONLY_AMERICA_CHANGED, SUMMER].map((now) => (clock.toBroker(now) - now) / HOUR);
+  [WINTER, ONLY_AMERICA_CHANGED, SUMMER].map((now) => (clock.toBroker(now) - now) / HOUR_MS);
 
 test.each([
   ['nothing', [], [2, 3, 3]],
@@ -72,9 +73,9 @@ test('a live tick in the second pass of the repeated hour is not an hour old', (
 
 test('it takes two agreeing readings near a half hour to change the offset', () => {
   const clock = clockThatSaw([WINTER, 2]);
-  const learnt = [1, 2, 1, 3, 1.75, 1.75].map((hours) => clock.learn(WINTER + hours * HOUR, WINTER));
+  const learnt = [1, 2, 1, 3, 1.75, 1.75].map((hours) => clock.learn(WINTER + hours * HOUR_MS, WINTER));
   expect(learnt).not.toContain(true);
-  expect(clock.learn(WINTER + 3 * HOUR - 80_000, WINTER)).toBe(true);
+  expect(clock.learn(WINTER + 3 * HOUR_MS - 80_000, WINTER)).toBe(true);
 });
 
 test('it is provisional until it has a reading of the season', () => {

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { HOUR } from '../clock';
+import { HOUR_MS } from '../../../domain/duration';
 import { lineSplitter } from '../lines';
 import { pass, startRig } from './rig';
 
@@ -30,7 +30,7 @@ describe('ticks', () => {
 
   test('a backlog from before the login is dropped', async () => {
     const rig = await startRig({ faults: {} });
-    const tickAgo = (ms, bid) => ['XAUUSD', Date.now() + 2 * HOUR - ms, bid, bid];
+    const tickAgo = (ms, bid) => ['XAUUSD', Date.now() + 2 * HOUR_MS - ms, bid, bid];
     rig
       .watcher()
       .push('ticks', { ticks: [tickAgo(50_000, 2_650), tickAgo(20_000, 2_500), tickAgo(0, 2_651)] });
@@ -41,7 +41,7 @@ describe('ticks', () => {
     const rig = await startRig({ faults: {} });
     for (const bid of [2_650, 2_651]) {
       await pass(100);
-      rig.watcher().push('ticks', { ticks: [['XAUUSD', Date.now() + 2 * HOUR - 60_000, bid, bid]] });
+      rig.watcher().push('ticks', { ticks: [['XAUUSD', Date.now() + 2 * HOUR_MS - 60_000, bid, bid]] });
     }
     expect(bidsOf(rig).at(-1)).toBe(2_651);
   });
@@ -60,24 +60,24 @@ describe("the broker's clock", () => {
   test('is learnt on a flat account, which then stops watching for it', async () => {
     const rig = await startRig({ faults: {} });
     for (const bid of [95_001, 95_002, 95_003]) await rig.tick('BTCUSD', bid);
-    expect(rig.savedClocks).toMatchObject([{ readings: [{ offset: 2 * HOUR }] }]);
+    expect(rig.savedClocks).toMatchObject([{ readings: [{ offset: 2 * HOUR_MS }] }]);
     expect(bidsOf(rig)).toEqual([95_001, 95_002]);
   });
 
   test('is not fooled by a quote that has been frozen for exactly an hour', async () => {
     const rig = await startRig();
-    const frozen = ['XAUUSD', Date.now() + HOUR, 2_650, 2_650];
+    const frozen = ['XAUUSD', Date.now() + HOUR_MS, 2_650, 2_650];
     for (let read = 0; read < 4; read++) rig.watcher().push('ticks', { ticks: [frozen] });
     expect(rig.savedClocks).toEqual([]);
   });
 
   test('is not fooled by symbols that are watched again an hour after their market closed', async () => {
     const rig = await startRig();
-    const closedAt = Date.now() + 2 * HOUR;
+    const closedAt = Date.now() + 2 * HOUR_MS;
     for (const time of [closedAt - 1_000, closedAt]) {
       for (const symbol of ['XAUUSD', 'NAS100'])
         rig.watcher().push('ticks', { ticks: [[symbol, time, 1, 1]] });
-      jest.setSystemTime(Date.now() + HOUR);
+      jest.setSystemTime(Date.now() + HOUR_MS);
     }
     expect(rig.savedClocks).toEqual([]);
   });
@@ -85,12 +85,12 @@ describe("the broker's clock", () => {
   test('re-dates positions and deals when its first guess proves wrong', async () => {
     const onUtc = (key, value) => {
       if (key === 'ticks')
-        return value.map(([symbol, time, ...quote]) => [symbol, time - 2 * HOUR, ...quote]);
-      return key.endsWith('_msc') && value ? value - 2 * HOUR : value;
+        return value.map(([symbol, time, ...quote]) => [symbol, time - 2 * HOUR_MS, ...quote]);
+      return key.endsWith('_msc') && value ? value - 2 * HOUR_MS : value;
     };
     const rig = await startRig({ rewrite: onUtc });
     const { deal } = await rig.buy('EURUSD');
-    const opened = [...rig.account.positions.values()][0].time_msc - 2 * HOUR;
+    const opened = [...rig.account.positions.values()][0].time_msc - 2 * HOUR_MS;
     for (const bid of [1.1001, 1.1002]) await rig.tick('EURUSD', bid);
 
     expect(rig.snapshot().positions[0].openTime).toBe(opened);

@@ -1,15 +1,15 @@
-import { DAY, HOUR, MINUTE } from '../clock';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../domain/duration';
 import { NOW, pass, startRig } from './rig';
 
 const deal = (ticket, utc, more) => ({
   ticket,
-  time_msc: utc + 2 * HOUR,
+  time_msc: utc + 2 * HOUR_MS,
   type: 0,
   symbol: 'EURUSD',
   volume: 1,
   ...more,
 });
-const deposit = (utc, profit) => ({ ticket: 1, time_msc: utc + 2 * HOUR, type: 2, profit });
+const deposit = (utc, profit) => ({ ticket: 1, time_msc: utc + 2 * HOUR_MS, type: 2, profit });
 const ticketsOf = (deals) => deals.map(({ ticket }) => Number(ticket));
 
 /** Answers what the promise gave within `ms`, or undefined. */
@@ -25,47 +25,47 @@ async function within(ms, promise) {
 
 describe('deals', () => {
   const deals = [
-    deposit(NOW - 30 * DAY, 10_100),
-    deal(2, NOW - 20 * DAY, { position_id: 20 }),
-    deal(3, NOW - 19 * DAY, { position_id: 20, type: 1, entry: 1, profit: -20 }),
-    deal(4, NOW - 10 * DAY, { position_id: 40 }),
-    deal(5, NOW - 9 * DAY, { position_id: 50 }),
-    deal(6, NOW - MINUTE, { position_id: 40, type: 1, entry: 1, profit: -80 }),
+    deposit(NOW - 30 * DAY_MS, 10_100),
+    deal(2, NOW - 20 * DAY_MS, { position_id: 20 }),
+    deal(3, NOW - 19 * DAY_MS, { position_id: 20, type: 1, entry: 1, profit: -20 }),
+    deal(4, NOW - 10 * DAY_MS, { position_id: 40 }),
+    deal(5, NOW - 9 * DAY_MS, { position_id: 50 }),
+    deal(6, NOW - MINUTE_MS, { position_id: 40, type: 1, entry: 1, profit: -80 }),
   ];
 
   test('a history that adds up to the balance answers at once, with the entries of older positions', async () => {
     const { link } = await startRig({ account: { deals } });
-    const recent = await within(1, link.history.recentDeals(NOW - DAY, ['50']));
+    const recent = await within(1, link.history.recentDeals(NOW - DAY_MS, ['50']));
     expect(ticketsOf(recent)).toEqual([4, 5, 6]);
     expect(recent[2]).toMatchObject({
-      time: NOW - MINUTE,
-      brokerTime: NOW - MINUTE + 2 * HOUR,
+      time: NOW - MINUTE_MS,
+      brokerTime: NOW - MINUTE_MS + 2 * HOUR_MS,
       profit: '-80',
     });
   });
 
   test('a history that is still downloading is waited for', async () => {
     const { link } = await startRig({ account: { deals }, faults: { lateHistoryMs: 12_000 } });
-    const recent = link.history.recentDeals(NOW - DAY, []);
+    const recent = link.history.recentDeals(NOW - DAY_MS, []);
     expect(await within(11_000, recent)).toBeUndefined();
     expect(ticketsOf(await within(2_000, recent))).toEqual([4, 6]);
   });
 
   test("a download that stalls is waited for while an open position's entry is missing", async () => {
     const { link } = await startRig({ account: { deals }, faults: { lateHistoryMs: 24_000 } });
-    const recent = link.history.recentDeals(NOW - DAY, ['50']);
+    const recent = link.history.recentDeals(NOW - DAY_MS, ['50']);
     expect(await within(19_000, recent)).toBeUndefined();
     expect(ticketsOf(await within(6_000, recent))).toContain(5);
   });
 
   test('a history that starts in the middle of an account answers once it is steady', async () => {
     const { link } = await startRig({ account: { deals: deals.slice(3) } });
-    expect(ticketsOf(await within(3_000, link.history.recentDeals(NOW - DAY, [])))).toEqual([4, 6]);
+    expect(ticketsOf(await within(3_000, link.history.recentDeals(NOW - DAY_MS, [])))).toEqual([4, 6]);
   });
 
   test('a range includes its start and not its end', async () => {
     const { history } = (await startRig({ account: { deals } })).link;
-    const range = [NOW - 20 * DAY, NOW - 10 * DAY];
+    const range = [NOW - 20 * DAY_MS, NOW - 10 * DAY_MS];
     expect([ticketsOf(await history.deals(...range)), await history.countDeals(...range)]).toEqual([
       [2, 3],
       2,
@@ -74,10 +74,10 @@ describe('deals', () => {
 
   test('a long answer arrives whole, with 64-bit tickets intact', async () => {
     const many = Array.from({ length: 600 }, (_, index) =>
-      deal(String(2n ** 62n + BigInt(index)), NOW - HOUR),
+      deal(String(2n ** 62n + BigInt(index)), NOW - HOUR_MS),
     );
     const { history } = (await startRig({ account: { deals: many } })).link;
-    const read = await history.deals(NOW - DAY, NOW - MINUTE);
+    const read = await history.deals(NOW - DAY_MS, NOW - MINUTE_MS);
     expect(read.map(({ ticket }) => ticket)).toEqual(many.map(({ ticket }) => ticket));
   });
 
@@ -105,10 +105,10 @@ describe('deals', () => {
 });
 
 describe('prices', () => {
-  const START = NOW - DAY;
+  const START = NOW - DAY_MS;
   const bars = [0, 1, 2].map((minute) => {
     const open = 2_600 + minute * 10;
-    return { time: START + minute * MINUTE, open, high: open + 6, low: open - 1, close: open + 5 };
+    return { time: START + minute * MINUTE_MS, open, high: open + 6, low: open - 1, close: open + 5 };
   });
 
   async function historyWith(past, options) {
@@ -125,19 +125,19 @@ describe('prices', () => {
 
   test('bars are those that opened before the time, and none before the first', async () => {
     const history = await historyWith({ bars });
-    expect(await history.bars('XAUUSD', 'M1', START + 2 * MINUTE, 10)).toMatchObject(bars.slice(0, 2));
+    expect(await history.bars('XAUUSD', 'M1', START + 2 * MINUTE_MS, 10)).toMatchObject(bars.slice(0, 2));
     expect(await history.bars('XAUUSD', 'M1', START, 10)).toEqual([]);
   });
 
   test("a count above the terminal's limit still gives bars", async () => {
     const history = await historyWith({ bars });
-    expect(await history.bars('XAUUSD', 'M1', START + HOUR, 1_000_000)).toHaveLength(3);
+    expect(await history.bars('XAUUSD', 'M1', START + HOUR_MS, 1_000_000)).toHaveLength(3);
   });
 
   test('a past quote from bars never looks ahead', async () => {
     const history = await historyWith({ bars });
     const bidAt = async (at) => (await history.quoteAt('XAUUSD', at))?.bid;
-    expect(await Promise.all([-1, 90_000, HOUR].map((ms) => bidAt(START + ms)))).toEqual([
+    expect(await Promise.all([-1, 90_000, HOUR_MS].map((ms) => bidAt(START + ms)))).toEqual([
       undefined,
       2_610,
       2_625,

@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { z } from 'zod';
 import { sumOf, ZERO } from '../../../domain/decimal';
+import { DAY_MS } from '../../../domain/duration';
 import type { Deal, PastOrder } from '../../broker';
 import {
   balanceChangeOf,
@@ -11,7 +12,7 @@ import {
   sideOfDeal,
 } from '../../ledger/deals';
 import { mapInTurns } from '../../turns';
-import { DAY, type BrokerClock } from '../clock';
+import type { BrokerClock } from '../clock';
 import type { CallParams } from '../protocol';
 import { accountRecord, dealRecord, orderRecord } from '../records';
 import { toDeal, toPastOrder } from '../translate';
@@ -100,7 +101,7 @@ export class DealHistory {
 
   private async dealsWithTheirPositions(since: number, openPositionIds: string[]): Promise<Deal[]> {
     // Open-ended, so that a wrong guess at the broker's offset hides none of the latest deals.
-    const recent = await this.deals(since, Date.now() + DAY);
+    const recent = await this.deals(since, Date.now() + DAY_MS);
     const byTicket = new Map(recent.map((deal) => [deal.ticket, deal]));
     for (const position of new Set([...openPositionIds, ...unfinishedPositions(recent)])) {
       for (const deal of await this.readDeals({ kwargs: { position } })) {
@@ -120,7 +121,7 @@ export class DealHistory {
     this.entriesDueBy = startedAt + ENTRY_WAIT_MS;
     let last = { total: -1, since: startedAt };
     while (performance.now() - startedAt < SETTLE_MS) {
-      const total = await this.countDeals(0, Date.now() + DAY);
+      const total = await this.countDeals(0, Date.now() + DAY_MS);
       if (total !== last.total) {
         last = { total, since: performance.now() };
         if (total <= MAX_DEALS_TO_ADD_UP && (await this.explainsBalance())) return;
@@ -133,7 +134,7 @@ export class DealHistory {
   /** Deals that add up to the balance are evidently all there. */
   private async explainsBalance(): Promise<boolean> {
     let total = ZERO;
-    const args = this.clock.secondsCovering(0, Date.now() + DAY);
+    const args = this.clock.secondsCovering(0, Date.now() + DAY_MS);
     await this.reader.list({ name: 'history_deals_get', args }, (row) => {
       total = total.plus(balanceChangeOf(toDeal(dealRecord.parse(row), this.clock)));
     });

@@ -1,7 +1,8 @@
+import { MINUTE_MS } from '../../../domain/duration';
 import type { Timeframe } from '../../../domain/market';
 import { isUsableQuote, type Bar, type Tick } from '../../broker';
 import { errorCodeOf } from '../bridge';
-import { MINUTE, type BrokerClock } from '../clock';
+import type { BrokerClock } from '../clock';
 import { barRecord, terminalRecord, tickRecord } from '../records';
 import { denoised } from '../translate';
 import type { HistoryReader } from './reader';
@@ -16,7 +17,7 @@ const TIMEFRAME_CODES: Record<Timeframe, number> = {
   D1: 16408,
 };
 const BID_AND_ASK_TICKS = 1;
-const QUOTE_LOOK_BACK_MS = 5 * MINUTE;
+const QUOTE_LOOK_BACK_MS = 5 * MINUTE_MS;
 
 /** Past ticks and bars. */
 export class PriceHistory {
@@ -81,7 +82,8 @@ export class PriceHistory {
     const bar = (await this.bars(symbol, 'M1', at, 1)).at(-1);
     if (!bar) return null;
     // The close of a bar that was still forming lies after `at`.
-    const [time, bid] = bar.time + MINUTE <= at ? [bar.time + MINUTE - 1, bar.close] : [bar.time, bar.open];
+    const [time, bid] =
+      bar.time + MINUTE_MS <= at ? [bar.time + MINUTE_MS - 1, bar.close] : [bar.time, bar.open];
     return { symbol, time, bid, ask: denoised(bid + bar.spread) };
   }
 }

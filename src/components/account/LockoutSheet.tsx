@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DAY_MS } from '../../../domain/duration';
 import { useAccount, useEdit, useServices } from '../../hooks/data';
 import { useNow } from '../../hooks/useNow';
 import { useFormat } from '../../utils/format';
@@ -7,8 +8,6 @@ import { LOCKOUT_LENGTHS, lockoutEnd, type LockoutChoice } from '../../utils/loc
 import { ChipRow, ConfirmSheet, DateField, Notice, TimeField, toast } from '../ui';
 import type { AccountSheetProps } from './ReconnectSheet';
 import { useWhen } from './useWhen';
-
-const DAY_MS = 86_400_000;
 
 export function LockoutSheet({ accountId, visible, onClose }: AccountSheetProps) {
   const { t } = useTranslation(['account', 'problems']);

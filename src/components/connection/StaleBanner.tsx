@@ -2,13 +2,12 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { MINUTE_MS } from '../../../domain/duration';
 import { useStaleness } from '../../hooks/data';
 import { useNow } from '../../hooks/useNow';
 import type { StaleReason } from '../../stores';
 import { useFormat } from '../../utils/format';
 import { Notice } from '../ui';
-
-const MINUTE_MS = 60_000;
 
 /** Says why what is on screen may be out of date, and how old it is. */
 export function StaleNotice({ reason, asOf }: { reason: StaleReason; asOf: number | null }) {

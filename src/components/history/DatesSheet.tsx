@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { tradeFilterSchema, type TradeFilter } from '../../../domain/tradeFilter';
 import { useProblemText } from '../../i18n';
-import { datePresets, presetOf } from '../../utils/datePresets';
+import { datePresetOf, datePresets } from '../../utils/datePresets';
 import { Button, ChipRow, DateField, Sheet } from '../ui';
 
 type Dates = Pick<TradeFilter, 'from' | 'to'>;
@@ -39,7 +39,7 @@ export function DatesSheet({ dates, onChange, onClose }: DatesSheetProps) {
           value,
           label: t(`dates.${value}`),
         }))}
-        value={draft.from || draft.to ? presetOf(draft) : 'all'}
+        value={draft.from || draft.to ? datePresetOf(draft) : 'all'}
         onChange={(chosen) => apply(presets.find(({ name }) => name === chosen))}
       />
       {(['from', 'to'] as const).map((end) => (

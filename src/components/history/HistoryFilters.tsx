@@ -9,7 +9,7 @@ import { TRADE_ORIGINS } from '../../../domain/trade';
 import type { TradeFilter } from '../../../domain/tradeFilter';
 import type { AccountSummary } from '../../hooks/data';
 import { space, useBreakpoint } from '../../theme';
-import { presetOf } from '../../utils/datePresets';
+import { datePresetOf } from '../../utils/datePresets';
 import { useFormat } from '../../utils/format';
 import { Chip, PickerSheet, type Icon } from '../ui';
 import { DatesSheet } from './DatesSheet';
@@ -34,7 +34,7 @@ export function HistoryFilters({ filter, onChange, accounts = [] }: HistoryFilte
   const close = () => setOpen(undefined);
 
   function datesText() {
-    const preset = presetOf(filter);
+    const preset = datePresetOf(filter);
     if (preset) return t(`dates.${preset}`);
     const [from, to] = [filter.from, filter.to].map(
       (date) => date && (Number.isNaN(Date.parse(date)) ? date : format.calendarDate(date)),
