@@ -14,7 +14,7 @@ import { AppNavigation } from './src/navigation/AppNavigation';
 import { AppLock } from './src/screens/lock/AppLock';
 import type { Services } from './src/services';
 import type { CrashReports } from './src/services/crashReports';
-import { fontFiles, useTheme } from './src/theme';
+import { fontFiles, useLook } from './src/theme';
 import { matchSystemChrome } from './src/theme/systemChrome';
 
 void SplashScreen.preventAutoHideAsync();
@@ -25,7 +25,7 @@ interface AppProps {
 }
 
 export function App({ services, crashReports }: AppProps) {
-  const theme = useTheme();
+  const theme = useLook();
   const language = useLanguage();
   const [fontsLoaded, fontFailure] = useFonts(fontFiles);
   // Better the system's font than no app.

@@ -43,7 +43,7 @@ export function formatNumber(
   return withSign(value, places, signed, (size) => formatterOf(language, places).format(size));
 }
 
-export function formatMoney(
+export function formatAmount(
   amount: DecimalLike,
   currency: string | null,
   language: Language,

@@ -1,7 +1,7 @@
 import { dec } from './decimal';
 
 /** What a pip is worked out from, under MT5's field names. Brokers leave any of it empty. */
-export interface PipClues {
+interface PipClues {
   name: string;
   path?: string | null;
   currency_base?: string | null;
@@ -11,7 +11,7 @@ export interface PipClues {
   trade_calc_mode?: number | null;
 }
 
-const CURRENCIES = new Set(
+const CURRENCY_CODES = new Set(
   `AED ARS AUD BRL CAD CHF CLP CNH CNY COP CZK DKK EUR GBP HKD HUF IDR ILS INR JPY KRW
    MXN MYR NGN NOK NZD PHP PLN RON RUB RUR SAR SEK SGD THB TRY TWD USD ZAR`.split(/\s+/),
 );
@@ -36,16 +36,16 @@ function pointOf({ point, digits }: PipClues) {
 function quoteCurrencyOfPair(name: string, clues: PipClues): string | null {
   const letters = name.replace(/[^A-Z0-9]/g, '');
   const [base, quote] = [letters.slice(0, 3), letters.slice(3, 6)];
-  if (CURRENCIES.has(base) && CURRENCIES.has(quote)) return quote;
+  if (CURRENCY_CODES.has(base) && CURRENCY_CODES.has(quote)) return quote;
   // Indices and bonds also carry two currencies, so the record counts only where the name repeats them.
   const [statedBase, statedQuote] = [clues.currency_base ?? '', clues.currency_profit ?? ''];
-  const isPair = CURRENCIES.has(statedBase) && CURRENCIES.has(statedQuote);
+  const isPair = CURRENCY_CODES.has(statedBase) && CURRENCY_CODES.has(statedQuote);
   return isPair && letters.includes(statedBase + statedQuote) ? statedQuote : null;
 }
 
 function isBitcoinInMoney(name: string): boolean {
   const match = BITCOIN.exec(name);
-  return match !== null && (match[1] === undefined || CURRENCIES.has(match[1]));
+  return match !== null && (match[1] === undefined || CURRENCY_CODES.has(match[1]));
 }
 
 /** MT5 knows points but no pips, so this follows what traders mean by one. */

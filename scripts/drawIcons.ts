@@ -1,7 +1,7 @@
 import { chromium } from '@playwright/test';
 import { chromiumOptions } from '../e2e/support/chromium';
 import { MARK_CANDLES, MARK_LINE, MARK_SIZE } from '../src/components/brand/markShapes';
-import { palette } from '../src/theme/palette';
+import { hues } from '../src/theme/hues';
 
 interface Icon {
   path: string;
@@ -18,7 +18,7 @@ const ICONS: Icon[] = [
   { path: 'assets/adaptive-icon.png', pixels: 1024, share: 0.5 },
   { path: 'public/icons/maskable.png', pixels: 512, share: 0.62, ground: 'square' },
   { path: 'assets/splash.png', pixels: 1024, share: 0.75 },
-  { path: 'assets/notification-icon.png', pixels: 96, share: 1, candleColor: palette.white },
+  { path: 'assets/notification-icon.png', pixels: 96, share: 1, candleColor: hues.white },
   { path: 'assets/favicon.png', pixels: 96, share: 0.88, ground: 'rounded' },
   { path: 'public/icons/192.png', pixels: 192, share: 0.72, ground: 'rounded' },
   { path: 'public/icons/512.png', pixels: 512, share: 0.72, ground: 'rounded' },
@@ -30,7 +30,7 @@ const rect = (shape: Record<string, number>, fill: string) =>
     .map(([name, value]) => `${name}="${value}"`)
     .join(' ')}/>`;
 
-function svgOf({ share, ground, candleColor = palette.sky.bright }: Icon): string {
+function svgOf({ share, ground, candleColor = hues.sky.bright }: Icon): string {
   const side = MARK_SIZE / share;
   const corner = (MARK_SIZE - side) / 2;
   const tile = {
@@ -41,9 +41,9 @@ function svgOf({ share, ground, candleColor = palette.sky.bright }: Icon): strin
     rx: ground === 'rounded' ? side * 0.22 : 0,
   };
   return `<svg viewBox="${corner} ${corner} ${side} ${side}" style="position: fixed; inset: 0">
-    ${ground ? rect(tile, palette.night[850]) : ''}
+    ${ground ? rect(tile, hues.night[850]) : ''}
     ${MARK_CANDLES.map((shape) => rect(shape, candleColor)).join('')}
-    ${rect(MARK_LINE, palette.white)}
+    ${rect(MARK_LINE, hues.white)}
   </svg>`;
 }
 

@@ -1,4 +1,4 @@
-import { formatMoney, formatNumber } from '../format';
+import { formatAmount, formatNumber } from '../format';
 
 const plainSpaces = (text) => text.replace(/\s/g, ' ');
 
@@ -11,11 +11,11 @@ test.each([
   ['250', 'USDT', 'en', '250.00 USDT'],
   ['250', null, 'pt-BR', '250,00'],
 ])('%s %s in %s reads %s', (amount, currency, language, text) => {
-  expect(plainSpaces(formatMoney(amount, currency, language))).toBe(text);
+  expect(plainSpaces(formatAmount(amount, currency, language))).toBe(text);
 });
 
 test('a signed amount has a plus for a gain, and no sign for nothing', () => {
-  const signed = ['12', '0.001', '-12'].map((amount) => formatMoney(amount, 'USD', 'en', { signed: true }));
+  const signed = ['12', '0.001', '-12'].map((amount) => formatAmount(amount, 'USD', 'en', { signed: true }));
   expect(signed).toEqual(['+$12.00', '$0.00', '−$12.00']);
 });
 

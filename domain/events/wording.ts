@@ -1,7 +1,7 @@
 import { DateTime } from 'luxon';
 import type { Language } from '../auth';
 import { dec } from '../decimal';
-import { formatMoney, formatNumber } from '../format';
+import { formatAmount, formatNumber } from '../format';
 import type { CodedEvent, EventCode } from './catalogue';
 import en from './locales/en.json';
 import ptBR from './locales/pt-BR.json';
@@ -63,7 +63,7 @@ function figuresOf({ params }: CodedEvent, reader: Reader): Record<string, strin
   const currency = 'currency' in params ? params.currency : null;
   const word = (name: string, value: string) => {
     if (MONEY_PARAMS.includes(name)) {
-      return formatMoney(value, currency, reader.language, { signed: name === 'pnl' });
+      return formatAmount(value, currency, reader.language, { signed: name === 'pnl' });
     }
     if (name === 'volume') return wordLots(value, reader.language);
     if (NUMBER_PARAMS.includes(name)) return formatNumber(value, reader.language);

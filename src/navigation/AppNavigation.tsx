@@ -16,7 +16,7 @@ import { NotFoundScreen } from '../screens/NotFoundScreen';
 import { PlanBuilderScreen } from '../screens/plans/PlanBuilderScreen';
 import { TradeCardScreen } from '../screens/trade/TradeCardScreen';
 import { TradeScreen } from '../screens/trade/TradeScreen';
-import { useTheme } from '../theme';
+import { useLook } from '../theme';
 import type { StackParams } from './routes';
 import { TabNavigator } from './TabNavigator';
 import { useLinksAcrossSignIn } from './useLinksAcrossSignIn';
@@ -34,7 +34,7 @@ const accountIdOf = (params?: object) =>
   params && 'accountId' in params ? String(params.accountId) : undefined;
 
 function useNavigationTheme() {
-  const { scheme, colors } = useTheme();
+  const { scheme, colors } = useLook();
   return useMemo(() => {
     const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
     return { ...base, colors: { ...base.colors, background: colors.page, card: colors.card } };

@@ -8,7 +8,7 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text, Touchable, type Icon } from '../components/ui';
-import { layout, radius, space, useBreakpoint, useTheme, withAlpha } from '../theme';
+import { layout, radius, space, useBreakpoint, useLook, withAlpha } from '../theme';
 import type { TabParams } from './routes';
 
 const ICONS: Record<keyof TabParams, Icon> = {
@@ -27,7 +27,7 @@ export const TAB_BAR_ROOM = HEIGHT + LIFT;
 
 export function PillTabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
-  const { colors, tones, shadows } = useTheme();
+  const { colors, tones, shadows } = useLook();
   const { strongTint, edge, text } = tones.accent;
   const { narrow } = useBreakpoint();
 

@@ -1,5 +1,5 @@
 import { Platform } from 'react-native';
-import { createApiClient } from './apiClient';
+import { createAxiosClient } from './axiosClient';
 import { createRealtime } from './realtime';
 import { tokenStorage } from './tokenStorage';
 import type { Services } from './types';
@@ -13,5 +13,5 @@ function apiOrigin(): string {
 
 export function createServices(): Services {
   const origin = apiOrigin();
-  return { api: createApiClient(origin), realtime: createRealtime(origin), tokenStorage };
+  return { api: createAxiosClient(origin), realtime: createRealtime(origin), tokenStorage };
 }

@@ -1,7 +1,7 @@
 import type { QueryClient } from '@tanstack/react-query';
 import type { Stores } from '../stores';
 import { createAccountService } from './accountService';
-import { createAuthService } from './authService';
+import { createSignInService } from './signInService';
 import { createEventService } from './eventService';
 import type { Http } from './http';
 import { createPlanService } from './planService';
@@ -12,7 +12,7 @@ import { createUserService } from './userService';
 
 /** One service for each resource of the API. Each puts what the server confirms into the stores. */
 export const createResources = (http: Http, stores: Stores, session: Session, queryClient: QueryClient) => ({
-  auth: createAuthService(http, stores, session),
+  auth: createSignInService(http, stores, session),
   user: createUserService(http, stores, session),
   accounts: createAccountService(http, stores),
   rules: createRulesService(http, stores),

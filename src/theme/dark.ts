@@ -1,7 +1,7 @@
-import { palette, withAlpha } from './palette';
+import { hues, withAlpha } from './hues';
 import type { Theme, ToneColors } from './types';
 
-const { night, steel, white, black } = palette;
+const { night, steel, white, black } = hues;
 
 const tone = (solid: string, text = solid): ToneColors => ({
   solid,
@@ -29,16 +29,16 @@ export const dark: Theme = {
     onSolid: night[950],
   },
   tones: {
-    accent: tone(palette.sky.bright),
-    gain: tone(palette.green.bright),
-    loss: tone(palette.rose.bright),
-    warning: tone(palette.amber.bright),
+    accent: tone(hues.sky.bright),
+    gain: tone(hues.green.bright),
+    loss: tone(hues.rose.bright),
+    warning: tone(hues.amber.bright),
     neutral: tone(steel[400], steel[300]),
   },
   shadows: {
     card: `0px 6px 18px ${withAlpha(black, 0.4)}`,
     hero: `0px 10px 28px ${withAlpha(black, 0.5)}`,
     floating: `0px 10px 36px ${withAlpha(black, 0.6)}`,
-    glow: `0px 6px 20px ${withAlpha(palette.sky.bright, 0.3)}`,
+    glow: `0px 6px 20px ${withAlpha(hues.sky.bright, 0.3)}`,
   },
 };

@@ -1,7 +1,7 @@
-export { palette, withAlpha } from './palette';
+export { hues, withAlpha } from './hues';
 export { layout, radius, space, type Space } from './scales';
 export { toneOfAmount } from './toneOfAmount';
 export type { Scheme, Theme, Tone } from './types';
 export { fontFiles, fonts, textVariants, type TextVariant } from './typography';
 export { useBreakpoint } from './useBreakpoint';
-export { themes, useTheme } from './useTheme';
+export { themes, useLook } from './useLook';

@@ -1,7 +1,7 @@
-import { paled, palette, withAlpha } from './palette';
+import { paled, hues, withAlpha } from './hues';
 import type { Theme, ToneColors } from './types';
 
-const { night, steel, white } = palette;
+const { night, steel, white } = hues;
 
 // Opaque tints, since a see-through one on a grey well would leave its text too faint.
 const tone = ({ mid, deep }: { mid: string; deep: string }): ToneColors => ({
@@ -30,16 +30,16 @@ export const light: Theme = {
     onSolid: white,
   },
   tones: {
-    accent: tone(palette.sky),
-    gain: tone(palette.green),
-    loss: tone(palette.rose),
-    warning: tone(palette.amber),
+    accent: tone(hues.sky),
+    gain: tone(hues.green),
+    loss: tone(hues.rose),
+    warning: tone(hues.amber),
     neutral: tone({ mid: steel[500], deep: steel[700] }),
   },
   shadows: {
     card: `0px 2px 8px ${withAlpha(steel[900], 0.08)}`,
     hero: `0px 4px 16px ${withAlpha(steel[900], 0.1)}`,
     floating: `0px 4px 20px ${withAlpha(steel[900], 0.14)}`,
-    glow: `0px 4px 16px ${withAlpha(palette.sky.mid, 0.35)}`,
+    glow: `0px 4px 16px ${withAlpha(hues.sky.mid, 0.35)}`,
   },
 };

@@ -1,7 +1,7 @@
 import { DateTime, Duration } from 'luxon';
 import type { Language } from '../../domain/auth';
 import { dec, type DecimalLike } from '../../domain/decimal';
-import { formatMoney, formatNumber } from '../../domain/format';
+import { formatAmount, formatNumber } from '../../domain/format';
 import { readTypedNumber } from '../../domain/typedNumber';
 import { i18n, useLanguage } from '../i18n';
 
@@ -64,10 +64,10 @@ function figuresIn(language: Language) {
 
   return {
     money: orDash((value: DecimalLike, currency: string | null | undefined) =>
-      formatMoney(value, currency ?? null, language),
+      formatAmount(value, currency ?? null, language),
     ),
     signedMoney: orDash((value: DecimalLike, currency: string | null | undefined) =>
-      formatMoney(value, currency ?? null, language, { signed: true }),
+      formatAmount(value, currency ?? null, language, { signed: true }),
     ),
     price: orDash((value: DecimalLike, digits?: number | null) =>
       formatNumber(value, language, { decimals: digits ?? undefined }),

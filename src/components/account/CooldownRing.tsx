@@ -2,14 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CountdownCircleTimer, type ColorFormat } from 'react-native-countdown-circle-timer';
 import { useNow } from '../../hooks/useNow';
-import { useTheme } from '../../theme';
+import { useLook } from '../../theme';
 import { useFormat } from '../../utils/format';
 import { Text } from '../ui';
 
 export function CooldownRing({ since, until }: { since: string; until: string }) {
   const { t } = useTranslation('account');
   const format = useFormat();
-  const { warning } = useTheme().tones;
+  const { warning } = useLook().tones;
   const now = useNow(60_000);
   const secondsFrom = (start: number) => Math.max(0, Math.round((Date.parse(until) - start) / 1000));
 

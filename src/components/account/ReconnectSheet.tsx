@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount, useEdit, useServices } from '../../hooks/data';
 import { FIELD_KINDS } from '../auth';
-import { ConfirmSheet, Field, Text, toast } from '../ui';
+import { ConfirmSheet, TextField, Text, toast } from '../ui';
 
 export interface AccountSheetProps {
   accountId: string;
@@ -52,7 +52,7 @@ export function ReconnectSheet({ accountId, visible, onClose }: AccountSheetProp
       disabled={disabled}
       error={reconnect.disabledReason ?? (reconnect.fields.password ? undefined : reconnect.error)}
     >
-      <Field
+      <TextField
         {...FIELD_KINDS.brokerPassword}
         label={t('reconnect.password')}
         hint={t(account?.needsPassword ? 'reconnect.hintNeeded' : 'reconnect.hintOptional')}

@@ -2,7 +2,7 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import Lock from 'lucide-react-native/icons/lock';
 import Mail from 'lucide-react-native/icons/mail';
 import { Platform } from 'react-native';
-import type { FieldProps } from '../ui';
+import type { TextFieldProps } from '../ui';
 
 /** The keyboard and autofill that each kind of credential needs. */
 export const FIELD_KINDS = {
@@ -22,4 +22,4 @@ export const FIELD_KINDS = {
     autoComplete: Platform.OS === 'web' ? 'new-password' : 'off',
   },
   code: { icon: KeyRound, inputMode: 'numeric', autoComplete: 'one-time-code', autoFocus: true },
-} satisfies Record<string, Partial<FieldProps>>;
+} satisfies Record<string, Partial<TextFieldProps>>;

@@ -1,11 +1,11 @@
 import { StyleSheet } from 'react-native';
-import { space, useBreakpoint, useTheme } from '../../theme';
+import { space, useBreakpoint, useLook } from '../../theme';
 import { IconTile, Row, Text, usePageInsets } from '../ui';
 import { APP_NAME, Mark } from './Mark';
 import { ThemeSwitch } from './QuickSwitches';
 
 export function BrandBar() {
-  const { colors } = useTheme();
+  const { colors } = useLook();
   const { side } = usePageInsets();
   if (useBreakpoint().short) return null;
   return (

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { radius, space, useTheme } from '../../theme';
+import { radius, space, useLook } from '../../theme';
 import { Card, IconTile, Row, Stack, Text, usePageInsets } from '../ui';
 import { Mark } from './Mark';
 
@@ -15,7 +15,7 @@ export interface GateProps {
 
 /** A whole screen with one centred card, for whatever stands between the user and the app. */
 export function Gate({ heading, intro, corner, below, children }: GateProps) {
-  const { colors } = useTheme();
+  const { colors } = useLook();
   const { top, bottom } = useSafeAreaInsets();
   const { gutter } = usePageInsets();
   return (

@@ -1,12 +1,12 @@
 import Svg, { Rect } from 'react-native-svg';
-import { useTheme } from '../../theme';
+import { useLook } from '../../theme';
 import { MARK_CANDLES, MARK_LINE, MARK_SIZE } from './markShapes';
 
 export const APP_NAME = 'Holdline';
 
 /** Fits wherever an icon does. */
 export function Mark({ size = MARK_SIZE }: { size?: number }) {
-  const { colors, tones } = useTheme();
+  const { colors, tones } = useLook();
   // It has more air around it than an icon has.
   const drawn = Math.round(size * 1.45);
   return (

@@ -4,12 +4,12 @@ import Sun from 'lucide-react-native/icons/sun';
 import { useTranslation } from 'react-i18next';
 import { LANGUAGE_NAMES, useLanguage } from '../../i18n';
 import { setPreference } from '../../services/preferences';
-import { useTheme } from '../../theme';
+import { useLook } from '../../theme';
 import { IconButton } from '../ui';
 
 export function ThemeSwitch() {
   const { t } = useTranslation();
-  const { scheme } = useTheme();
+  const { scheme } = useLook();
   const other = scheme === 'dark' ? 'light' : 'dark';
   return (
     <IconButton

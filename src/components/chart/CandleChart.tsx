@@ -11,7 +11,7 @@ import {
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
-import { useTheme } from '../../theme';
+import { useLook } from '../../theme';
 import { chartGestures } from './gestures';
 import { Crosshair } from './layers/Crosshair';
 import { TIME_AXIS_HEIGHT } from './layers/labels';
@@ -87,7 +87,7 @@ interface SurfaceProps {
 
 /** Over the layers, not around them: a browser paints a focus ring again whenever its content slides. */
 const Surface = memo(function Surface({ chart, label, ref }: SurfaceProps) {
-  const { tones } = useTheme();
+  const { tones } = useLook();
   return (
     <View
       ref={ref}
@@ -123,7 +123,7 @@ const Layers = memo(function Layers({
   sheet,
 }: SceneProps & { sheet: Projection }) {
   const { camera } = chart;
-  const { colors } = useTheme();
+  const { colors } = useLook();
   const grid = useMemo(() => gridOf(sheet, digits), [sheet, digits]);
 
   return (

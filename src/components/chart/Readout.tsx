@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
-import { layout, space, useTheme } from '../../theme';
+import { layout, space, useLook } from '../../theme';
 import { useFormat } from '../../utils/format';
 import { Row, Text } from '../ui';
 import type { Chart } from './model/chart';
@@ -23,7 +23,7 @@ interface ReadoutProps {
 /** The candle under the crosshair, or else the newest. */
 export const Readout = memo(function Readout({ chart, digits, account }: ReadoutProps) {
   const { t } = useTranslation('chart');
-  const { colors } = useTheme();
+  const { colors } = useLook();
   const wide = useWindowDimensions().width >= layout.column;
   const format = useFormat();
   const timeOf = useSlotTime();

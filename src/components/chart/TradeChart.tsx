@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import type { Trade } from '../../../domain/trade';
 import { useErrorText } from '../../i18n';
-import { useTheme } from '../../theme';
+import { useLook } from '../../theme';
 import { useFormat } from '../../utils/format';
 import { LoadingView, Notice, Row, Stack, Text } from '../ui';
 import { CandleLayer } from './layers/CandleLayer';
@@ -60,7 +60,7 @@ export function TradeChart({ trade }: { trade: Trade }) {
 
 function Plot({ trade, series, width }: { trade: Trade; series: Series; width: number }) {
   const { t } = useTranslation('chart');
-  const { tones } = useTheme();
+  const { tones } = useLook();
   const { digits, symbol } = trade;
   const axisWidth = widthOfLabel(useFormat().price(trade.filledClose, digits));
   const view = projectTrade(series, trade, { width: width - axisWidth, height: HEIGHT - TIME_AXIS_HEIGHT });
@@ -97,7 +97,7 @@ function Plot({ trade, series, width }: { trade: Trade; series: Series; width: n
 
 function Legend({ trade }: { trade: Trade }) {
   const { t } = useTranslation('chart');
-  const { colors, tones } = useTheme();
+  const { colors, tones } = useLook();
   return (
     <Row wrap gap="md">
       {trade.filledOpen !== null && (

@@ -4,7 +4,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useAccount } from '../../hooks/data';
-import { radius, space, useTheme } from '../../theme';
+import { radius, space, useLook } from '../../theme';
 import { lastLockEnd } from '../../utils/accountStanding';
 import {
   AccountFigures,
@@ -34,7 +34,7 @@ function LockEnd({ accountId }: { accountId: string }) {
 
 function OpenPositions({ accountId }: { accountId: string }) {
   const { t } = useTranslation('account');
-  const { colors } = useTheme();
+  const { colors } = useLook();
   const open = useAccount(accountId, ({ equity, positions }) => {
     if (equity === null) return undefined;
     return {

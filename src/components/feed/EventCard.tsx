@@ -18,7 +18,7 @@ import type { EventType, RiskEvent } from '../../../domain/events/catalogue';
 import { wordEvent } from '../../../domain/events/wording';
 import { useAccount } from '../../hooks/data';
 import { useLanguage } from '../../i18n';
-import { space, toneOfAmount, useTheme, type Tone } from '../../theme';
+import { space, toneOfAmount, useLook, type Tone } from '../../theme';
 import type { EventEntry } from '../../utils/feedRows';
 import { useFormat } from '../../utils/format';
 import { Badge, Card, IconTile, Row, Stack, Text, type Icon } from '../ui';
@@ -74,7 +74,7 @@ export function EventCard({ entry }: { entry: EventEntry }) {
   const { t } = useTranslation('feed');
   const format = useFormat();
   const navigation = useNavigation();
-  const { colors } = useTheme();
+  const { colors } = useLook();
   const { event } = entry;
   const { accountId } = event;
   const label = useAccount(accountId, (account) => account.label);

@@ -3,7 +3,7 @@ import { DateTime } from 'luxon';
 import { useTranslation } from 'react-i18next';
 import { Linking, Platform, StyleSheet } from 'react-native';
 import { useLanguage } from '../../i18n';
-import { layout, radius, space, useTheme, type Tone } from '../../theme';
+import { layout, radius, space, useLook, type Tone } from '../../theme';
 import { Text, Touchable } from '../ui';
 
 interface SourceLinkProps {
@@ -15,7 +15,7 @@ interface SourceLinkProps {
 
 export function SourceLink({ url, checkedOn, tone = 'accent' }: SourceLinkProps) {
   const { t } = useTranslation('firm');
-  const { tones } = useTheme();
+  const { tones } = useLook();
   const date = DateTime.fromISO(checkedOn, { locale: useLanguage() }).toLocaleString({
     month: 'short',
     year: 'numeric',

@@ -4,7 +4,7 @@ import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import Svg, { Circle, Defs, Line, LinearGradient, Path, Stop } from 'react-native-svg';
 import type { TradeTotals } from '../../../domain/trade';
 import { usePnlCurve } from '../../hooks/history/usePnlCurve';
-import { space, toneOfAmount, useBreakpoint, useTheme } from '../../theme';
+import { space, toneOfAmount, useBreakpoint, useLook } from '../../theme';
 import { useFormat } from '../../utils/format';
 import { Row, Stack, Text } from '../ui';
 
@@ -13,7 +13,7 @@ const LABEL_HEIGHT = 15;
 /** Cumulative P&L, green above zero and red below. A touch reads out the nearest point. */
 export function PnlCurve({ totals: { curve, currency, netPnl } }: { totals: TradeTotals }) {
   const { t } = useTranslation('history');
-  const { colors, tones } = useTheme();
+  const { colors, tones } = useLook();
   const format = useFormat();
   const id = useId();
   const height = useBreakpoint().wide ? 150 : 104;

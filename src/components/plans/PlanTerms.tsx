@@ -6,7 +6,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { ExitPlan } from '../../../domain/plans/schema';
-import { space, useTheme, type Tone } from '../../theme';
+import { space, useLook, type Tone } from '../../theme';
 import { Row, Stack, Text, type Icon } from '../ui';
 import { LEVEL_TONES, usePlanWording } from './usePlanWording';
 
@@ -19,7 +19,7 @@ interface TermProps {
 }
 
 function Term({ icon: Glyph, tone, text, share, happened }: TermProps) {
-  const { solid } = useTheme().tones[tone];
+  const { solid } = useLook().tones[tone];
   return (
     <Row role="listitem" accessible>
       <Glyph size={15} color={solid} strokeWidth={2.4} />

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { SaveControls } from '../../hooks/rules/useRulesSave';
 import { DiscardSheet } from '../../navigation/useLeaveGuard';
-import { space, useTheme } from '../../theme';
+import { space, useLook } from '../../theme';
 import { Button, Row, Stack, Text, usePageInsets } from '../ui';
 
 /** Stays at the foot of the tab, so that Save is in reach from any field. */
 export function SaveBar({ children }: { children: ReactNode }) {
-  const { colors } = useTheme();
+  const { colors } = useLook();
   const { side, bottom } = usePageInsets();
   return (
     <Stack

@@ -2,13 +2,13 @@ import type { ComponentProps } from 'react';
 import { useController, useFormContext, type FieldPathByValue } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import type { RulesDraft } from '../../utils/rulesDraft';
-import { ChipRow, FieldFrame, FormField, ToggleRow, type FieldProps } from '../ui';
+import { ChipRow, FieldFrame, FormField, ToggleRow, type TextFieldProps } from '../ui';
 
 /** The kinds of control in the rules form, each bound to it by name. */
 
 type TextPath = FieldPathByValue<RulesDraft, string>;
 
-export function NumberField(props: Omit<FieldProps, 'value' | 'ref'> & { name: TextPath }) {
+export function NumberField(props: Omit<TextFieldProps, 'value' | 'ref'> & { name: TextPath }) {
   const { control } = useFormContext<RulesDraft>();
   return (
     <FormField control={control} inputMode="decimal" autoComplete="off" autoCorrect={false} {...props} />

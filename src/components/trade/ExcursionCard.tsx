@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { Trade } from '../../../domain/trade';
-import { toneOfAmount, useTheme } from '../../theme';
+import { toneOfAmount, useLook } from '../../theme';
 import { useFormat } from '../../utils/format';
 import { wordLeftBehind, wordPips } from '../../utils/tradeWording';
 import { Badge, Card, Row, Stack, Text } from '../ui';
@@ -8,7 +8,7 @@ import { RangeBar } from './RangeBar';
 
 export function ExcursionCard({ trade }: { trade: Trade }) {
   const { t } = useTranslation(['trade', 'common']);
-  const { colors, tones } = useTheme();
+  const { colors, tones } = useLook();
   const format = useFormat();
   const { mfePips, maePips, capturedPct } = trade;
   const kept = capturedPct && t('kept', { share: format.percent(capturedPct) });

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { radius, useTheme, type Tone } from '../../theme';
+import { radius, useLook, type Tone } from '../../theme';
 import type { Icon } from './icon';
 import { Text } from './Text';
 
@@ -11,7 +11,7 @@ interface BadgeProps {
 }
 
 export function Badge({ label, tone = 'neutral', dot, icon: Glyph }: BadgeProps) {
-  const { tint, edge, text } = useTheme().tones[tone];
+  const { tint, edge, text } = useLook().tones[tone];
   return (
     <View style={[styles.badge, { backgroundColor: tint, borderColor: edge }]}>
       {dot && <Dot tone={tone} size={6} />}
@@ -25,7 +25,7 @@ export function Badge({ label, tone = 'neutral', dot, icon: Glyph }: BadgeProps)
 
 /** Give it a label wherever no text beside it says the same. */
 export function Dot({ tone, label, size = 8 }: { tone: Tone; label?: string; size?: number }) {
-  const { solid } = useTheme().tones[tone];
+  const { solid } = useLook().tones[tone];
   return (
     <View
       {...(label !== undefined && { accessible: true, role: 'img', 'aria-label': label })}

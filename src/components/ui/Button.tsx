@@ -1,5 +1,5 @@
 import { ActivityIndicator, StyleSheet, type ViewStyle } from 'react-native';
-import { layout, radius, space, useTheme, type Theme, type Tone } from '../../theme';
+import { layout, radius, space, useLook, type Theme, type Tone } from '../../theme';
 import type { Icon } from './icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -51,7 +51,7 @@ export function Button({
   style,
   ...rest
 }: ButtonProps) {
-  const theme = useTheme();
+  const theme = useLook();
   const { color, ...surface } = lookOf(variant, tone, theme);
   return (
     <Touchable

@@ -1,5 +1,5 @@
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { radius, space, useBreakpoint, useTheme, type Tone } from '../../theme';
+import { radius, space, useBreakpoint, useLook, type Tone } from '../../theme';
 import { Touchable } from './Touchable';
 
 interface CardProps extends ViewProps {
@@ -11,7 +11,7 @@ interface CardProps extends ViewProps {
 }
 
 export function Card({ variant = 'plain', tone, padding = 'full', onPress, style, ...rest }: CardProps) {
-  const { colors, tones, shadows } = useTheme();
+  const { colors, tones, shadows } = useLook();
   const { narrow } = useBreakpoint();
   const surface = [
     styles.card,
@@ -36,7 +36,7 @@ export function HeroCard({ tone = 'accent', ...rest }: Omit<CardProps, 'variant'
 }
 
 export function Well({ style, ...rest }: ViewProps) {
-  const { colors } = useTheme();
+  const { colors } = useLook();
   return (
     <View
       {...rest}

@@ -1,5 +1,5 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { layout, radius, space, useTheme, type Tone } from '../../theme';
+import { layout, radius, space, useLook, type Tone } from '../../theme';
 import type { Icon } from './icon';
 import type { ChoiceProps } from './Segmented';
 import { Text } from './Text';
@@ -16,7 +16,7 @@ interface ChipProps {
 }
 
 export function Chip({ label, selected, icon: Glyph, tone = 'accent', role = 'button', ...rest }: ChipProps) {
-  const { colors, tones } = useTheme();
+  const { colors, tones } = useLook();
   const { strongTint, edge, text } = tones[tone];
   return (
     <Touchable

@@ -1,7 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useId } from 'react';
 import { StyleSheet } from 'react-native';
-import { useTheme } from '../../theme';
+import { useLook } from '../../theme';
 import { FIELD_TEXT, FieldFrame, useFieldBox, type FieldLabels } from './FieldFrame';
 import type { Icon } from './icon';
 import { Text } from './Text';
@@ -24,7 +24,7 @@ export function FieldButton({
   disabled,
   ...labels
 }: FieldButtonProps) {
-  const { colors } = useTheme();
+  const { colors } = useLook();
   const box = useFieldBox(labels);
   const valueId = useId();
   return (

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { fonts, radius, space, useTheme } from '../../theme';
+import { fonts, radius, space, useLook } from '../../theme';
 import { Stack } from './Stack';
 import { Text } from './Text';
 
@@ -53,7 +53,7 @@ export const FIELD_TEXT = { fontFamily: fonts.medium, fontSize: 16 } as const;
 
 /** The well that every kind of field sits in. */
 export function useFieldBox({ error, focused }: { error?: string; focused?: boolean }): StyleProp<ViewStyle> {
-  const { colors, tones } = useTheme();
+  const { colors, tones } = useLook();
   const { solid, strongTint } = tones[error ? 'loss' : 'accent'];
   return [
     styles.box,

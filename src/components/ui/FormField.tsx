@@ -1,8 +1,8 @@
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { useProblemText } from '../../i18n';
-import { Field, type FieldProps } from './Field';
+import { TextField, type TextFieldProps } from './TextField';
 
-interface FormFieldProps<Values extends FieldValues, Output> extends Omit<FieldProps, 'value' | 'ref'> {
+interface FormFieldProps<Values extends FieldValues, Output> extends Omit<TextFieldProps, 'value' | 'ref'> {
   control: Control<Values, unknown, Output>;
   name: FieldPath<Values>;
 }
@@ -22,7 +22,7 @@ export function FormField<Values extends FieldValues, Output = Values>({
     fieldState,
   } = useController({ control, name });
   return (
-    <Field
+    <TextField
       {...rest}
       ref={ref}
       value={String(value ?? '')}

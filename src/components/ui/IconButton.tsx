@@ -1,5 +1,5 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { layout, radius, space, useTheme, type Tone } from '../../theme';
+import { layout, radius, space, useLook, type Tone } from '../../theme';
 import type { Icon } from './icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -29,7 +29,7 @@ export function IconButton({
   disabled,
   busy,
 }: IconButtonProps) {
-  const { colors, tones } = useTheme();
+  const { colors, tones } = useLook();
   const shade = tone ?? (selected ? 'accent' : 'neutral');
   const { text, strongTint, edge } = tones[shade];
   return (
@@ -63,7 +63,7 @@ export function IconButton({
 }
 
 export function FloatingAction({ icon: Glyph, label, onPress, disabled }: IconAction) {
-  const { colors, tones, shadows } = useTheme();
+  const { colors, tones, shadows } = useLook();
   return (
     <Touchable
       aria-label={label}

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { radius, useTheme, type Tone } from '../../theme';
+import { radius, useLook, type Tone } from '../../theme';
 import type { Icon } from './icon';
 
 interface IconTileProps {
@@ -10,7 +10,7 @@ interface IconTileProps {
 }
 
 export function IconTile({ icon: Glyph, tone = 'accent', size = 40, round }: IconTileProps) {
-  const { tint, strongTint, text } = useTheme().tones[tone];
+  const { tint, strongTint, text } = useLook().tones[tone];
   return (
     <View
       aria-hidden

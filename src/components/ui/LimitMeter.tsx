@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { radius, useTheme, type Tone } from '../../theme';
+import { radius, useLook, type Tone } from '../../theme';
 
 interface LimitMeterProps {
   /** Read out by screen readers, as is `valueText`. */
@@ -15,7 +15,7 @@ export function toneOfUsage(usedPct: number): Tone {
 }
 
 export function LimitMeter({ label, usedPct, tone = toneOfUsage(usedPct), valueText }: LimitMeterProps) {
-  const { tones } = useTheme();
+  const { tones } = useLook();
   const filled = Math.min(100, Math.max(0, usedPct));
   return (
     <View

@@ -1,7 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Children, Fragment, isValidElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { layout, radius, space, useTheme, type Tone } from '../../theme';
+import { layout, radius, space, useLook, type Tone } from '../../theme';
 import { Card } from './Card';
 import type { Icon } from './icon';
 import { IconTile } from './IconTile';
@@ -20,7 +20,7 @@ export interface ListRowProps {
 }
 
 export function ListRow({ title, detail, icon, tone, trailing, onPress, disabled }: ListRowProps) {
-  const { colors } = useTheme();
+  const { colors } = useLook();
   const row = (
     <Row gap="md" style={styles.row}>
       {icon && <IconTile icon={icon} tone={tone} />}

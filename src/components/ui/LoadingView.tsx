@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { space, useTheme } from '../../theme';
+import { space, useLook } from '../../theme';
 import { Stack } from './Stack';
 import { Text } from './Text';
 
 export function LoadingView({ label }: { label?: string }) {
   const { t } = useTranslation();
-  const { tones } = useTheme();
+  const { tones } = useLook();
   const text = label ?? t('loading');
   return (
     <Stack

@@ -6,7 +6,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 import { useLanguage } from '../../i18n';
-import { useTheme } from '../../theme';
+import { useLook } from '../../theme';
 import { useFormat } from '../../utils/format';
 import { Button } from './Button';
 import { FieldButton } from './FieldButton';
@@ -20,7 +20,7 @@ const PLAIN_DAY = '2021-01-20';
 
 export function MomentInput({ mode, value, onChange, ...field }: MomentInputProps) {
   const { t } = useTranslation();
-  const { scheme, tones } = useTheme();
+  const { scheme, tones } = useLook();
   const language = useLanguage();
   const format = useFormat();
   const [draft, setDraft] = useState<Date | null>(null);

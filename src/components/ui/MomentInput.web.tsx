@@ -1,11 +1,11 @@
 import { useId, useState, type CSSProperties } from 'react';
 import { View } from 'react-native';
-import { useTheme } from '../../theme';
+import { useLook } from '../../theme';
 import { FIELD_TEXT, FieldFrame, useFieldBox } from './FieldFrame';
 import type { MomentInputProps } from './MomentFields';
 
 export function MomentInput({ mode, value, onChange, disabled, ...labels }: MomentInputProps) {
-  const { colors } = useTheme();
+  const { colors } = useLook();
   const [focused, setFocused] = useState(false);
   const box = useFieldBox({ error: labels.error, focused });
   const noteId = useId();

@@ -4,7 +4,7 @@ import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { radius, space, useTheme, type Tone } from '../../theme';
+import { radius, space, useLook, type Tone } from '../../theme';
 import { Button, type Action } from './Button';
 import type { Icon } from './icon';
 import { Row, Stack } from './Stack';
@@ -28,7 +28,7 @@ interface NoticeProps {
 }
 
 export function Notice({ message, title, tone = 'accent', icon, action, children }: NoticeProps) {
-  const { colors, tones } = useTheme();
+  const { colors, tones } = useLook();
   const { tint, edge, text } = tones[tone];
   const Glyph = icon ?? TONE_ICONS[tone];
   return (

@@ -1,7 +1,7 @@
 import { createContext, use, useMemo, useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { space, useTheme } from '../../theme';
+import { space, useLook } from '../../theme';
 import { PageLayoutContext, PageScroll, usePageInsets, type PageLayout } from './PageScroll';
 import { PageTitle, type PageTitleProps } from './PageTitle';
 import { Stack } from './Stack';
@@ -61,7 +61,7 @@ function PageFrame({
   ...title
 }: PageProps & { barRoom: number }) {
   const { header, banner } = use(PageChromeContext);
-  const { colors } = useTheme();
+  const { colors } = useLook();
   const { top } = useSafeAreaInsets();
   const { side, gutter } = usePageInsets();
   // Beside the column where there is room, so that it covers nothing.

@@ -8,7 +8,7 @@ import {
   type ScrollViewProps,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { layout, space, useBreakpoint, useTheme } from '../../theme';
+import { layout, space, useBreakpoint, useLook } from '../../theme';
 
 export interface PageLayout {
   width: 'column' | 'full';
@@ -32,7 +32,7 @@ export function usePageInsets() {
 /** Makes any scroll view or list the body of its page. */
 export function usePageScrollProps() {
   const { refresh } = use(PageLayoutContext);
-  const { colors, tones } = useTheme();
+  const { colors, tones } = useLook();
   const { side, bottom } = usePageInsets();
   return {
     contentContainerStyle: {

@@ -3,8 +3,8 @@ import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { layout, radius, space, useTheme } from '../../theme';
-import { Field } from './Field';
+import { layout, radius, space, useLook } from '../../theme';
+import { TextField } from './TextField';
 import { LoadingView } from './LoadingView';
 import { Sheet } from './Sheet';
 import { Stack } from './Stack';
@@ -64,7 +64,7 @@ function OpenPicker<Value>({
   emptyText,
 }: PickerSheetProps<Value>) {
   const { t } = useTranslation();
-  const { accent } = useTheme().tones;
+  const { accent } = useLook().tones;
   const [query, setQuery] = useState('');
 
   const found = onSearch ? options : matching(options, query);
@@ -82,7 +82,7 @@ function OpenPicker<Value>({
   };
 
   const searchField = searchable && (
-    <Field
+    <TextField
       label={t('search')}
       placeholder={t('search')}
       hideLabel

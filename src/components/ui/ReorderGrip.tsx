@@ -3,7 +3,7 @@ import type { KeyboardEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { GestureDetector, type PanGesture } from 'react-native-gesture-handler';
-import { layout, radius, useTheme } from '../../theme';
+import { layout, radius, useLook } from '../../theme';
 import { Touchable } from './Touchable';
 
 interface ReorderGripProps {
@@ -18,7 +18,7 @@ const STEPS: Record<string, number> = { ArrowUp: -1, ArrowDown: 1 };
 
 export function ReorderGrip({ name, drag, disabled, onStep, onPress }: ReorderGripProps) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors } = useLook();
 
   const stepOnArrow = (event: KeyboardEvent) => {
     const step = STEPS[event.key];

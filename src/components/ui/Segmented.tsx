@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { layout, radius, useBreakpoint, useTheme, type Tone } from '../../theme';
+import { layout, radius, useBreakpoint, useLook, type Tone } from '../../theme';
 import type { Icon } from './icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -21,7 +21,7 @@ export function Segmented<Value>({
   disabled,
   role = 'radio',
 }: ChoiceProps<Value> & { role?: 'radio' | 'tab' }) {
-  const { colors, tones } = useTheme();
+  const { colors, tones } = useLook();
   const { narrow } = useBreakpoint();
   return (
     <View

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { layout, radius, space, useBreakpoint, useTheme } from '../../theme';
+import { layout, radius, space, useBreakpoint, useLook } from '../../theme';
 import { Concealable } from './Concealable';
 import { IconButton } from './IconButton';
 import { SectionHeading } from './SectionHeading';
@@ -35,7 +35,7 @@ export function Sheet(props: SheetProps) {
 
 function OpenSheet({ onClose, title, subtitle, pinned, footer, children }: SheetProps) {
   const { t } = useTranslation();
-  const { colors, shadows } = useTheme();
+  const { colors, shadows } = useLook();
   const { wide } = useBreakpoint();
   const { bottom } = useSafeAreaInsets();
   // The modal itself does not animate: iOS would refuse to open a sheet while the last one fades out.

@@ -1,5 +1,5 @@
 import { StyleSheet, View, type FlexStyle, type ViewProps } from 'react-native';
-import { space, useTheme, type Space } from '../../theme';
+import { space, useLook, type Space } from '../../theme';
 
 interface StackProps extends ViewProps {
   gap?: Space;
@@ -28,7 +28,7 @@ export function Row({ gap = 'sm', align = 'center', style, ...rest }: StackProps
 }
 
 export function Divider() {
-  const { colors } = useTheme();
+  const { colors } = useLook();
   return <View style={[styles.divider, { backgroundColor: colors.lineFaint }]} />;
 }
 

@@ -1,5 +1,5 @@
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
-import { fonts, textVariants, useTheme, type TextVariant, type Tone } from '../../theme';
+import { fonts, textVariants, useLook, type TextVariant, type Tone } from '../../theme';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -23,7 +23,7 @@ export function Text({
   style,
   ...rest
 }: TextProps) {
-  const { colors, tones } = useTheme();
+  const { colors, tones } = useLook();
   const color = tone === 'main' ? colors.text : tone === 'muted' ? colors.textMuted : tones[tone].text;
   return (
     <NativeText

@@ -3,7 +3,7 @@ import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
-import { layout, radius, space, useTheme, type Tone } from '../../theme';
+import { layout, radius, space, useLook, type Tone } from '../../theme';
 import { TONE_ICONS } from './Notice';
 import { Text } from './Text';
 
@@ -13,17 +13,17 @@ interface Message {
   stayMs: number;
 }
 
-const useToast = create<{ message: Message | null }>(() => ({ message: null }));
+const useShownToast = create<{ message: Message | null }>(() => ({ message: null }));
 
 const show = (tone: Tone, stayMs: number) => (text: string) =>
-  useToast.setState({ message: { text, tone, stayMs } });
-const dismiss = () => useToast.setState({ message: null });
+  useShownToast.setState({ message: { text, tone, stayMs } });
+const dismiss = () => useShownToast.setState({ message: null });
 
 /** One at a time: a new toast replaces the last. */
 export const toast = { success: show('gain', 3000), info: show('accent', 3000), error: show('loss', 5000) };
 
 export function ToastHost() {
-  const message = useToast((state) => state.message);
+  const message = useShownToast((state) => state.message);
   const { top } = useSafeAreaInsets();
   useEffect(() => dismiss, []);
   return (
@@ -34,7 +34,7 @@ export function ToastHost() {
 }
 
 function Toast({ message }: { message: Message }) {
-  const { colors, tones, shadows } = useTheme();
+  const { colors, tones, shadows } = useLook();
   const { solid, text } = tones[message.tone];
   const Glyph = TONE_ICONS[message.tone];
 

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
-import { layout, palette, radius, useTheme } from '../../theme';
+import { layout, hues, radius, useLook } from '../../theme';
 import { ListRow, type ListRowProps } from './ListRow';
 import { Touchable } from './Touchable';
 
@@ -14,7 +14,7 @@ const KNOB = 22;
 const TRAVEL = 18;
 
 function Track({ value: on, disabled }: Omit<SwitchState, 'onChange'>) {
-  const { colors, tones } = useTheme();
+  const { colors, tones } = useLook();
   const slide = useAnimatedStyle(() => ({
     transform: [{ translateX: withTiming(on ? TRAVEL : 0, { duration: 180 }) }],
   }));
@@ -54,5 +54,5 @@ const styles = StyleSheet.create({
   // Only the track dims, since the words may say why the switch is disabled.
   target: { opacity: 1, minHeight: layout.touch, justifyContent: 'center', borderRadius: radius.tile },
   track: { width: KNOB + TRAVEL + 6, padding: 3, borderRadius: radius.pill },
-  knob: { width: KNOB, height: KNOB, borderRadius: radius.pill, backgroundColor: palette.white },
+  knob: { width: KNOB, height: KNOB, borderRadius: radius.pill, backgroundColor: hues.white },
 });

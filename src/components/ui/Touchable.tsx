@@ -8,7 +8,7 @@ import {
   type View,
   type ViewStyle,
 } from 'react-native';
-import { useTheme } from '../../theme';
+import { useLook } from '../../theme';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress?: () => void;
@@ -17,7 +17,7 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'
 }
 
 export function Touchable({ role = 'button', disabled, onPress, style, ...rest }: TouchableProps) {
-  const { scheme, tones } = useTheme();
+  const { scheme, tones } = useLook();
 
   // A browser presses only buttons with Space, but people expect it of switches, radios and tabs too.
   const pressOnSpace = (event: KeyboardEvent) => {

@@ -5,7 +5,7 @@ export { Chip, ChipRow } from './ChipRow';
 export { Concealable, CoverContext } from './Concealable';
 export { ConfirmSheet, type ConfirmSheetProps } from './ConfirmSheet';
 export { EmptyState } from './EmptyState';
-export { Field, type FieldProps } from './Field';
+export { TextField, type TextFieldProps } from './TextField';
 export { FieldButton } from './FieldButton';
 export { FieldFrame } from './FieldFrame';
 export { Figure } from './Figure';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Timeframe } from '../../../domain/market';
 import { EmptyState, Notice } from '../../components/ui';
-import { space, useTheme } from '../../theme';
+import { space, useLook } from '../../theme';
 import { ChartFrame } from './ChartFrame';
 import { ChartFailure, ChartLoading } from './ChartStates';
 import { ChartToolbar } from './ChartToolbar';
@@ -23,7 +23,7 @@ interface ChartCardProps {
 /** One symbol on one timeframe. Give it a new key for another. */
 export function ChartCard({ source, timeframe, book }: ChartCardProps) {
   const { t } = useTranslation(['chart', 'common']);
-  const { colors } = useTheme();
+  const { colors } = useLook();
   const { firstSeries, error, retry } = useCandles(source, timeframe, useIsFocused());
   const drawings = useDrawings(book, source.symbol.digits);
 

@@ -12,7 +12,7 @@ import type { Chart } from '../../components/chart/model/chart';
 import { outcomeOf } from '../../components/chart/model/tradeMarks';
 import { showsLatest } from '../../components/chart/model/viewport';
 import { Badge, Button, IconButton } from '../../components/ui';
-import { radius, space, useTheme } from '../../theme';
+import { radius, space, useLook } from '../../theme';
 import { useFormat } from '../../utils/format';
 
 interface FloatingControlsProps {
@@ -108,7 +108,7 @@ function TradeLink({ trade }: { trade: Trade }) {
 
 /** Keeps candles from showing through a tinted control. */
 function Backed({ corner = radius.pill, children }: { corner?: number; children: ReactNode }) {
-  return <View style={{ borderRadius: corner, backgroundColor: useTheme().colors.card }}>{children}</View>;
+  return <View style={{ borderRadius: corner, backgroundColor: useLook().colors.card }}>{children}</View>;
 }
 
 const styles = StyleSheet.create({

@@ -2,11 +2,11 @@ import Search from 'lucide-react-native/icons/search';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Text, Touchable } from '../../components/ui';
-import { layout, radius, space, useTheme } from '../../theme';
+import { layout, radius, space, useLook } from '../../theme';
 
 export function SymbolButton({ symbol, ...press }: { symbol: string; disabled: boolean; onPress(): void }) {
   const { t } = useTranslation('chart');
-  const { colors, tones } = useTheme();
+  const { colors, tones } = useLook();
   return (
     <Touchable
       aria-label={t('symbol.change', { symbol })}

@@ -4,14 +4,14 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDebounce } from 'use-debounce';
-import { Chip, FormField, Row, Stack, type FieldProps } from '../../components/ui';
+import { Chip, FormField, Row, Stack, type TextFieldProps } from '../../components/ui';
 import { useServices } from '../../hooks/data';
 import type { ConnectDraft } from './useConnectForm';
 
 const TYPING_PAUSE_MS = 200;
 const MOST_SUGGESTIONS = 6;
 
-export function ServerField(props: Pick<FieldProps, 'disabled' | 'onSubmitEditing'>) {
+export function ServerField(props: Pick<TextFieldProps, 'disabled' | 'onSubmitEditing'>) {
   const { t } = useTranslation('connect');
   const { accounts } = useServices();
   const { control, setValue, setFocus } = useFormContext<ConnectDraft>();

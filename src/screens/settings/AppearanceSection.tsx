@@ -5,12 +5,12 @@ import { LANGUAGES, type Language, type User } from '../../../domain/auth';
 import { Card, FieldFrame, SectionHeading, Segmented, Stack } from '../../components/ui';
 import { LANGUAGE_NAMES, useLanguage } from '../../i18n';
 import { setPreference } from '../../services/preferences';
-import { useTheme, type Scheme } from '../../theme';
+import { useLook, type Scheme } from '../../theme';
 import { useUserChange } from './useUserChange';
 
 export function AppearanceSection({ user }: { user: User }) {
   const { t } = useTranslation('settings', { keyPrefix: 'appearance' });
-  const { scheme } = useTheme();
+  const { scheme } = useLook();
   const language = useLanguage();
   const { change, offline } = useUserChange();
 

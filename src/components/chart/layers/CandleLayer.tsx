@@ -1,14 +1,14 @@
 import { memo } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { G, Path } from 'react-native-svg';
-import { useTheme } from '../../../theme';
+import { useLook } from '../../../theme';
 import { candlePathsOf } from '../model/candlePaths';
 import { pathOfBox } from '../model/geometry';
 import type { Grid } from '../model/grid';
 import type { Projection } from '../model/projection';
 
 export const CandleLayer = memo(function CandleLayer({ sheet, grid }: { sheet: Projection; grid: Grid }) {
-  const { colors, tones } = useTheme();
+  const { colors, tones } = useLook();
   const pixelRatio = useWindowDimensions().scale;
   const { rising, falling } = candlePathsOf(sheet, pixelRatio);
   const lines = [

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useStore } from 'zustand';
-import { useTheme } from '../../../theme';
+import { useLook } from '../../../theme';
 import type { Camera } from '../model/camera';
 import type { Chart } from '../model/chart';
 import { clamp, type Point, type Size } from '../model/geometry';
@@ -17,7 +17,7 @@ const Hair = memo(function Hair({ width, height }: Size) {
     <Svg width={width} height={height}>
       <Path
         d={width > height ? `M0 0.5H${width}` : `M0.5 0V${height}`}
-        stroke={useTheme().colors.textMuted}
+        stroke={useLook().colors.textMuted}
         strokeDasharray="4 4"
       />
     </Svg>
@@ -30,7 +30,7 @@ export function Crosshair({ chart, digits }: { chart: Chart; digits: number }) {
 }
 
 function Hairs({ camera, at, digits }: { camera: Camera; at: Point; digits: number }) {
-  const { colors } = useTheme();
+  const { colors } = useLook();
   const view = useStore(camera.store, (state) => state.view);
   const slot = slotUnder(view, at.x);
   const [x, y] = [Math.round(view.x(slot)), Math.round(at.y)];

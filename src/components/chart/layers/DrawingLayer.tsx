@@ -1,5 +1,5 @@
 import { Circle, Path } from 'react-native-svg';
-import { useTheme } from '../../../theme';
+import { useLook } from '../../../theme';
 import { drawingPathsOf } from '../model/drawingPaths';
 import type { Projection } from '../model/projection';
 import { handlesOf, type Shape } from '../model/shapes';
@@ -12,7 +12,7 @@ interface DrawingLayerProps {
 }
 
 export function DrawingLayer({ sheet, shapes, held }: DrawingLayerProps) {
-  const { colors, tones } = useTheme();
+  const { colors, tones } = useLook();
   if (shapes.length === 0) return null;
   const { lines, fibLevels, fibSpines, fibBands } = drawingPathsOf(shapes, sheet);
   const ink = tones.accent.solid;

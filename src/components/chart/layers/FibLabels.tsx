@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import { space, useTheme, withAlpha } from '../../../theme';
+import { space, useLook, withAlpha } from '../../../theme';
 import { useFormat } from '../../../utils/format';
 import { FIB_LABEL, fibLabelsOf } from '../model/drawingPaths';
 import type { Projection } from '../model/projection';
@@ -13,7 +13,7 @@ const LevelLabel = memo(function LevelLabel({
   price,
   digits,
 }: Record<'ratio' | 'price' | 'digits', number>) {
-  const { colors, tones } = useTheme();
+  const { colors, tones } = useLook();
   const format = useFormat();
   return (
     <Label color={tones.accent.text} style={[styles.label, { backgroundColor: withAlpha(colors.card, 0.8) }]}>

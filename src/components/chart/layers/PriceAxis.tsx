@@ -1,5 +1,5 @@
 import { useStore } from 'zustand';
-import { useTheme } from '../../../theme';
+import { useLook } from '../../../theme';
 import type { Chart } from '../model/chart';
 import type { Projection } from '../model/projection';
 import { axisTops, type Tag } from '../model/rowTops';
@@ -15,7 +15,7 @@ interface AxisContent {
 }
 
 function useAxisLabels({ ticks, tags, digits }: AxisContent) {
-  const { colors, tones } = useTheme();
+  const { colors, tones } = useLook();
   return [
     ...ticks.map((price) => (
       <PriceLabel key={price} price={price} digits={digits} color={colors.textMuted} />

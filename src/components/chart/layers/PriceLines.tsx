@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useStore } from 'zustand';
-import { space, useTheme } from '../../../theme';
+import { space, useLook } from '../../../theme';
 import type { Camera } from '../model/camera';
 import type { Chart, PriceLine } from '../model/chart';
 import { nameTops, ruleTops } from '../model/rowTops';
@@ -21,7 +21,7 @@ const Rule = memo(function Rule({
     <Svg aria-hidden width={width} height={thickness}>
       <Path
         d={`M0 ${thickness / 2}H${width}`}
-        stroke={useTheme().tones[tone].solid}
+        stroke={useLook().tones[tone].solid}
         strokeWidth={thickness}
         strokeDasharray={DASHES[stroke]}
       />
@@ -32,7 +32,7 @@ const Rule = memo(function Rule({
 type NameProps = Omit<PriceLine, 'key'> & { camera: Camera };
 
 const Name = memo(function Name({ camera, price, tone, stroke, label, labelBeyond }: NameProps) {
-  const { colors, tones } = useTheme();
+  const { colors, tones } = useLook();
   const arrow = useStore(
     camera.store,
     ({ view: { prices } }) => labelBeyond && (price > prices[1] ? '↑' : price < prices[0] && '↓'),

@@ -1,7 +1,7 @@
 import { memo, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useLanguage } from '../../../i18n';
-import { fonts, useTheme } from '../../../theme';
+import { fonts, useLook } from '../../../theme';
 import type { TimeTick } from '../model/grid';
 import type { Projection } from '../model/projection';
 import { LABEL_HEIGHT } from '../model/rowTops';
@@ -32,7 +32,7 @@ interface TimeLabelProps {
 }
 
 const TimeLabel = memo(function TimeLabel({ wallTime, formatter, plain }: TimeLabelProps) {
-  const { colors } = useTheme();
+  const { colors } = useLook();
   return (
     <Label color={plain ? colors.textMuted : colors.text} style={[styles.label, !plain && styles.strong]}>
       {formatter.format(wallTime)}

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { Path } from 'react-native-svg';
-import { useTheme } from '../../../theme';
+import { useLook } from '../../../theme';
 import type { Projection } from '../model/projection';
 import { tradePathsOf, type TradeMark } from '../model/tradeMarks';
 
@@ -11,7 +11,7 @@ export const TradeLayer = memo(function TradeLayer({
   sheet: Projection;
   marks: TradeMark[];
 }) {
-  const { colors, tones } = useTheme();
+  const { colors, tones } = useLook();
   if (marks.length === 0) return null;
   const { entries, gain, loss } = tradePathsOf(marks, sheet);
   const link = { fill: 'none', strokeWidth: 1.5, strokeDasharray: '3 3' };

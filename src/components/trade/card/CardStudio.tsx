@@ -6,7 +6,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Trade } from '../../../../domain/trade';
 import { useAccount } from '../../../hooks/data';
 import { useShareFile } from '../../../hooks/history/useShareFile';
-import { radius, useBreakpoint, useTheme } from '../../../theme';
+import { radius, useBreakpoint, useLook } from '../../../theme';
 import { cardFactsOf } from '../../../utils/cardFacts';
 import { useFormat } from '../../../utils/format';
 import { useTradeCandles } from '../../chart/useTradeCandles';
@@ -19,7 +19,7 @@ const WIDEST_PREVIEW = 360;
 /** The page on which a trade's card is chosen, previewed and shared. */
 export function CardStudio({ trade }: { trade: Trade }) {
   const { t } = useTranslation(['trade', 'common']);
-  const { colors, shadows } = useTheme();
+  const { colors, shadows } = useLook();
   const format = useFormat();
   const { wide } = useBreakpoint();
   const column = useWindowDimensions().width - 2 * usePageInsets().side;

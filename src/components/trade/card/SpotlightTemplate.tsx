@@ -1,11 +1,11 @@
 import { use } from 'react';
 import { Circle } from 'react-native-svg';
-import { palette, withAlpha } from '../../../theme';
+import { hues, withAlpha } from '../../../theme';
 import { RangeBar } from '../RangeBar';
 import { Artwork, Box, CARD, CardScale, Ink, sizeToFit, Spread, type TemplateProps } from './canvas';
 import { Figures, Instrument, Signature } from './parts';
 
-const { white } = palette;
+const { white } = hues;
 const MUTED = withAlpha(white, 0.78);
 const RING_RADII = [70, 125, 180, 235];
 const LOOKS = {

@@ -1,5 +1,5 @@
 import { Path } from 'react-native-svg';
-import { palette, themes } from '../../../theme';
+import { hues, themes } from '../../../theme';
 import { Artwork, Box, CARD, Ink, sizeToFit, Spread, type TemplateProps } from './canvas';
 import { Instrument, Signature } from './parts';
 
@@ -28,10 +28,10 @@ export function TicketTemplate({ facts }: TemplateProps) {
     <>
       <Artwork ground={GROUNDS[facts.outcome]}>
         <Path d={outline(PAPER)} transform="translate(0 4)" fill={colors.text} fillOpacity={0.1} />
-        <Path d={outline(PAPER)} fill={palette.white} />
+        <Path d={outline(PAPER)} fill={hues.white} />
         <Path
           d={`M${LEFT + PAPER.padding} ${TEAR}H${RIGHT - PAPER.padding}`}
-          stroke={palette.steel[300]}
+          stroke={hues.steel[300]}
           strokeWidth={1.5}
           strokeDasharray="5 5"
           strokeLinecap="round"
@@ -43,13 +43,7 @@ export function TicketTemplate({ facts }: TemplateProps) {
         marginHorizontal={PAPER.inset + PAPER.padding}
       >
         <Box height={PAPER.stub} alignItems="center" justifyContent="center" gap={3}>
-          <Instrument
-            facts={facts}
-            size={18}
-            color={colors.text}
-            pill={palette.steel[200]}
-            justify="center"
-          />
+          <Instrument facts={facts} size={18} color={colors.text} pill={hues.steel[200]} justify="center" />
           <Ink
             size={sizeToFit(facts.headline, RIGHT - LEFT - 2 * PAPER.padding, 44)}
             weight="heavy"
@@ -65,7 +59,7 @@ export function TicketTemplate({ facts }: TemplateProps) {
         <Box flex={1} paddingVertical={8} justifyContent="space-evenly">
           {[...facts.basics, ...facts.extras].map(({ label, value }) => (
             <Spread key={label}>
-              <Ink size={12} weight="medium" color={palette.steel[600]}>
+              <Ink size={12} weight="medium" color={hues.steel[600]}>
                 {label}
               </Ink>
               <Ink size={13} weight="bold" color={colors.text}>
@@ -76,7 +70,7 @@ export function TicketTemplate({ facts }: TemplateProps) {
         </Box>
       </Box>
       <Spread flex={1} marginHorizontal={PAPER.inset + 2}>
-        <Signature color={colors.text} accent={palette.sky.deep} />
+        <Signature color={colors.text} accent={hues.sky.deep} />
         <Ink size={11} weight="bold" color={colors.text}>
           {facts.date}
         </Ink>

@@ -4,7 +4,7 @@ import type { SymbolSpec } from '../../../../domain/market';
 import { usePlanWording } from '../../../components/plans';
 import {
   Card,
-  Field,
+  TextField,
   Figure,
   LoadingView,
   Notice,
@@ -39,7 +39,7 @@ function SupposedTrade({ lots, entry, symbol }: PlanPreview['supposed'] & { symb
   const offStep = t('ladder.badLots', { step: exact(symbol.volumeStep), least: exact(symbol.volumeMin) });
   return (
     <Row align="flex-start">
-      <Field
+      <TextField
         {...NUMBER_INPUT}
         label={t('ladder.lots')}
         hint={t('ladder.lotsHint')}
@@ -47,7 +47,7 @@ function SupposedTrade({ lots, entry, symbol }: PlanPreview['supposed'] & { symb
         value={lots.text}
         onChangeText={lots.setText}
       />
-      <Field
+      <TextField
         {...NUMBER_INPUT}
         label={t('ladder.entryField')}
         hint={t('ladder.entryHint')}

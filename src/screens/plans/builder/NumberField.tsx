@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { ProblemCode } from '../../../../domain/problems';
 import { usePlanWording } from '../../../components/plans';
-import { FormField, type FieldProps } from '../../../components/ui';
+import { FormField, type TextFieldProps } from '../../../components/ui';
 import { useProblemText } from '../../../i18n';
 import type { PlanForm } from './planForm';
 import type { PlanEditor } from './usePlanEditor';
@@ -17,10 +17,10 @@ export const NUMBER_INPUT = {
   autoComplete: 'off',
   autoCorrect: false,
   containerStyle: styles.share,
-} as const satisfies Partial<FieldProps>;
+} as const satisfies Partial<TextFieldProps>;
 
 interface NumberFieldProps extends Pick<
-  FieldProps,
+  TextFieldProps,
   'label' | 'aria-label' | 'placeholder' | 'hint' | 'disabled' | 'containerStyle'
 > {
   editor: PlanEditor;

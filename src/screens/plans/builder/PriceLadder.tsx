@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Dot, Row, Stack, Text } from '../../../components/ui';
-import { radius, space, useTheme } from '../../../theme';
+import { radius, space, useLook } from '../../../theme';
 import type { LadderStep } from './useLadderSteps';
 
 function Step({ step, first, last }: { step: LadderStep; first: boolean; last: boolean }) {
-  const { colors, tones } = useTheme();
+  const { colors, tones } = useLook();
   const { price, name, tone, money, lots, weight, notes = [], isEntry } = step;
   const rail = { backgroundColor: colors.lineFirm };
   return (

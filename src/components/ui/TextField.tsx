@@ -3,13 +3,13 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useEffect, useId, useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
-import { layout, radius, space, useTheme } from '../../theme';
+import { layout, radius, space, useLook } from '../../theme';
 import { FIELD_TEXT, FieldFrame, useFieldBox, type FieldLabels } from './FieldFrame';
 import type { Icon } from './icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-export interface FieldProps extends FieldLabels, TextInputProps {
+export interface TextFieldProps extends FieldLabels, TextInputProps {
   icon?: Icon;
   suffix?: ReactNode;
   /** A password: hidden, with a button that reveals it. */
@@ -18,7 +18,7 @@ export interface FieldProps extends FieldLabels, TextInputProps {
   ref?: Ref<TextInput>;
 }
 
-export function Field({
+export function TextField({
   label,
   hideLabel,
   hint,
@@ -34,9 +34,9 @@ export function Field({
   onBlur,
   style,
   ...input
-}: FieldProps) {
+}: TextFieldProps) {
   const { t } = useTranslation();
-  const { colors, tones } = useTheme();
+  const { colors, tones } = useLook();
   const [focused, setFocused] = useState(false);
   const [revealed, setRevealed] = useState(false);
   const box = useFieldBox({ error, focused });

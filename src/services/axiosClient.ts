@@ -8,7 +8,7 @@ function toApiError(error: unknown): unknown {
   return ApiError.unanswered(error.code === 'ETIMEDOUT' ? 'request_timeout' : 'network');
 }
 
-export function createApiClient(origin: string): ApiClient {
+export function createAxiosClient(origin: string): ApiClient {
   const client = axios.create({ baseURL: `${origin}/api`, transitional: { clarifyTimeoutError: true } });
   return {
     async send<Answer>({ method, path, query, body, token, timeoutMs, signal }: ApiRequest) {

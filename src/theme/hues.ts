@@ -1,4 +1,4 @@
-export const palette = {
+export const hues = {
   white: '#FFFFFF',
   black: '#000000',
   night: { 950: '#070B11', 900: '#0B111E', 850: '#111928', 800: '#1A2438' },

@@ -5,4 +5,4 @@ import type { Scheme, Theme } from './types';
 
 export const themes: Record<Scheme, Theme> = { dark, light };
 
-export const useTheme = (): Theme => usePreferences(({ scheme }) => themes[scheme]);
+export const useLook = (): Theme => usePreferences(({ scheme }) => themes[scheme]);

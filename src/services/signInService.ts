@@ -14,7 +14,7 @@ import type { Session } from './session';
 
 const SIGN_OUT_TIMEOUT_MS = 4_000;
 
-export function createAuthService(http: Http, stores: Stores, session: Session) {
+export function createSignInService(http: Http, stores: Stores, session: Session) {
   const enter = async (path: string, body: unknown) => session.begin(await http.post<SignedIn>(path, body));
 
   return {
