@@ -1,6 +1,6 @@
 import { dec, type Decimal } from './decimal';
 
-export type TypedNumber = { value: Decimal } | { problem: 'not_a_number' | 'ambiguous_number' };
+type TypedNumber = { value: Decimal } | { problem: 'not_a_number' | 'ambiguous_number' };
 
 /** A price often has three decimals; an amount written that way more likely has a thousands dot. */
 export type NumberKind = 'amount' | 'price';

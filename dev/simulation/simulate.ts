@@ -66,7 +66,7 @@ async function runSession(world: World, end: number): Promise<void> {
   for (let left = dice.duration(1, 40); left > 0; left--) await act(world);
 }
 
-export interface Failure {
+interface Failure {
   /** Null if something threw, rather than a check failing. */
   check: Check | null;
   message: string;

@@ -18,7 +18,7 @@ const variables = z.object({
   SIM_PORT: portSetting.default(4001),
 });
 
-export interface AppServer {
+interface AppServer {
   port: number;
   /** Resolves once it answers. */
   start(apiUrl: string): Promise<unknown>;

@@ -1,5 +1,5 @@
 /** Where a firm stands on a hosted tool that holds the trading password. None is known to approve of one. */
-export type ToolStance = 'forbidden' | 'restricted' | 'unknown';
+type ToolStance = 'forbidden' | 'restricted' | 'unknown';
 
 export interface Firm {
   name: string;

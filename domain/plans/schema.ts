@@ -16,7 +16,7 @@ import { problem, type ProblemCode } from '../problems';
 
 export const LEVEL_KINDS = ['tp', 'sl'] as const;
 export type LevelKind = (typeof LEVEL_KINDS)[number];
-export const TRIGGER_UNITS = ['price', 'pips'] as const;
+const TRIGGER_UNITS = ['price', 'pips'] as const;
 export const PLAN_STATUSES = ['pending', 'attached', 'done', 'cancelled'] as const;
 
 export const MAX_LEVELS_OF_A_KIND = 5;
@@ -43,7 +43,7 @@ export const planDraftSchema = z.object({
 });
 export type PlanDraft = z.infer<typeof planDraftSchema>;
 
-export const exitLevelSchema = levelDraftSchema.extend({
+const exitLevelSchema = levelDraftSchema.extend({
   id,
   planId: id,
   order: z.number(),

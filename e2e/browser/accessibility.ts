@@ -4,7 +4,7 @@ import { expect, type Page } from '@playwright/test';
 const SCHEME_KEY = 'preferences\\scheme';
 
 /** Changes the theme as another tab would, which leaves this page's sheets and forms as they are. */
-export async function setTheme(page: Page, scheme: 'dark' | 'light') {
+async function setTheme(page: Page, scheme: 'dark' | 'light') {
   await page.evaluate(
     ([key, value]) => {
       localStorage.setItem(key, value);

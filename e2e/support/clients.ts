@@ -9,7 +9,7 @@ import type { RuleSet } from '../../domain/rules';
 import type { Trade } from '../../domain/trade';
 import { openSocket } from './socket';
 
-export interface StackAddresses {
+interface StackAddresses {
   apiUrl: string;
   brokerUrl: string;
   databaseUrl: string;

@@ -10,7 +10,7 @@ import { checkReads } from './readChecks';
 import { Report } from './report';
 import { checkTrades } from './tradeChecks';
 
-export interface Examination {
+interface Examination {
   terminals: TerminalHost;
   login: BrokerLogin;
   symbol: string;

@@ -77,7 +77,7 @@ export type GuardEvent = CodedEvent & {
 };
 
 /** What only we know about a deal that we caused. */
-export interface FillNote {
+interface FillNote {
   dealTicket: string;
   positionId: string;
   requestedPrice: string;
@@ -86,7 +86,7 @@ export interface FillNote {
 }
 
 /** A finished position's best and worst closing price, over the spans of time in which we saw every tick. */
-export interface Excursion {
+interface Excursion {
   positionId: string;
   side: Side;
   best: string;

@@ -14,7 +14,7 @@ export const errorCodeOf = (error: unknown): number | null =>
 const isTerminalLinkError = (code: number | null) =>
   code !== null && code <= -10000 && code >= Mt5Error.Timeout;
 
-export interface BridgeListener {
+interface BridgeListener {
   /** Runs within the read. If it throws, the process is no longer trusted and ends. */
   onPush?(method: string, params: unknown, receivedAt: number): void;
   onEnd(reason: string): void;

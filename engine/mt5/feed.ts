@@ -36,7 +36,7 @@ export interface FeedContext {
 }
 
 /** The process that the feed comes from. */
-export interface FeedSource {
+interface FeedSource {
   findPairs(pairs: string[]): Promise<SymbolRecord[]>;
   watch(symbols: string[]): void;
   onReadable(): void;

@@ -13,7 +13,7 @@ import type { WatcherContext } from './watcher';
 /** Leaves the API time to answer within the minute that a trader waits. */
 const FIRST_LOGIN_MS = 57_000;
 
-export interface BrokerLinkOptions {
+interface BrokerLinkOptions {
   accountId: string;
   login: BrokerLogin;
   terminals: TerminalHost;

@@ -19,7 +19,6 @@ export const terminalRecord = z.object({
   maxbars: number,
   data_path: text,
 });
-export type TerminalRecord = z.infer<typeof terminalRecord>;
 
 export const accountRecord = z.object({
   login: ticket,

@@ -10,7 +10,7 @@ const CENT_SCALES = [1, 100, 0.01];
 const CONTRACT_CALC_MODES = [0, 2, 3, 4, 5, 32];
 const MAX_RATE_MISMATCH = 0.25;
 
-export interface ConversionPairs {
+interface ConversionPairs {
   /** The worth rises with this pair, and falls as the `inverse` one rises. */
   direct: string;
   inverse: string;

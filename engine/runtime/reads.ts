@@ -7,7 +7,7 @@ const FIRST_RETRY_MS = 500;
 const SLOWEST_RETRY_MS = 5_000;
 const TRIES_FOR_A_PRICE = 3;
 
-export interface ReadSources {
+interface ReadSources {
   broker: BrokerHistory;
   summarise(request: SummaryRequest): Promise<HistorySummary>;
   isWanted(): boolean;

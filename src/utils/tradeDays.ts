@@ -4,7 +4,7 @@ import type { Trade, TradeTotals } from '../../domain/trade';
 
 export type Net = Pick<TradeTotals, 'currency' | 'netPnl'>;
 
-export type HistoryRow =
+type HistoryRow =
   /** `nets` is null while some of the day's trades may be on a page not yet read. */
   | { kind: 'day'; key: string; day: string; nets: Net[] | null }
   | { kind: 'trade'; key: string; trade: Trade };

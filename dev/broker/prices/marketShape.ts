@@ -10,7 +10,7 @@ import { bell, seededRandom } from './random';
 export const TICK_PERIOD = 1_000;
 export const PERIODS = [DAY, 4 * HOUR, HOUR, 30 * MINUTE, 15 * MINUTE, 5 * MINUTE, MINUTE, TICK_PERIOD];
 
-export interface Character {
+interface Character {
   seed: number;
   level: number;
   /** A usual day's move, as a share of the price. */

@@ -9,7 +9,7 @@ import { HISTORY_READS, LIVE_READS } from './reads';
 import { acceptsPassword, isConnected, mayTrade } from './views';
 import { Watch } from './watch';
 
-export interface RpcRequest {
+interface RpcRequest {
   id?: number | string;
   method: string;
   params?: unknown;

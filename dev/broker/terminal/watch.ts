@@ -6,10 +6,7 @@ import type { Quote } from '../prices/priceHistory';
 import { callFailed } from './lastError';
 import * as views from './views';
 
-export type Notify = <Method extends keyof Notifications>(
-  method: Method,
-  params: Notifications[Method],
-) => void;
+type Notify = <Method extends keyof Notifications>(method: Method, params: Notifications[Method]) => void;
 
 const HEARTBEAT_MS = 1_000;
 const DEALS_REPEATED = 3;

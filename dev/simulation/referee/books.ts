@@ -32,7 +32,7 @@ export interface Moment {
   hidden: number;
 }
 
-export interface Booked {
+interface Booked {
   reduced: Trade | null;
   grown: Trade | null;
   addedVolume: number;

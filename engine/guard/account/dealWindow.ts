@@ -19,7 +19,7 @@ export interface ClosedTrade {
   isLatest: boolean;
 }
 
-export interface DealTotals {
+interface DealTotals {
   since: number;
   realized: Decimal;
   balanceChange: Decimal;
