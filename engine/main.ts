@@ -1,5 +1,6 @@
 import path from 'node:path';
 import { createLog } from '../server/log';
+import { raisePriority } from '../server/priority';
 import { runServer } from '../server/process';
 import { readEngineSettings } from './settings';
 import { startEngine } from './start';
@@ -9,5 +10,7 @@ import { createTerminalHost, readTerminalSettings } from './terminals';
 runServer((env) => {
   const settings = readEngineSettings(env);
   const terminals = createTerminalHost(readTerminalSettings(env), createLog('terminals', settings.logLevel));
-  return startEngine(settings, terminals, startStorageThread(path.join(__dirname, 'storage.js'), settings));
+  const storageThread = startStorageThread(path.join(__dirname, 'storage.js'), settings);
+  raisePriority();
+  return startEngine(settings, terminals, storageThread);
 });

@@ -1,7 +1,6 @@
 import { migrateDatabase } from '../db/migrate';
 import type { Listener } from '../server/listen';
 import { serveMetrics } from '../server/metrics';
-import { raisePriority } from '../server/priority';
 import { Fleet } from './fleet/fleet';
 import type { TerminalHost } from './mt5/protocol';
 import { serveEngine } from './rpc/server';
@@ -41,8 +40,7 @@ export async function startEngine(
   const url = settings.url ?? router.url;
   await fleet.join(url);
   await resealCredentials(context.db, context.keyring, log);
-  const hasPriority = raisePriority();
-  log.info({ url, metricsUrl: metrics?.url, hasPriority }, 'The engine is running');
+  log.info({ url, metricsUrl: metrics?.url }, 'The engine is running');
 
   return {
     url,

@@ -3,6 +3,7 @@ import type { TerminalHost } from '../../engine/mt5/protocol';
 import { readEngineSettings } from '../../engine/settings';
 import { startEngine } from '../../engine/start';
 import { startStorageThread } from '../../engine/storage/client';
+import { raisePriority } from '../../server/priority';
 import { bundle } from '../stack/bundle';
 import { runChild } from './runChild';
 
@@ -12,5 +13,6 @@ export const runEngine = (terminals: TerminalHost): void =>
     const settings = readEngineSettings(env);
     const storageThread = startStorageThread(await bundle('engine/storage/main.ts'), settings);
     await stopBundler();
+    raisePriority();
     return startEngine(settings, terminals, storageThread);
   });

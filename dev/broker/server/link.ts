@@ -1,7 +1,6 @@
 import { once } from 'node:events';
 import { createServer, type AddressInfo } from 'node:net';
 import { createInterface } from 'node:readline';
-import { raisePriority } from '../../../server/priority';
 import type { Broker } from '../core/broker';
 import { Bridge } from '../terminal/bridge';
 
@@ -25,8 +24,6 @@ function inTurn(fill: () => void): void {
 
 /** Serves the bridge's protocol on loopback TCP: one connection is one bridge process. Answers its port. */
 export async function serveLink(broker: Broker, port: number): Promise<number> {
-  // It times each close, and a wait for a core here would count against the engine.
-  raisePriority();
   const server = createServer({ noDelay: true }, (socket) => {
     const send = (message: object) => {
       if (socket.writableLength > MOST_UNREAD_BYTES) socket.destroy();
