@@ -1,16 +1,19 @@
-import path from 'node:path';
+import { isMainThread } from 'node:worker_threads';
 import { createLog } from '../server/log';
-import { raisePriority } from '../server/priority';
 import { runServer } from '../server/process';
 import { readEngineSettings } from './settings';
-import { startEngine } from './start';
-import { startStorageThread } from './storage/client';
 import { createTerminalHost, readTerminalSettings } from './terminals';
+import { runGuardsThread, startThreads } from './threads';
 
-runServer((env) => {
-  const settings = readEngineSettings(env);
-  const terminals = createTerminalHost(readTerminalSettings(env), createLog('terminals', settings.logLevel));
-  const storageThread = startStorageThread(path.join(__dirname, 'storage.js'), settings);
-  raisePriority();
-  return startEngine(settings, terminals, storageThread);
-});
+if (isMainThread) {
+  runServer((env) => {
+    // Checked here, where a bad setting gets its plain message.
+    readEngineSettings(env);
+    readTerminalSettings(env);
+    return startThreads(__filename, env);
+  });
+} else {
+  void runGuardsThread((env, { logLevel }) =>
+    createTerminalHost(readTerminalSettings(env), createLog('terminals', logLevel)),
+  );
+}

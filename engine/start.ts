@@ -1,4 +1,4 @@
-import { migrateDatabase } from '../db/migrate';
+import type { MessagePort } from 'node:worker_threads';
 import type { Listener } from '../server/listen';
 import { serveMetrics } from '../server/metrics';
 import { Fleet } from './fleet/fleet';
@@ -13,15 +13,13 @@ import { keepRehearsing } from './runtime/rehearsal';
 import { Roster } from './runtime/roster';
 import { createEngineService } from './runtime/service';
 import type { EngineSettings } from './settings';
-import type { ThreadPort } from './storage/calls';
 
 /** Resolves once the engine is in the fleet and has taken back the accounts that were its own. */
 export async function startEngine(
   settings: EngineSettings,
   terminals: TerminalHost,
-  storageThread: ThreadPort,
+  storageThread: MessagePort,
 ) {
-  await migrateDatabase(settings.databaseUrl);
   const context = createContext(settings, terminals, storageThread);
   const { log } = context;
   const roster = new Roster(context);

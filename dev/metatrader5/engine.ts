@@ -14,8 +14,9 @@ function temporaryFolder(): string {
   return folder;
 }
 
-const settings = standInSettings(process.env.MT5_TERMINALS_DIR ?? temporaryFolder());
-runEngine(
+// The guards' thread runs this file again, and inherits the folder.
+const settings = standInSettings((process.env.MT5_TERMINALS_DIR ??= temporaryFolder()));
+runEngine(() =>
   createTerminalHost(
     settings,
     createLog('terminals', 'warn'),

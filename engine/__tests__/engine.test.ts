@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import { MessageChannel } from 'node:worker_threads';
 import { eq } from 'drizzle-orm';
 import { connectToEngine } from '../../api/engines/connection';
 import { openDatabase } from '../../db/client';
@@ -6,7 +7,6 @@ import { accounts, credentials } from '../../db/schema/accounts';
 import { events } from '../../db/schema/guarding';
 import { simulatedTerminals } from '../../dev/broker/terminalHost';
 import { eventually, readUntil } from '../../dev/clients/eventually';
-import { bundle } from '../../dev/stack/bundle';
 import { Service } from '../../dev/stack/service';
 import { planInputSchema } from '../../domain/plans/schema';
 import { rulesInputSchema } from '../../domain/rules';
@@ -17,7 +17,7 @@ import { accountRow, addAccount } from '../../test/fleetRows';
 import { Guard } from '../guard/guard';
 import { readEngineSettings } from '../settings';
 import { startEngine } from '../start';
-import { startStorageThread } from '../storage/client';
+import { serveStorage } from '../storage/server';
 
 const secret = () => randomBytes(32).toString('base64url');
 const dayResetTime = `${(new Date().getUTCHours() + 12) % 24}:00`;
@@ -28,7 +28,8 @@ const save = rulesInputSchema.parse({
   timezone: 'UTC',
 });
 
-let database, proxy, db, broker, terminals, storageThread, running, connection, engine;
+const toStorage = new MessageChannel();
+let database, proxy, db, broker, terminals, running, connection, engine;
 
 beforeAll(async () => {
   database = await createTestDatabase();
@@ -51,8 +52,8 @@ beforeAll(async () => {
     ENGINE_CAPACITY: '50',
     MT5_SERVERS: 'Holdline-Sim',
   });
-  storageThread = startStorageThread(await bundle('engine/storage/main.ts'), settings);
-  running = await startEngine(settings, terminals, storageThread);
+  serveStorage(toStorage.port1, settings);
+  running = await startEngine(settings, terminals, toStorage.port2);
   connection = connectToEngine(running.url, settings.secret, () => undefined);
   engine = connection.engine;
 });
@@ -60,7 +61,8 @@ beforeAll(async () => {
 afterAll(async () => {
   connection.close();
   await running.stop();
-  await Promise.all([storageThread.terminate(), broker.stop(), proxy.close(), db.$client.end()]);
+  toStorage.port1.close();
+  await Promise.all([broker.stop(), proxy.close(), db.$client.end()]);
   await database.drop();
 });
 

@@ -4,6 +4,8 @@ import type { AccountUpdate } from '../../domain/socket';
 import type { Background } from './background';
 
 const PRICE_INTERVAL_MS = 250;
+/** Accounts on one market tick together. Drifting apart, their views never queue up ahead of a tick. */
+const SPREAD_MS = 40;
 
 /** All of a view but what moves with the prices. */
 const stateOf = (live: AccountLive): string =>
@@ -65,7 +67,7 @@ export class Publisher {
         await this.background.turn();
         if (this.priceTimer === timer) this.send(this.view());
       },
-      Math.max(0, Math.ceil(this.sentAt + PRICE_INTERVAL_MS - performance.now())),
+      Math.max(0, Math.ceil(this.sentAt + PRICE_INTERVAL_MS + Math.random() * SPREAD_MS - performance.now())),
     );
     this.priceTimer = timer;
   }

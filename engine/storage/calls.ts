@@ -1,4 +1,4 @@
-import type { MessagePort, Worker } from 'node:worker_threads';
+import type { MessagePort } from 'node:worker_threads';
 import { createBirpc } from 'birpc';
 import type { HistoryImport } from '../../domain/account';
 import type { BrokerHistory } from '../broker';
@@ -33,10 +33,8 @@ export interface EngineCalls {
   onClaimLost(workId: string): void;
 }
 
-export type ThreadPort = MessagePort | Worker;
-
 /** Calls arrive in the order in which they were made. Each has deadlines of its own, so none is set here. */
-export const joinThreads = <Theirs extends object, Ours extends object>(port: ThreadPort, ours: Ours) =>
+export const joinThreads = <Theirs extends object, Ours extends object>(port: MessagePort, ours: Ours) =>
   createBirpc<Theirs, Ours>(ours, {
     post: (message) => port.postMessage(message),
     on: (receive) => void port.on('message', receive),

@@ -1,25 +1,15 @@
+import type { MessagePort } from 'node:worker_threads';
 import { randomUUID } from 'node:crypto';
-import { Worker } from 'node:worker_threads';
 import type { Claim } from '../fleet/claims';
 import type { HistoryWorkOptions } from '../history/context';
-import {
-  joinThreads,
-  type EngineCalls,
-  type StorageCalls,
-  type StorageSettings,
-  type ThreadPort,
-} from './calls';
+import { joinThreads, type EngineCalls, type StorageCalls } from './calls';
 
 type WorkOwner = Pick<HistoryWorkOptions, 'broker' | 'onProgress' | 'onTradesChanged'> & {
   onClaimLost(): void;
 };
 
-/** `file` is main.ts, compiled. An error that ends the thread ends the engine, as any uncaught one does. */
-export const startStorageThread = (file: string, { id, databaseUrl, logLevel }: StorageSettings): Worker =>
-  new Worker(file, { workerData: { id, databaseUrl, logLevel } });
-
 /** The storage thread, as the guards' thread sees it. */
-export function connectToStorage(port: ThreadPort) {
+export function connectToStorage(port: MessagePort) {
   const owners = new Map<string, WorkOwner>();
   const thread = joinThreads<StorageCalls, EngineCalls>(port, {
     async askBroker(workId, read, args) {

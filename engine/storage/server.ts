@@ -1,3 +1,4 @@
+import type { MessagePort } from 'node:worker_threads';
 import pLimit from 'p-limit';
 import { createLog, describeError } from '../../server/log';
 import type { BrokerHistory } from '../broker';
@@ -5,15 +6,9 @@ import { openEngineDatabase } from '../database';
 import { ClaimLost, type Claim } from '../fleet/claims';
 import { startHistoryWork, summariseHistory, type HistoryWork } from '../history';
 import { storeBatch, writeUnder } from '../runtime/guardStore';
-import {
-  joinThreads,
-  type EngineCalls,
-  type StorageCalls,
-  type StorageSettings,
-  type ThreadPort,
-} from './calls';
+import { joinThreads, type EngineCalls, type StorageCalls, type StorageSettings } from './calls';
 
-export function serveStorage(port: ThreadPort, settings: StorageSettings): void {
+export function serveStorage(port: MessagePort, settings: StorageSettings): void {
   const log = createLog('engine', settings.logLevel).child({ engineId: settings.id });
   const db = openEngineDatabase(settings.databaseUrl, log, { max: 5 });
   // Imports get only this share of the pool, so that they cannot keep a breach from being stored.
