@@ -36,7 +36,7 @@ class TickCursor:
         # One symbol without quotes must not blind the account: snapshots still carry the broker's profit.
         if latest and (latest != self._last or now > self._look_again_after):
             quotes += self._advance(latest, now)
-        return [(self._symbol, *quote) for quote in quotes]
+        return [(self._symbol, *quote) for quote in quotes] if quotes else []
 
     def _latest(self) -> Quote | None:
         tick = self._mt5.symbol_info_tick(self._symbol)

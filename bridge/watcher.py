@@ -12,7 +12,7 @@ from .ticks import TickCursor, WireTick
 from .wire import Record, notify, plain
 
 # Without ticks, the account is read this often.
-STATE_SECONDS = 0.02
+STATE_SECONDS = 0.04
 HEARTBEAT_SECONDS = 1.0
 # How long a new balance waits for the deal that explains it.
 DEAL_WAIT_SECONDS = 0.25

@@ -17,20 +17,20 @@ class WatcherTest(TestCase):
         self.watcher.configure({"symbols": ["EURUSD", "NOSUCH"]})
         self.first_bids = self.bids()
 
-    def poll(self, after=0.03):
+    def poll(self, after=0.045):
         self.now += after
         self.pushed.clear()
         self.watcher.poll()
         return {message["method"]: message["params"] for message in self.pushed}
 
-    def deals(self, after=0.03):
+    def deals(self, after=0.045):
         return [(sent["ticket"], sent["profit"]) for sent in self.poll(after)["snapshot"]["deals"]]
 
     def hold_a_position(self):
         self.mt5.positions, self.mt5.deals = (position(),), (deal(1),)
         self.assertEqual(self.deals(), [("1", 0)])
 
-    def bids(self, after=0.03):
+    def bids(self, after=0.045):
         return [bid for _, _, bid, _ in self.poll(after).get("ticks", {"ticks": []})["ticks"]]
 
     def test_a_named_symbol_starts_with_its_latest_tick(self):
@@ -119,7 +119,7 @@ class WatcherTest(TestCase):
     def test_with_a_position_open_history_is_left_alone_until_a_deal_is_owed(self):
         self.hold_a_position()
         self.mt5.positions = (position(sl=0.9),)
-        for after in [0.03, 2, 200]:
+        for after in [0.045, 2, 200]:
             self.poll(after)
         self.assertEqual(self.mt5.history_reads, 1)
 

@@ -3,9 +3,10 @@ import type { AccountLive } from '../../domain/account';
 import type { AccountUpdate } from '../../domain/socket';
 import type { Background } from './background';
 
-const PRICE_INTERVAL_MS = 250;
+/** Views are made on the guards' thread, where each is something that a tick may have to wait for. */
+const PRICE_INTERVAL_MS = 450;
 /** Accounts on one market tick together. Drifting apart, their views never queue up ahead of a tick. */
-const SPREAD_MS = 40;
+const SPREAD_MS = 50;
 
 /** All of a view but what moves with the prices. */
 const stateOf = (live: AccountLive): string =>

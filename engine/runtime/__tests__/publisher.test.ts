@@ -20,19 +20,19 @@ function openPublisher() {
 }
 
 test.each(['pricesMoved', 'stateMayHaveChanged'])(
-  'two seconds of prices make at most eight updates, the last of them current (%s)',
+  'two seconds of prices make four or five updates, the last of them current (%s)',
   async (notice) => {
     const { live, publisher, watch } = openPublisher();
     const { received } = watch();
-    for (let ms = 0; ms < 2_000; ms += 10) {
+    for (let ms = 0; ms < 2_050; ms += 10) {
       live.equity = String(10_000 + ms);
       publisher[notice]();
       await jest.advanceTimersByTimeAsync(10);
     }
-    expect(received.slice(1).length).toBeGreaterThanOrEqual(7);
-    expect(received.slice(1).length).toBeLessThanOrEqual(8);
+    expect(received.slice(1).length).toBeGreaterThanOrEqual(4);
+    expect(received.slice(1).length).toBeLessThanOrEqual(5);
 
-    await jest.advanceTimersByTimeAsync(260);
+    await jest.advanceTimersByTimeAsync(510);
     expect(received.at(-1).live.equity).toBe('11990');
   },
 );
