@@ -14,6 +14,8 @@ from .wire import Record, notify, plain
 # Without ticks, the account is read this often.
 STATE_SECONDS = 0.04
 HEARTBEAT_SECONDS = 1.0
+# A terminal that answers slowly must not be polled without a break.
+SHORTEST_PAUSE_SECONDS = 0.0005
 # How long a new balance waits for the deal that explains it.
 DEAL_WAIT_SECONDS = 0.25
 
@@ -56,6 +58,7 @@ class Watcher:
         self._unsent_deals: list[Any] = []
         self._unreadable = False
         self._deal_wait_until: float | None = None
+        self._polled_at = 0.0
         self._state_due = 0.0
         self._heartbeat_due = 0.0
 
@@ -69,11 +72,13 @@ class Watcher:
             self._follow(self._held | self._named, (), time.perf_counter())
 
     def pause(self) -> None:
+        """The interval runs from the last poll's start, so that a busy poll does not delay the next."""
+        due = self._polled_at + (self._poll_seconds if self._held else STATE_SECONDS)
         # Unlike a wait on a lock, this uses a high-resolution timer on Windows, from Python 3.11 on.
-        time.sleep(self._poll_seconds if self._held else STATE_SECONDS)
+        time.sleep(max(due - time.perf_counter(), SHORTEST_PAUSE_SECONDS))
 
     def poll(self) -> None:
-        now = time.perf_counter()
+        now = self._polled_at = time.perf_counter()
         beat = now >= self._heartbeat_due
         ticks = self._read_ticks(now)
         if ticks or beat or now >= self._state_due:
