@@ -15,7 +15,7 @@ from .calls import CallFailed, call
 from .watcher import Watcher
 from .wire import Record, notify, plain, send
 
-ROWS_PER_LINE = 250
+ROWS_PER_LINE = 100
 METHOD_NOT_FOUND = -32601
 INTERNAL_ERROR = -32603
 PR_SET_PDEATHSIG = 1
@@ -48,8 +48,9 @@ class Server:
             send(id=request_id, error={"code": INTERNAL_ERROR, "message": type(error).__name__})
 
     def _dispatch(self, method: str, params: Record) -> Any:
-        if method == "call":
-            return _in_short_lines(call(self._mt5, params, self._may_open))
+        if method in ("call", "list"):
+            result = plain(call(self._mt5, params, self._may_open))
+            return _send_in_lines(result) if method == "list" else result
         if method != "watch":
             raise CallFailed(method, METHOD_NOT_FOUND, "No such method")
         watcher = self._watcher or Watcher(self._mt5)
@@ -58,14 +59,11 @@ class Server:
         return None
 
 
-def _in_short_lines(result: Any) -> Any:
-    rows = plain(result)
-    if not isinstance(rows, list):
-        return rows
-    last_start = max(len(rows) - 1, 0) // ROWS_PER_LINE * ROWS_PER_LINE
-    for start in range(0, last_start, ROWS_PER_LINE):
+def _send_in_lines(rows: list[Record]) -> int:
+    starts = range(0, len(rows), ROWS_PER_LINE)
+    for start in starts:
         notify("rows", rows=rows[start:start + ROWS_PER_LINE])
-    return rows[last_start:]
+    return len(starts)
 
 
 def _read_until_parent_leaves(requests: "SimpleQueue[bytes]") -> None:

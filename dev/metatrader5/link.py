@@ -31,12 +31,10 @@ class Link:
     def request(self, method: str, **params: Any) -> Any:
         message = {"jsonrpc": "2.0", "id": 1, "method": method, "params": params}
         self._socket.sendall(json.dumps(message).encode() + b"\n")
-        rows: list[Record] = []
-        while (answer := self.receive()).get("method") == "rows":
-            rows += answer["params"]["rows"]
+        answer = self.receive()
         if "error" in answer:
             raise Failure(answer["error"]["code"], answer["error"]["message"])
-        return rows + answer["result"] if rows else answer["result"]
+        return answer["result"]
 
     def call(self, name: str, *args: Any, **kwargs: Any) -> Any:
         return self.request("call", name=name, args=args, kwargs=kwargs)

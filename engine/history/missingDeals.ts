@@ -10,9 +10,9 @@ import type { Span } from './excursion';
  */
 
 const BEFORE_MT5 = Date.UTC(2005, 0);
-/** A slice is decoded on the guards' thread, so its size is what a tick may have to wait for. */
-const SLICE_DEALS = 100;
-const LARGEST_SLICE_DEALS = 150;
+/** The guard's own reads of the history wait for a slice, and a large one can hold up the terminal. */
+const SLICE_DEALS = 500;
+const LARGEST_SLICE_DEALS = 750;
 const MOST_PARTS = 24;
 const MOST_OVERLAP = 1.5;
 

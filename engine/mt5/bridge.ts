@@ -1,6 +1,6 @@
 import { JSONRPCClient, JSONRPCErrorException, type JSONRPCResponse } from 'json-rpc-2.0';
 import { lineSplitter } from './lines';
-import type { BridgePipe, CallParams, WatchParams } from './protocol';
+import { ROWS_LINE_START, type BridgePipe, type CallParams, type WatchParams } from './protocol';
 
 const MAX_LINE_BYTES = 8 * 1024 * 1024;
 
@@ -25,7 +25,7 @@ export class Bridge {
   private readonly pipe: BridgePipe;
   private readonly listener: BridgeListener;
   private readonly rpc: JSONRPCClient;
-  private onRows: ((rows: unknown) => void) | null = null;
+  private rowLines: string[] | null = null;
   private ended = false;
 
   constructor(pipe: BridgePipe, listener: BridgeListener) {
@@ -51,19 +51,15 @@ export class Bridge {
     return this.request('call', params, deadlineMs);
   }
 
-  /** Decodes a list as its lines arrive. Only one may run at a time. */
-  async list<Row>(params: CallParams, deadlineMs: number, decode: (row: unknown) => Row): Promise<Row[]> {
-    const decoded: Row[] = [];
-    const take = (rows: unknown) => {
-      if (!Array.isArray(rows)) throw new Error(`${params.name} answered no list`);
-      for (const row of rows) decoded.push(decode(row));
-    };
-    this.onRows = take;
+  /** The lines that hold a list's rows, unparsed. Only one may run at a time. */
+  async list(params: CallParams, deadlineMs: number): Promise<string[]> {
+    const lines: string[] = (this.rowLines = []);
     try {
-      take(await this.call(params, deadlineMs));
-      return decoded;
+      const sent = await this.request('list', params, deadlineMs);
+      if (sent !== lines.length) throw new Error(`Part of the answer to ${params.name} is missing`);
+      return lines;
     } finally {
-      this.onRows = null;
+      this.rowLines = null;
     }
   }
 
@@ -100,14 +96,10 @@ export class Bridge {
 
   private receive(line: string, receivedAt: number): void {
     if (this.ended) return;
-    const message = JSON.parse(line) as {
-      jsonrpc?: unknown;
-      method?: unknown;
-      params?: { rows?: unknown };
-    } | null;
+    if (line.startsWith(ROWS_LINE_START)) return void this.rowLines?.push(line);
+    const message = JSON.parse(line) as { jsonrpc?: unknown; method?: unknown; params?: unknown } | null;
     if (message?.jsonrpc !== '2.0') throw new Error('Not a JSON-RPC message');
-    if (message.method === 'rows') this.onRows?.(message.params?.rows);
-    else if (typeof message.method === 'string')
+    if (typeof message.method === 'string')
       this.listener.onPush?.(message.method, message.params, receivedAt);
     else this.rpc.receive(message as JSONRPCResponse);
   }

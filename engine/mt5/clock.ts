@@ -61,13 +61,21 @@ export interface ClockStore {
 export class BrokerClock {
   private readonly store: ClockStore;
   /** Latest first. */
-  private readings: Reading[];
-  private offsetAt: OffsetRule;
+  private readings: Reading[] = [];
+  private offsetAt = newYorkClose;
   private unconfirmedOffset: number | null = null;
 
   constructor(store: ClockStore) {
     this.store = store;
-    this.readings = storedSchema.safeParse(store.stored).data?.readings ?? [];
+    this.restore(store.stored);
+  }
+
+  get learnt(): z.infer<typeof storedSchema> {
+    return { readings: this.readings };
+  }
+
+  restore(learnt: unknown): void {
+    this.readings = storedSchema.safeParse(learnt).data?.readings ?? [];
     this.offsetAt = ruleFitting(this.readings) ?? newYorkClose;
   }
 
@@ -119,7 +127,7 @@ export class BrokerClock {
     // When no rule explains them all, the broker has moved to another zone.
     this.readings = ruleFitting(readings) ? readings : [reading];
     this.offsetAt = ruleFitting(this.readings) ?? before;
-    this.store.save({ readings: this.readings });
+    this.store.save(this.learnt);
     return before(reading.at) !== reading.offset;
   }
 }

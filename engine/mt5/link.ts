@@ -5,6 +5,8 @@ import { DEAL_WINDOW_MS } from '../guard/contract';
 import { Attachment, RETRY_MS } from './attachment';
 import { BrokerClock, type ClockStore } from './clock';
 import { createHistory } from './history';
+import { HistoryReader } from './history/reader';
+import type { HistorySource } from './history/source';
 import type { BrokerLogin, TerminalHost } from './protocol';
 import { Senders } from './senders';
 import { Supervisor } from './supervisor';
@@ -30,6 +32,9 @@ export interface OpenedBrokerLink extends BrokerLink {
    * keeps trying after it, until it is closed, unless the credentials were refused.
    */
   firstLogin: Promise<LoginFailure | null>;
+  /** What `history` is made of, so that another thread can make its own. */
+  historySource: HistorySource;
+  clock: BrokerClock;
 }
 
 /** One account's way to its broker: a terminal, with a process that watches, one for history and a few that send. */
@@ -46,11 +51,12 @@ export function openBrokerLink(options: BrokerLinkOptions): OpenedBrokerLink {
 
   const clock = new BrokerClock(options.serverClock);
   const historyProcess = new Attachment({ login, log });
-  const history = createHistory(historyProcess, clock, (slow) => {
+  const historySource = new HistoryReader(historyProcess, (slow) => {
     if (slow === context.historyIsSlow) return;
     context.historyIsSlow = slow;
     supervisor.watcher?.configure();
   });
+  const history = createHistory(historySource, clock);
   const senders = new Senders({
     count: options.senders,
     login,
@@ -124,6 +130,8 @@ export function openBrokerLink(options: BrokerLinkOptions): OpenedBrokerLink {
   return {
     firstLogin,
     history,
+    historySource,
+    clock,
     send: (request) => senders.send(request),
     watchAlso: (symbols) => void watchAlso(symbols),
     async close() {

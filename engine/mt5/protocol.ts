@@ -17,6 +17,17 @@ export interface CallParams {
 }
 
 /**
+ * Request `list`: a `call` of a function that answers a list. Its rows come first, up to 100 in each notification
+ * `rows`, and the result is the number of those lines. Each begins with exactly this text, so that the guards'
+ * thread can set it aside without parsing it.
+ */
+export const ROWS_LINE_START = '{"jsonrpc":"2.0","method":"rows",';
+
+export interface RowsLine {
+  params: { rows: unknown[] };
+}
+
+/**
  * Request `watch`: starts the pushes below with a snapshot, or replaces the list of symbols. The symbols of
  * open positions are always watched, so that no tick is lost between a fill and our hearing of it. A newly
  * named symbol starts with its latest tick.
@@ -61,11 +72,6 @@ export interface Notifications {
   unreadable: { name: string; code: number; message: string };
   /** Every second, from the loop that polls. */
   heartbeat: Record<string, never>;
-  /**
-   * Any process: the next rows of the list that the running `call` will answer; its result holds the last
-   * ones. A long list comes 250 rows a line, so that reading it holds up no other account.
-   */
-  rows: { rows: Mt5Record[] };
 }
 
 /** One bridge process. It does one thing at a time. */

@@ -1,15 +1,16 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { HistoryImport } from '../../domain/account';
-import type { BrokerHistory, BrokerSymbol, FeedEvent } from '../broker';
+import type { BrokerSymbol, FeedEvent } from '../broker';
 import type { Claim } from '../fleet/claims';
 import type { HistorySummary, SummaryRequest } from '../guard/contract';
 import type { RemoteHistoryWork } from '../storage/client';
+import type { HistoryLink } from '../storage/remoteHistory';
 import type { EngineContext } from './context';
 import type { Recorder } from './recorder';
 
 interface Books {
   claim: Claim;
-  broker: BrokerHistory;
+  link: HistoryLink;
   recorder: Recorder;
   onImported(): void;
   onTradesChanged(): void;

@@ -80,7 +80,7 @@ export class AccountRunner {
     });
     this.bookkeeper = new Bookkeeper(context, {
       claim,
-      broker: session.link.history,
+      link: session.link,
       recorder: this.recorder,
       onImported: () => this.step({ type: 'history_imported' }),
       onTradesChanged: () => this.publisher.publish({ type: 'trades_changed' }),

@@ -1,11 +1,11 @@
 import type { MessagePort } from 'node:worker_threads';
 import { createBirpc } from 'birpc';
 import type { HistoryImport } from '../../domain/account';
-import type { BrokerHistory } from '../broker';
 import type { Claim } from '../fleet/claims';
 import type { HistorySummary, SummaryRequest } from '../guard/contract';
 import type { Batch, BatchOutcome } from '../runtime/guardStore';
 import type { EngineSettings } from '../settings';
+import type { HistoryCalls } from './remoteHistory';
 
 /**
  * Building SQL and deriving trades costs as much as all guarding does, and its garbage would pause the guards.
@@ -26,8 +26,7 @@ export interface StorageCalls {
 }
 
 /** Run on the guards' thread, which holds the links to the brokers. */
-export interface EngineCalls {
-  askBroker(workId: string, read: keyof BrokerHistory, args: unknown[]): Promise<unknown>;
+export interface EngineCalls extends HistoryCalls {
   onProgress(workId: string, progress: HistoryImport): void;
   onTradesChanged(workId: string): void;
   onClaimLost(workId: string): void;

@@ -3,20 +3,23 @@ import { randomUUID } from 'node:crypto';
 import type { Claim } from '../fleet/claims';
 import type { HistoryWorkOptions } from '../history/context';
 import { joinThreads, type EngineCalls, type StorageCalls } from './calls';
+import { serveHistory, type HistoryLink } from './remoteHistory';
 
-type WorkOwner = Pick<HistoryWorkOptions, 'broker' | 'onProgress' | 'onTradesChanged'> & {
+type WorkOwner = Pick<HistoryWorkOptions, 'onProgress' | 'onTradesChanged'> & {
+  link: HistoryLink;
   onClaimLost(): void;
 };
 
 /** The storage thread, as the guards' thread sees it. */
 export function connectToStorage(port: MessagePort) {
   const owners = new Map<string, WorkOwner>();
+  function linkOf(workId: string): HistoryLink {
+    const owner = owners.get(workId);
+    if (!owner) throw new Error('The account has stopped');
+    return owner.link;
+  }
   const thread = joinThreads<StorageCalls, EngineCalls>(port, {
-    async askBroker(workId, read, args) {
-      const broker = owners.get(workId)?.broker;
-      if (!broker) throw new Error('The account has stopped');
-      return Reflect.apply(broker[read], broker, args);
-    },
+    ...serveHistory(linkOf),
     onProgress: (workId, progress) => owners.get(workId)?.onProgress(progress),
     onTradesChanged: (workId) => owners.get(workId)?.onTradesChanged(),
     onClaimLost: (workId) => owners.get(workId)?.onClaimLost(),

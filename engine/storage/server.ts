@@ -1,12 +1,12 @@
 import type { MessagePort } from 'node:worker_threads';
 import pLimit from 'p-limit';
 import { createLog, describeError } from '../../server/log';
-import type { BrokerHistory } from '../broker';
 import { openEngineDatabase } from '../database';
 import { ClaimLost, type Claim } from '../fleet/claims';
 import { startHistoryWork, summariseHistory, type HistoryWork } from '../history';
 import { storeBatch, writeUnder } from '../runtime/guardStore';
 import { joinThreads, type EngineCalls, type StorageCalls, type StorageSettings } from './calls';
+import { remoteHistory } from './remoteHistory';
 
 export function serveStorage(port: MessagePort, settings: StorageSettings): void {
   const log = createLog('engine', settings.logLevel).child({ engineId: settings.id });
@@ -22,14 +22,6 @@ export function serveStorage(port: MessagePort, settings: StorageSettings): void
   });
   const works = new Map<string, HistoryWork & { openPositionIds: string[] }>();
 
-  const brokerOf = (workId: string) =>
-    new Proxy({} as BrokerHistory, {
-      get:
-        (_, read: keyof BrokerHistory) =>
-        (...args: unknown[]) =>
-          engine.askBroker(workId, read, args),
-    });
-
   function startWork(workId: string, claim: Claim, openPositionIds: string[]): void {
     const { accountId } = claim;
     const known = { openPositionIds };
@@ -37,7 +29,7 @@ export function serveStorage(port: MessagePort, settings: StorageSettings): void
       accountId,
       db: historyDb,
       log: log.child({ accountId }),
-      broker: brokerOf(workId),
+      broker: remoteHistory(engine, workId),
       write: (change) =>
         historyLane(() => writeUnder(db, claim, change)).catch((error) => {
           if (error instanceof ClaimLost) void engine.onClaimLost(workId);

@@ -120,8 +120,8 @@ describe('history', () => {
     const { bridge } = desk({ deals });
     expect(bridge.call('history_deals_total', [10, 20])).toBe(11);
     expect(bridge.errorOf('history_deals_get', [], { date_from: 10, date_to: 20 })).toBe(-2);
-    expect(bridge.call('history_deals_get', [0, 600])).toHaveLength(100);
-    expect(bridge.takePushes().map(({ params }) => params.rows.length)).toEqual([250, 250]);
+    expect(bridge.ask('list', { name: 'history_deals_get', args: [0, 250] })().result).toBe(3);
+    expect(bridge.takePushes().map(({ params }) => params.rows.length)).toEqual([100, 100, 50]);
   });
 
   test('late history is short, with no error', () => {

@@ -9,17 +9,17 @@ const BACKLOG = 4_096;
 /** A reader that is this far behind is frozen, and is dropped before it can use up our memory. */
 const MOST_UNREAD_BYTES = 256 * 2 ** 20;
 
-const fills: (() => void)[] = [];
+const waiting: (() => void)[] = [];
 
-function fillNext(): void {
-  fills[0]?.();
-  fills.shift();
-  if (fills.length > 0) setImmediate(fillNext);
+function doNext(): void {
+  waiting[0]?.();
+  waiting.shift();
+  if (waiting.length > 0) setImmediate(doNext);
 }
 
-/** One fill for each pass of the event loop, so that other accounts' requests are read, and timed, as they come. */
-function inTurn(fill: () => void): void {
-  if (fills.push(fill) === 1) setImmediate(fillNext);
+/** One fill or line for each pass of the event loop, so that other accounts' requests are read, and timed, as they come. */
+function inTurn(work: () => void): void {
+  if (waiting.push(work) === 1) setImmediate(doNext);
 }
 
 /** Serves the bridge's protocol on loopback TCP: one connection is one bridge process. Answers its port. */

@@ -16,7 +16,7 @@ interface RpcRequest {
 }
 
 const METHOD_NOT_FOUND = -32601;
-const ROWS_A_LINE = 250;
+const ROWS_A_LINE = 100;
 /** Where a terminal goes with a server name that it does not know. */
 const FALLBACK_SERVER = 'MetaQuotes-Demo';
 
@@ -46,7 +46,7 @@ export class Bridge {
   constructor(
     private readonly broker: Broker,
     private readonly send: (message: object) => void,
-    private readonly inTurn = (fill: () => void) => fill(),
+    private readonly inTurn = (work: () => void) => work(),
   ) {}
 
   receive(request: RpcRequest): void {
@@ -66,7 +66,8 @@ export class Bridge {
       session?.account,
       () => !session?.account.faults.silent,
       () => {
-        if (method === 'call') return this.call(callSchema.parse(params));
+        if (method === 'call' || method === 'list')
+          return this.call(callSchema.parse(params), method === 'list');
         if (method === 'journal') {
           return this.reply({ result: this.broker.failedLogins.get(pathSchema.parse(params).path) ?? null });
         }
@@ -84,7 +85,7 @@ export class Bridge {
     );
   }
 
-  private call({ name, args, kwargs }: z.output<typeof callSchema>): void {
+  private call({ name, args, kwargs }: z.output<typeof callSchema>, inLines: boolean): void {
     const { session } = this;
     if (name === 'initialize') return this.initialize(loginSchema.parse({ path: args[0], ...kwargs }));
     if (name === 'shutdown') {
@@ -101,17 +102,21 @@ export class Bridge {
     this.once(
       account,
       () => !hangs(),
-      () => this.replyInLines(read(session, args, kwargs)),
+      () => {
+        const result = read(session, args, kwargs);
+        if (inLines && Array.isArray(result)) this.replyInLines(result);
+        else this.reply({ result });
+      },
     );
   }
 
-  private replyInLines(result: unknown): void {
-    if (!Array.isArray(result)) return this.reply({ result });
-    let sent = 0;
-    for (; result.length - sent > ROWS_A_LINE; sent += ROWS_A_LINE) {
-      this.send({ jsonrpc: '2.0', method: 'rows', params: { rows: result.slice(sent, sent + ROWS_A_LINE) } });
-    }
-    this.reply({ result: result.slice(sent) });
+  private replyInLines(all: unknown[], linesSent = 0): void {
+    const rows = all.slice(linesSent * ROWS_A_LINE, (linesSent + 1) * ROWS_A_LINE);
+    if (rows.length === 0) return this.reply({ result: linesSent });
+    this.inTurn(() => {
+      this.send({ jsonrpc: '2.0', method: 'rows', params: { rows } });
+      this.replyInLines(all, linesSent + 1);
+    });
   }
 
   private trade(session: Session, fields: unknown): void {

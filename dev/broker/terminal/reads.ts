@@ -124,9 +124,9 @@ function pastDeals({ account, since }: Session, args: unknown[], kwargs: object)
   const { deals, faults, lag, clock } = account;
   const share = faults.lateHistoryMs > 0 ? (clock.now() - since) / faults.lateHistoryMs : 1;
   const missingFrom = deals.all[Math.floor(deals.all.length * share)]?.time_msc ?? Infinity;
-  return archived(deals, (deal) => deal.order, args, filterSchema.parse(kwargs)).filter(
-    (deal) => deal.time_msc < missingFrom && !lag.deals.has(deal),
-  );
+  const found = archived(deals, (deal) => deal.order, args, filterSchema.parse(kwargs));
+  const hidesNone = missingFrom === Infinity && lag.deals.size === 0;
+  return hidesNone ? found : found.filter((deal) => deal.time_msc < missingFrom && !lag.deals.has(deal));
 }
 
 function bars(account: Account, symbol: string, barPeriod: number, latest: number, most: number) {

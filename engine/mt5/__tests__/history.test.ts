@@ -81,6 +81,22 @@ describe('deals', () => {
     expect(read.map(({ ticket }) => ticket)).toEqual(many.map(({ ticket }) => ticket));
   });
 
+  test('a list that lacks one of its lines is an error, never a shorter history', async () => {
+    const rewrite = (_key, value) => (value === 'rows' ? 'mislaid' : value);
+    const { history } = (await startRig({ account: { deals }, rewrite })).link;
+    await expect(history.deals(0, NOW)).rejects.toThrow('is missing');
+  });
+
+  test('the storage thread dates deals by the clock that the feed has learnt since', async () => {
+    const rig = await startRig({ account: { deals } });
+    const history = rig.storageHistory();
+    const latestTime = async () => (await history.deals(0, NOW + DAY_MS)).at(-1).time;
+    expect(await latestTime()).toBe(NOW - MINUTE_MS);
+
+    for (const at of [NOW, NOW + 1]) rig.link.clock.learn(at + 5 * HOUR_MS, at);
+    expect(await latestTime()).toBe(NOW - MINUTE_MS - 3 * HOUR_MS);
+  });
+
   test('a call that hangs is an error, and costs neither the feed nor the terminal', async () => {
     const rig = await startRig({ account: { deals }, faults: { hangHistory: true } });
     expect(await within(51_000, rig.link.history.deals(0, NOW))).toHaveProperty('message');

@@ -3,6 +3,7 @@ import pino from 'pino';
 import { Broker } from '../../../dev/broker/core/broker';
 import { ACCOUNT_ACTIONS } from '../../../dev/broker/server/actions';
 import { Bridge } from '../../../dev/broker/terminal/bridge';
+import { remoteHistory, serveHistory } from '../../storage/remoteHistory';
 import { openBrokerLink } from '../link';
 
 /** The link on the simulated broker, in memory and on Jest's clock, with every bridge process in reach. */
@@ -69,6 +70,11 @@ export async function startRig({ account: setup, faults, login, rewrite, journal
     isUp: () =>
       rig.events.findLast(({ type }) => type === 'snapshot' || type === 'lost')?.type === 'snapshot',
     watcher: () => rig.processes.findLast(logsIn),
+    storageHistory: () =>
+      remoteHistory(
+        serveHistory(() => rig.link),
+        'work',
+      ),
     async act(action, body, target) {
       const answer = ACCOUNT_ACTIONS[action](account, body, target);
       await pass(5);

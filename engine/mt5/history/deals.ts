@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { z } from 'zod';
-import { sumOf, ZERO } from '../../../domain/decimal';
+import { sumOf } from '../../../domain/decimal';
 import { DAY_MS } from '../../../domain/duration';
 import type { Deal, PastOrder } from '../../broker';
 import {
@@ -11,12 +11,11 @@ import {
   isTradeDeal,
   sideOfDeal,
 } from '../../ledger/deals';
-import { mapInTurns } from '../../turns';
 import type { BrokerClock } from '../clock';
 import type { CallParams } from '../protocol';
 import { accountRecord, dealRecord, orderRecord } from '../records';
 import { toDeal, toPastOrder } from '../translate';
-import type { HistoryReader } from './reader';
+import { readList, type HistorySource } from './source';
 
 const STEADY_MS = 2_500;
 /** An account with money has at least its deposit, so an empty history gets longer to appear. */
@@ -47,13 +46,13 @@ function unfinishedPositions(deals: Deal[]): string[] {
 
 /** Deals and past orders. After a login the terminal downloads them, and meanwhile answers short without an error. */
 export class DealHistory {
-  private readonly reader: HistoryReader;
+  private readonly source: HistorySource;
   private readonly clock: BrokerClock;
   private settling: Promise<void> | null = null;
   private entriesDueBy = 0;
 
-  constructor(reader: HistoryReader, clock: BrokerClock) {
-    this.reader = reader;
+  constructor(source: HistorySource, clock: BrokerClock) {
+    this.source = source;
     this.clock = clock;
   }
 
@@ -81,7 +80,7 @@ export class DealHistory {
 
   async countDeals(from: number, to: number): Promise<number> {
     return count.parse(
-      await this.reader.value('history_deals_total', ...this.clock.secondsCovering(from, to)),
+      await this.source.value('history_deals_total', ...this.clock.secondsCovering(from, to)),
     );
   }
 
@@ -91,7 +90,7 @@ export class DealHistory {
   }
 
   async ordersOfPosition(position: string): Promise<PastOrder[]> {
-    const records = await this.reader.list({ name: 'history_orders_get', kwargs: { position } }, (row) =>
+    const records = await readList(this.source, { name: 'history_orders_get', kwargs: { position } }, (row) =>
       orderRecord.parse(row),
     );
     return records
@@ -111,9 +110,12 @@ export class DealHistory {
     return [...byTicket.values()].sort(inDealOrder);
   }
 
-  private async readDeals(selection: Selection): Promise<Deal[]> {
-    const rows = await this.reader.list({ name: 'history_deals_get', ...selection }, (row) => row);
-    return mapInTurns(rows, (row) => toDeal(dealRecord.parse(row), this.clock));
+  private readDeals(selection: Selection): Promise<Deal[]> {
+    return readList(this.source, { name: 'history_deals_get', ...selection }, (row) => this.decodeDeal(row));
+  }
+
+  private decodeDeal(row: unknown): Deal {
+    return toDeal(dealRecord.parse(row), this.clock);
   }
 
   private async waitForDownload(): Promise<void> {
@@ -133,12 +135,14 @@ export class DealHistory {
 
   /** Deals that add up to the balance are evidently all there. */
   private async explainsBalance(): Promise<boolean> {
-    let total = ZERO;
     const args = this.clock.secondsCovering(0, Date.now() + DAY_MS);
-    await this.reader.list({ name: 'history_deals_get', args }, (row) => {
-      total = total.plus(balanceChangeOf(toDeal(dealRecord.parse(row), this.clock)));
-    });
-    const { balance } = accountRecord.parse(await this.reader.value('account_info'));
-    return total.minus(balance).abs().lt(HALF_A_CENT);
+    const changes = await readList(this.source, { name: 'history_deals_get', args }, (row) =>
+      balanceChangeOf(this.decodeDeal(row)),
+    );
+    const { balance } = accountRecord.parse(await this.source.value('account_info'));
+    return sumOf(changes, (change) => change)
+      .minus(balance)
+      .abs()
+      .lt(HALF_A_CENT);
   }
 }

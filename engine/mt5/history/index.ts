@@ -1,20 +1,17 @@
 import type { BrokerHistory } from '../../broker';
-import type { Attachment } from '../attachment';
 import type { BrokerClock } from '../clock';
 import { DealHistory } from './deals';
 import { PriceHistory } from './prices';
-import { HistoryReader } from './reader';
+import type { HistorySource } from './source';
 import { SymbolCatalogue } from './symbols';
 
 export function createHistory(
-  attachment: Attachment,
+  source: HistorySource,
   clock: BrokerClock,
-  onDealsSlow: (slow: boolean) => void,
 ): BrokerHistory & { unsettle(): void } {
-  const reader = new HistoryReader(attachment, onDealsSlow);
-  const deals = new DealHistory(reader, clock);
-  const catalogue = new SymbolCatalogue(reader);
-  const prices = new PriceHistory(reader, clock, catalogue);
+  const deals = new DealHistory(source, clock);
+  const catalogue = new SymbolCatalogue(source);
+  const prices = new PriceHistory(source, clock, catalogue);
   return {
     unsettle: deals.unsettle.bind(deals),
     settled: deals.settled.bind(deals),

@@ -5,7 +5,7 @@ import { errorCodeOf } from '../bridge';
 import type { BrokerClock } from '../clock';
 import { barRecord, terminalRecord, tickRecord } from '../records';
 import { denoised } from '../translate';
-import type { HistoryReader } from './reader';
+import { readList, type HistorySource } from './source';
 import type { SymbolCatalogue } from './symbols';
 
 const TIMEFRAME_CODES: Record<Timeframe, number> = {
@@ -21,22 +21,22 @@ const QUOTE_LOOK_BACK_MS = 5 * MINUTE_MS;
 
 /** Past ticks and bars. */
 export class PriceHistory {
-  private readonly reader: HistoryReader;
+  private readonly source: HistorySource;
   private readonly clock: BrokerClock;
   private readonly catalogue: SymbolCatalogue;
 
-  constructor(reader: HistoryReader, clock: BrokerClock, catalogue: SymbolCatalogue) {
-    this.reader = reader;
+  constructor(source: HistorySource, clock: BrokerClock, catalogue: SymbolCatalogue) {
+    this.source = source;
     this.clock = clock;
     this.catalogue = catalogue;
   }
 
   async ticks(symbol: string, from: number, to: number): Promise<Tick[]> {
-    await this.reader.value('symbol_select', symbol, true);
+    await this.source.value('symbol_select', symbol, true);
     const [first, last] = this.clock.secondsCovering(from, to);
     // The range ends at the very start of its last second.
     const args = [symbol, first, last + 1, BID_AND_ASK_TICKS];
-    const ticks = await this.reader.list({ name: 'copy_ticks_range', args }, (row) => {
+    const ticks = await readList(this.source, { name: 'copy_ticks_range', args }, (row) => {
       const { time_msc, bid, ask } = tickRecord.parse(row);
       return { symbol, time: this.clock.toUtc(time_msc), bid: denoised(bid), ask: denoised(ask) };
     });
@@ -45,9 +45,10 @@ export class PriceHistory {
 
   async bars(symbol: string, timeframe: Timeframe, before: number | null, count: number): Promise<Bar[]> {
     const { point } = await this.catalogue.select(symbol);
-    const { maxbars } = terminalRecord.parse(await this.reader.value('terminal_info'));
+    const { maxbars } = terminalRecord.parse(await this.source.value('terminal_info'));
     const start = before === null ? 0 : Math.max(0, Math.floor(this.clock.toBroker(before - 1) / 1000));
-    const bars = await this.reader.list(
+    const bars = await readList(
+      this.source,
       {
         name: before === null ? 'copy_rates_from_pos' : 'copy_rates_from',
         // Asked for `maxbars` or more, the terminal gives nothing at all.

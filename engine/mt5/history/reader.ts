@@ -1,6 +1,7 @@
 import type { Attachment } from '../attachment';
 import { errorCodeOf, type Bridge } from '../bridge';
 import type { CallParams } from '../protocol';
+import type { HistorySource } from './source';
 
 /** The terminal itself may wait 45 s for ticks. */
 const READ_MS = 50_000;
@@ -9,7 +10,7 @@ const MAX_QUEUED = 200;
 const SLOW_DEALS_MS = 500;
 
 /** Takes turns on the history process, so that a deadline times one call and not the queue before it. */
-export class HistoryReader {
+export class HistoryReader implements HistorySource {
   private readonly attachment: Attachment;
   private readonly onDealsSlow: (slow: boolean) => void;
   private lastTurn: Promise<void> = Promise.resolve();
@@ -24,8 +25,8 @@ export class HistoryReader {
     return this.inTurn(name, (bridge) => bridge.call({ name, args }, READ_MS));
   }
 
-  list<Row>(params: CallParams, decode: (row: unknown) => Row): Promise<Row[]> {
-    return this.inTurn(params.name, (bridge) => bridge.list(params, READ_MS, decode));
+  lines(params: CallParams): Promise<string[]> {
+    return this.inTurn(params.name, (bridge) => bridge.list(params, READ_MS));
   }
 
   private inTurn<Value>(name: string, read: (bridge: Bridge) => Promise<Value>): Promise<Value> {

@@ -5,7 +5,7 @@ import { isUsableQuote, type BrokerSymbol } from '../../broker';
 import { OrderType } from '../orderRequest';
 import { symbolRecord, type SymbolRecord } from '../records';
 import { decimalTextOf, toSymbol } from '../translate';
-import type { HistoryReader } from './reader';
+import { readList, type HistorySource } from './source';
 
 /** Long enough for someone typing a name. A broker's thousands of symbols are too many to keep for each account. */
 const CATALOGUE_KEPT_MS = 30_000;
@@ -31,17 +31,19 @@ function symbolMeant(typedName: string, names: string[]): string | null {
 
 /** The broker's symbols, under the broker's own names. */
 export class SymbolCatalogue {
-  private readonly reader: HistoryReader;
+  private readonly source: HistorySource;
   private catalogue: Promise<BrokerSymbol[]> | null = null;
 
-  constructor(reader: HistoryReader) {
-    this.reader = reader;
+  constructor(source: HistorySource) {
+    this.source = source;
   }
 
   symbols(): Promise<BrokerSymbol[]> {
     if (!this.catalogue) {
       const forget = () => (this.catalogue = null);
-      this.catalogue = this.reader.list({ name: 'symbols_get' }, (row) => toSymbol(symbolRecord.parse(row)));
+      this.catalogue = readList(this.source, { name: 'symbols_get' }, (row) =>
+        toSymbol(symbolRecord.parse(row)),
+      );
       this.catalogue.then(() => setTimeout(forget, CATALOGUE_KEPT_MS).unref(), forget);
     }
     return this.catalogue;
@@ -63,14 +65,14 @@ export class SymbolCatalogue {
 
   /** Quotes and prices come only for a symbol in Market Watch. */
   async select(name: string): Promise<SymbolRecord> {
-    await this.reader.value('symbol_select', name, true);
-    return symbolRecord.parse(await this.reader.value('symbol_info', name));
+    await this.source.value('symbol_select', name, true);
+    return symbolRecord.parse(await this.source.value('symbol_info', name));
   }
 
   private async moneyPerPrice({ name, bid, digits, volume_max }: SymbolRecord): Promise<string | null> {
     const move = dec(MEASURED_POINTS).shiftedBy(-digits);
     const lots = volume_max || 1;
-    const answer = await this.reader
+    const answer = await this.source
       .value('order_calc_profit', OrderType.Buy, name, lots, move.plus(bid).toNumber(), bid)
       .catch(() => null);
     const loss = z.number().safeParse(answer).data;
