@@ -50,17 +50,29 @@ async function tradedPeriod(db: Database, selection: Selection) {
     : null;
 }
 
-function selectPiece(db: Database, selection: Selection, piece: Piece): SQL {
-  if (piece.hours) {
-    return sql`
-      select start + hours * interval '1 hour' - interval '1 ms' as time, ${eachSum((column) => column)}
-      from ${tradeSums}
-      where ${matchingSums(selection)} and hours = ${piece.hours} and ${within(tradeSums.start, piece)}`;
-  }
+/**
+ * The sums and single trades of all pieces, each found through its index. Left to choose (without `lateral` and
+ * `offset 0`), PostgreSQL starts parallel workers for a thousand rows, or scans every trade for a rare symbol's five.
+ */
+function selectPieces(db: Database, selection: Selection, pieces: Piece[]): SQL {
+  const instant = (time: number) => sql`${new Date(time).toISOString()}::timestamptz`;
+  const listed = pieces.map(
+    ({ hours, start, end }) => sql`(${hours}::int, ${instant(start)}, ${instant(end)})`,
+  );
   const { runs, inRun } = runsOf(db, selection);
   return sql`
-    select close_time as time, ${eachSum((column, share) => `${share} as ${column}`)}
-    from ${runs} join ${trades} on ${inRun} and ${within(trades.closeTime, piece)}`;
+    with piece (summed_hours, opens, ends) as (values ${sql.join(listed, sql`, `)})
+    select sums.* from piece, lateral (
+      select start + hours * interval '1 hour' - interval '1 ms' as time, ${eachSum((column) => column)}
+      from ${tradeSums}
+      where ${matchingSums(selection)} and hours = summed_hours and start >= opens and start < ends offset 0
+    ) as sums
+    union all
+    select singles.* from piece, ${runs}, lateral (
+      select close_time, ${eachSum((column, share) => `${share} as ${column}`)} from ${trades}
+      where ${inRun} and close_time >= opens and close_time < ends offset 0
+    ) as singles
+    where summed_hours is null`;
 }
 
 const shareOf = (part: Decimal, whole: Decimal, decimals: number): string | null =>
@@ -98,15 +110,13 @@ async function stepsOf(db: Database, selection: Selection): Promise<Step[]> {
   const fineEnough = PERIOD_HOURS.filter(
     (hours) => hours === 1 || hours * HOUR_MS * FEWEST_CURVE_STEPS <= lengthMs,
   );
-  const pieces = piecesOf(traded, traded.mostTrades > FEW_TRADES ? fineEnough : []).map((piece) =>
-    selectPiece(db, selection, piece),
-  );
+  const pieces = piecesOf(traded, traded.mostTrades > FEW_TRADES ? fineEnough : []);
 
   const { rows } = await db.execute<Step>(sql`
     select (extract(epoch from max(time)) * 1000)::float8 as time,
       trim_scale(sum(sum(won) - sum(lost)) over so_far) as pnl,
       ${eachSum((column) => `sum(sum(${column})) over so_far as ${column}`)}
-    from (${sql.join(pieces, sql` union all `)}) as pieces
+    from (${selectPieces(db, selection, pieces)}) as pieces
     where trades > 0
     group by date_bin(${`${Math.ceil(lengthMs / MOST_CURVE_STEPS)} ms`}, time, 'epoch')
     window so_far as (order by max(time))
