@@ -27,13 +27,22 @@ class Server:
         self._may_open = may_open
         self._watcher: Watcher | None = None
 
-    def run(self, requests: "SimpleQueue[bytes]") -> NoReturn:
+    def run(self) -> NoReturn:
+        """Until it watches, it reads its own input, so that an order never waits for a second thread."""
+        for line in sys.stdin.buffer:
+            self._answer(line)
+            if self._watcher:
+                self._keep_watching(self._watcher)
+        os._exit(0)
+
+    def _keep_watching(self, watcher: Watcher) -> NoReturn:
+        requests: SimpleQueue[bytes] = SimpleQueue()
+        threading.Thread(target=_read_until_parent_leaves, args=[requests], daemon=True).start()
         while True:
-            if self._watcher is None or not requests.empty():
+            while not requests.empty():
                 self._answer(requests.get())
-            else:
-                self._watcher.poll()
-                self._watcher.pause()
+            watcher.poll()
+            watcher.pause()
 
     def _answer(self, line: bytes) -> None:
         request_id = None
@@ -86,6 +95,4 @@ def serve(mt5: ModuleType, arguments: list[str]) -> NoReturn:
     # Ctrl-C reaches the whole console, but the engine still needs us while it hands its accounts over.
     signal.signal(signal.SIGINT, signal.SIG_IGN)
 
-    requests: SimpleQueue[bytes] = SimpleQueue()
-    threading.Thread(target=_read_until_parent_leaves, args=[requests], daemon=True).start()
-    Server(mt5, may_open).run(requests)
+    Server(mt5, may_open).run()

@@ -1,5 +1,6 @@
 """The terms of held symbols, and what a move in each pays."""
 
+from collections import defaultdict
 from types import ModuleType
 from typing import Any
 
@@ -8,32 +9,50 @@ from .wire import SYMBOL_TERMS, Record, plain
 BUY = 0
 # Profits are rounded to cents, so the measurement is a large one.
 MEASURED_POINTS = 1000
+RECHECK_SECONDS = 1.0
+
+
+def _prices_of(positions: Any) -> dict[str, float]:
+    return {position.symbol: position.price_current for position in positions}
 
 
 class SymbolTracker:
     def __init__(self, mt5: ModuleType) -> None:
         self._mt5 = mt5
-        self._reported: dict[str, list[Any]] = {}
+        self._terms: dict[str, list[Any]] = {}
+        self._due_at: defaultdict[str, float] = defaultdict(float)
+        self._unsent: dict[str, Record] = {}
 
-    def changes(self, positions: Any, recheck: bool) -> list[Record]:
-        held = {position.symbol: position.price_current for position in positions}
-        self._reported = {name: terms for name, terms in self._reported.items() if name in held}
-        changed = []
+    def changes(self, positions: Any, now: float) -> list[Record]:
+        """The symbols that are newly held, and those that a recheck has found changed."""
+        held = _prices_of(positions)
+        self._terms = {name: terms for name, terms in self._terms.items() if name in held}
         for name, price in held.items():
-            if name in self._reported and not recheck:
-                continue
-            info = self._mt5.symbol_info(name)
-            # It is asked for again at the next heartbeat, and must not blind the rest of the account.
-            if info is None:
-                continue
-            # The bid is 0 until the symbol's first tick.
-            worth = self._measure(info, float(info.bid or price))
-            terms = [getattr(info, field) for field in SYMBOL_TERMS]
-            terms += [worth["gain"], worth["loss"]] if worth else []
-            if terms != self._reported.get(name):
-                self._reported[name] = terms
-                changed.append({"info": plain(info), "worth": worth})
-        return changed
+            if name not in self._terms:
+                self._check(name, price, now)
+        changed, self._unsent = self._unsent, {}
+        return [record for name, record in changed.items() if name in held]
+
+    def recheck_one(self, positions: Any, now: float) -> None:
+        """One symbol a poll, as no tick is read meanwhile."""
+        held = _prices_of(positions)
+        oldest = min(held, key=self._due_at.__getitem__, default=None)
+        if oldest is not None and now >= self._due_at[oldest]:
+            self._check(oldest, held[oldest], now)
+
+    def _check(self, name: str, price: float, now: float) -> None:
+        self._due_at[name] = now + RECHECK_SECONDS
+        info = self._mt5.symbol_info(name)
+        # It is asked for again in a second, and must not blind the rest of the account.
+        if info is None:
+            return
+        # The bid is 0 until the symbol's first tick.
+        worth = self._measure(info, float(info.bid or price))
+        terms = [getattr(info, field) for field in SYMBOL_TERMS]
+        terms += [worth["gain"], worth["loss"]] if worth else []
+        if terms != self._terms.get(name):
+            self._unsent[name] = {"info": plain(info), "worth": worth}
+            self._terms[name] = terms
 
     def _measure(self, info: Any, price: float) -> Record | None:
         lots = float(info.volume_max)

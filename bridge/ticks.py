@@ -2,6 +2,7 @@
 
 from math import inf
 from types import ModuleType
+from typing import Any, Sequence
 
 ALL_TICKS = -1
 # A quote that was frozen for days must not start a download of days.
@@ -13,6 +14,10 @@ Quote = tuple[int, float, float]
 WireTick = tuple[str, int, float, float]
 
 
+def _quote_of(tick: Any) -> Quote | None:
+    return None if tick is None or tick.time_msc == 0 else (int(tick.time_msc), tick.bid, tick.ask)
+
+
 class TickCursor:
     def __init__(self, mt5: ModuleType, symbol: str, since: int | None, now: float) -> None:
         """Starts at the broker time `since`, or else with the tick that is the latest now."""
@@ -22,28 +27,29 @@ class TickCursor:
         self._watermark = since
         # Ticks can share a millisecond, so a time alone does not say where we stopped.
         self._sent_at_watermark: list[Quote] = []
-        self._last: Quote | None = None
         self._look_again_after = inf
         self._awaited: Quote | None = None
         self._wait_until = 0.0
         mt5.symbol_select(symbol, True)
-        latest = self._latest() if since is None else None
+        self._last_tick = mt5.symbol_info_tick(symbol) if since is None else None
+        latest = _quote_of(self._last_tick)
         self._first = self._start_at(latest) if latest else []
 
-    def read(self, now: float) -> list[WireTick]:
-        quotes, self._first = self._first, []
-        latest = self._latest()
-        # One symbol without quotes must not blind the account: snapshots still carry the broker's profit.
-        if latest and (latest != self._last or now > self._look_again_after):
-            quotes += self._advance(latest, now)
-        return [(self._symbol, *quote) for quote in quotes] if quotes else []
-
-    def _latest(self) -> Quote | None:
+    def read(self, now: float) -> Sequence[WireTick]:
         tick = self._mt5.symbol_info_tick(self._symbol)
-        return None if tick is None or tick.time_msc == 0 else (int(tick.time_msc), tick.bid, tick.ask)
+        # Nearly every poll ends here.
+        if tick == self._last_tick and now <= self._look_again_after and not self._first:
+            return ()
+        quotes, self._first = self._first, []
+        latest = _quote_of(tick)
+        # One symbol without quotes must not blind the account: snapshots still carry the broker's profit.
+        if latest and (tick != self._last_tick or now > self._look_again_after):
+            quotes += self._advance(latest, now)
+        self._last_tick = tick
+        return [(self._symbol, *quote) for quote in quotes]
 
     def _start_at(self, quote: Quote) -> list[Quote]:
-        self._watermark, self._sent_at_watermark, self._last = quote[0], [quote], quote
+        self._watermark, self._sent_at_watermark = quote[0], [quote]
         return [quote]
 
     def _advance(self, latest: Quote, now: float) -> list[Quote]:
@@ -62,7 +68,6 @@ class TickCursor:
             self._sent_at_watermark = [quote for quote in sent if quote[0] == self._watermark]
         # A price can leave and come back within a millisecond, so only a look that finds nothing is the last.
         self._look_again_after = now if fresh or latest not in self._sent_at_watermark else inf
-        self._last = latest
         return fresh
 
     def _stored(self, first: int, last: int) -> list[Quote]:

@@ -96,7 +96,8 @@ class Watcher:
         # Symbols that moved together must arrive together, or a hedge would look like a loss.
         if ticks and len(self._cursors) > 1:
             ticks += [tick for cursor in self._cursors.values() for tick in cursor.read(now)]
-        return sorted(ticks, key=itemgetter(1))
+            ticks.sort(key=itemgetter(1))
+        return ticks
 
     def _read(self, name: str) -> Any:
         return checked(self._mt5, name, getattr(self._mt5, name)())
@@ -113,13 +114,17 @@ class Watcher:
 
         # The account is read after the ticks and sent before them, so none meets a position that is gone.
         if changed and self._is_consistent(state, ticks, now):
-            self._send(state, self._symbols.changes(state.positions, beat))
+            self._send(state, self._symbols.changes(state.positions, now))
         if ticks:
             notify("ticks", ticks=ticks)
-        if beat and sent and not changed:
-            symbols = self._symbols.changes(state.positions, recheck=True)
+        if changed or sent is None:
+            return
+        if beat:
+            symbols = self._symbols.changes(state.positions, now)
             if symbols or state.valuation() != sent.valuation():
                 self._send(state, symbols)
+        else:
+            self._symbols.recheck_one(state.positions, now)
 
     def _take_in(self, state: State, now: float) -> None:
         self._held = {position.symbol for position in state.positions}

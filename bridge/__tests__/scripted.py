@@ -26,6 +26,7 @@ class ScriptedPackage:
         self.positions, self.deals, self.history_reads = (), (), 0
         self.ticks = {"EURUSD": [], "XAUUSD": []}
         self.keeps_ticks, self.selected = True, set()
+        self.contract_size, self.described = 100_000, []
 
     def add_ticks(self, symbol, *ticks):
         self.ticks[symbol] += [to_tick(time, bid, bid) for time, bid in ticks]
@@ -59,11 +60,12 @@ class ScriptedPackage:
         return symbol in self.selected
 
     def symbol_info(self, symbol):
+        self.described.append(symbol)
         terms = {"name": symbol, "digits": 5, "point": 0.00001, "volume_max": 1.0, "unused": 1}
         return record(**dict.fromkeys(SYMBOL_FIELDS, 0) | terms) if symbol in self.selected else None
 
     def order_calc_profit(self, side, symbol, lots, opened, closed):
-        return round((closed - opened) * lots * 100_000, 2)
+        return round((closed - opened) * lots * self.contract_size, 2)
 
     def symbol_info_tick(self, symbol):
         return self.ticks[symbol][-1] if self.ticks.get(symbol) else None

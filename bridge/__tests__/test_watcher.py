@@ -148,6 +148,27 @@ class WatcherTest(TestCase):
         [gold] = self.poll()["snapshot"]["symbols"]
         self.assertEqual(gold["worth"], {"lots": 1, "price": 1, "move": 0.01, "gain": 1000, "loss": -1000})
 
+    def test_held_symbols_are_measured_again_one_a_poll_and_sent_with_the_next_heartbeat(self):
+        self.mt5.positions = (position(), position("XAUUSD"))
+        self.poll()
+        self.mt5.contract_size = 50_000
+        self.assertEqual(list(self.poll(1)), ["heartbeat"])
+        for expected in [["EURUSD"], ["XAUUSD"], []]:
+            self.mt5.described.clear()
+            self.assertEqual([self.poll(), self.mt5.described], [{}, expected])
+        self.assertEqual([sent["worth"]["gain"] for sent in self.poll(1)["snapshot"]["symbols"]], [500, 500])
+
+    def test_a_symbol_that_is_no_longer_held_is_neither_measured_nor_sent(self):
+        self.hold_a_position()
+        self.mt5.contract_size = 50_000
+        for after in [1, 0.045]:
+            self.poll(after)
+        self.mt5.positions, self.mt5.described = (), []
+        self.assertEqual(self.poll()["snapshot"]["symbols"], [])
+        for after in [1, 0.045]:
+            self.poll(after)
+        self.assertEqual(self.mt5.described, [])
+
     def test_a_deal_that_is_very_late_follows_by_itself_and_again_when_it_changes(self):
         self.mt5.balance = 90.0
         self.poll()

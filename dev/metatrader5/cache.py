@@ -3,6 +3,7 @@
 import threading
 import time
 from bisect import bisect_left, bisect_right
+from math import inf
 from operator import attrgetter
 from typing import Any
 
@@ -12,26 +13,29 @@ from .records import Record, to_records, to_tick
 TICKS_KEPT = 20_000
 # When the broker falls silent the terminal hangs, and every read with it.
 HUNG_AFTER_SECONDS = 2.0
+NO_TICK = to_tick(0, 0, 0)
 
 _time_msc = attrgetter("time_msc")
 
 
 class Cache:
     def __init__(self, link: Link) -> None:
-        self._changed = threading.Condition()
-        self._heard_at = float("-inf")
+        self._lock = threading.Lock()
+        self._changed = threading.Condition(self._lock)
+        self._answers_until = -inf
         self._linked = True
         self._failure: tuple[int, str] | None = None
         self._state: Record = {}
         self._symbols: dict[str, Record] = {}
         self._ticks: dict[str, list[Any]] = {}
+        self._latest: dict[str, Any] = {}
         self._moved: dict[str, Any] = {}
         self._deals: dict[int, Any] = {}
         link.request("mirror")
         threading.Thread(target=self._follow, args=[link], daemon=True).start()
 
     def state(self, part: str) -> Any:
-        with self._changed:
+        with self._lock:
             self._wait_while_hung()
             if self._failure and (part == "positions" or not self._state):
                 raise Failure(*self._failure)
@@ -41,24 +45,24 @@ class Cache:
             return self._state[part]
 
     def latest_tick(self, symbol: str) -> Any:
-        with self._changed:
-            self._wait_while_hung()
-            ticks = self._ticks.get(symbol)
-            return ticks[-1] if ticks else to_tick(0, 0, 0)
+        if time.monotonic() > self._answers_until:
+            with self._lock:
+                self._wait_while_hung()
+        return self._latest.get(symbol, NO_TICK)
 
     def ticks(self, symbol: str, first_ms: int, last_ms: int) -> list[Any]:
-        with self._changed:
+        with self._lock:
             ticks = self._ticks.get(symbol, [])
             start = bisect_left(ticks, first_ms, key=_time_msc)
             return ticks[start:bisect_right(ticks, last_ms, key=_time_msc)]
 
     def deals(self, first: int, last: int) -> tuple[Any, ...]:
         """Only those made since the cache began."""
-        with self._changed:
+        with self._lock:
             return tuple(deal for deal in self._deals.values() if first <= deal.time <= last)
 
     def _wait_while_hung(self) -> None:
-        while self._linked and time.monotonic() - self._heard_at > HUNG_AFTER_SECONDS:
+        while self._linked and time.monotonic() > self._answers_until:
             self._changed.wait()
         if not self._linked:
             raise no_link()
@@ -67,13 +71,13 @@ class Cache:
         try:
             while True:
                 message = link.receive()
-                with self._changed:
+                with self._lock:
                     self._apply(message["method"], message["params"])
-                    self._heard_at = time.monotonic()
+                    self._answers_until = time.monotonic() + HUNG_AFTER_SECONDS
                     self._changed.notify_all()
         except (Failure, OSError):
-            with self._changed:
-                self._linked = False
+            with self._lock:
+                self._linked, self._answers_until = False, -inf
                 self._changed.notify_all()
 
     def _apply(self, method: str, params: Record) -> None:
@@ -92,6 +96,7 @@ class Cache:
     def _add_tick(self, symbol: str, tick: Any) -> None:
         ticks = self._ticks.setdefault(symbol, [])
         ticks.append(tick)
+        self._latest[symbol] = tick
         if len(ticks) > 2 * TICKS_KEPT:
             del ticks[:TICKS_KEPT]
         if 0 < tick.bid <= tick.ask:
