@@ -58,8 +58,8 @@ export function useDesktopInput(chart: Chart, { surface, floating }: ChartElemen
       (event) => isOnPriceAxis(chart, event) && chart.camera.fitPrices(),
       options,
     );
-    // React and its responder system would each look at every move of a drag, to no end.
-    for (const move of ['pointermove', 'mousemove', 'touchmove']) {
+    // React and its responder system would each look at every move of a drag or wheel, to no end.
+    for (const move of ['pointermove', 'mousemove', 'touchmove', 'wheel']) {
       element.addEventListener(move, (event) => event.stopPropagation(), { ...options, passive: true });
     }
     element.addEventListener('pointermove', (event) => hover(chart, event), options);

@@ -24,43 +24,73 @@ const Hair = memo(function Hair({ width, height }: Size) {
   );
 });
 
-export function Crosshair({ chart, digits }: { chart: Chart; digits: number }) {
-  const at = useStore(chart.controls.store, ({ crosshair }) => crosshair);
-  return at && <Hairs camera={chart.camera} at={at} digits={digits} />;
+interface HairProps {
+  camera: Camera;
+  plot: Size;
+  at: Point;
 }
 
-function Hairs({ camera, at, digits }: { camera: Camera; at: Point; digits: number }) {
+function useTagLook() {
   const { colors } = useLook();
-  const view = useStore(camera.store, (state) => state.view);
-  const slot = slotUnder(view, at.x);
-  const [x, y] = [Math.round(view.x(slot)), Math.round(at.y)];
-  const time = useSlotTime()(view.series, slot);
-  const timeWidth = widthOfLabel(time);
+  return { color: colors.card, background: colors.text };
+}
 
-  const tag = { color: colors.card, background: colors.text };
+const TimeTag = memo(function TimeTag({ time }: { time: string }) {
+  return (
+    <Label {...useTagLook()} style={styles.time}>
+      {time}
+    </Label>
+  );
+});
 
+function TimeHair({ camera, plot, at }: HairProps) {
+  const series = useStore(camera.store, ({ view }) => view.series);
+  const slot = useStore(camera.store, ({ view }) => slotUnder(view, at.x));
+  // It snaps to its candle only at rest, or a zoom would make it tremble.
+  const x = useStore(camera.store, ({ view, moving }) => Math.round(moving ? at.x : view.x(slot)));
+  const time = useSlotTime()(series, slot);
+  const width = widthOfLabel(time);
   return (
     <>
       <Shifted left={x} width={1}>
-        <Hair width={1} height={view.height} />
-      </Shifted>
-      <Shifted top={y}>
-        <Hair width={view.width} height={1} />
-      </Shifted>
-      <Shifted top={clamp(y - LABEL_HEIGHT / 2, 0, view.height - LABEL_HEIGHT)}>
-        <View style={{ marginLeft: view.width }}>
-          <PriceLabel price={view.y.invert(at.y)} digits={digits} {...tag} />
-        </View>
+        <Hair width={1} height={plot.height} />
       </Shifted>
       <Shifted
-        left={Math.round(clamp(x - timeWidth / 2, 0, view.width - timeWidth))}
-        top={view.height + (TIME_AXIS_HEIGHT - LABEL_HEIGHT) / 2}
-        width={timeWidth}
+        left={Math.round(clamp(x - width / 2, 0, plot.width - width))}
+        top={plot.height + (TIME_AXIS_HEIGHT - LABEL_HEIGHT) / 2}
+        width={width}
       >
-        <Label {...tag} style={styles.time}>
-          {time}
-        </Label>
+        <TimeTag time={time} />
       </Shifted>
+    </>
+  );
+}
+
+function PriceHair({ camera, plot, at, digits }: HairProps & { digits: number }) {
+  const price = useStore(camera.store, ({ view }) => view.y.invert(at.y));
+  const y = Math.round(at.y);
+  return (
+    <>
+      <Shifted top={y}>
+        <Hair width={plot.width} height={1} />
+      </Shifted>
+      <Shifted top={clamp(y - LABEL_HEIGHT / 2, 0, plot.height - LABEL_HEIGHT)}>
+        <View style={{ marginLeft: plot.width }}>
+          <PriceLabel price={price} digits={digits} {...useTagLook()} />
+        </View>
+      </Shifted>
+    </>
+  );
+}
+
+export function Crosshair({ chart, digits, plot }: { chart: Chart; digits: number; plot: Size }) {
+  const at = useStore(chart.controls.store, ({ crosshair }) => crosshair);
+  if (!at) return null;
+  const hair = { camera: chart.camera, plot, at };
+  return (
+    <>
+      <TimeHair {...hair} />
+      <PriceHair {...hair} digits={digits} />
     </>
   );
 }

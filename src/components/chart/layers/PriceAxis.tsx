@@ -1,8 +1,12 @@
+import { memo } from 'react';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import { useLook } from '../../../theme';
 import type { Chart } from '../model/chart';
+import type { Grid } from '../model/grid';
 import type { Projection } from '../model/projection';
 import { axisTops, type Tag } from '../model/rowTops';
+import { useDrawnSheet } from './drawnSheet';
 import { PriceLabel } from './labels';
 import { PriceRows } from './PriceRows';
 import { StillRows } from './StillRows';
@@ -37,7 +41,11 @@ export function StillPriceAxis({ view, ...content }: AxisContent & { view: Proje
 }
 
 /** Follows the camera, and tags the price lines, horizontal drawings and the points of the selected drawing. */
-export function PriceAxis({ chart, ticks, digits }: Omit<AxisContent, 'tags'> & { chart: Chart }) {
+const TaggedAxis = memo(function TaggedAxis({
+  chart,
+  ticks,
+  digits,
+}: Omit<AxisContent, 'tags'> & { chart: Chart }) {
   const { lines } = useStore(chart.priceLines);
   const { shapes, draft, selectedId } = useStore(chart.sketch.store);
   const drawn = shapes
@@ -56,4 +64,10 @@ export function PriceAxis({ chart, ticks, digits }: Omit<AxisContent, 'tags'> & 
       {useAxisLabels({ ticks, tags, digits })}
     </PriceRows>
   );
+});
+
+/** Most sheets have the same round prices as the one before. */
+export function PriceAxis({ chart, digits }: { chart: Chart; digits: number }) {
+  const ticksOf = useShallow((grid: Grid) => grid.prices);
+  return <TaggedAxis chart={chart} ticks={ticksOf(useDrawnSheet().grid)} digits={digits} />;
 }

@@ -1,9 +1,9 @@
 import { useLayoutEffect, useRef } from 'react';
 import type { Projection } from '../model/projection';
-import { BOX } from './Placed.web';
+import { BOX, transformOf } from './Placed.web';
 import type { PriceRowsProps } from './PriceRows.native';
 
-const ROW = { ...BOX, top: 0, width: '100%' };
+const ROW = { ...BOX, width: '100%' };
 
 const sameScale = (a: Projection, b: Projection): boolean =>
   a.height === b.height && a.prices[0] === b.prices[0] && a.prices[1] === b.prices[1];
@@ -18,7 +18,7 @@ export function PriceRows({ camera, topsIn, children }: PriceRowsProps) {
       elements.forEach(({ style }, index) => {
         const top = tops.get(children[index]?.key ?? null);
         style.display = top === undefined ? 'none' : ROW.display;
-        if (top !== undefined) style.top = `${top}px`;
+        if (top !== undefined) style.transform = transformOf({ top });
       });
     }
     place(camera.store.getState().view);

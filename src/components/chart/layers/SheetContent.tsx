@@ -1,23 +1,15 @@
-import { memo } from 'react';
 import Svg from 'react-native-svg';
 import { useStore } from 'zustand';
 import type { Chart } from '../model/chart';
-import type { Grid } from '../model/grid';
-import type { Projection } from '../model/projection';
 import { CandleLayer } from './CandleLayer';
 import { DrawingLayer } from './DrawingLayer';
+import { useDrawnSheet } from './drawnSheet';
 import { FibLabels } from './FibLabels';
 import { TradeLayer } from './TradeLayer';
 
-interface SheetContentProps {
-  chart: Chart;
-  sheet: Projection;
-  grid: Grid;
-  plotWidth: number;
-}
-
 /** Everything that is anchored in both time and price. */
-export const SheetContent = memo(function SheetContent({ chart, sheet, grid, plotWidth }: SheetContentProps) {
+export function SheetContent({ chart, plotWidth }: { chart: Chart; plotWidth: number }) {
+  const { sheet, grid } = useDrawnSheet();
   const { shapes: saved, draft, selectedId, digits } = useStore(chart.sketch.store);
   const marks = useStore(chart.controls.store, (state) => state.marks);
   const held = draft ?? saved.find(({ id }) => id === selectedId);
@@ -32,4 +24,4 @@ export const SheetContent = memo(function SheetContent({ chart, sheet, grid, plo
       <FibLabels sheet={sheet} shapes={shapes} digits={digits} plotWidth={plotWidth} />
     </>
   );
-});
+}

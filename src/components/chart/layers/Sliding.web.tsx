@@ -1,10 +1,12 @@
 import { useLayoutEffect, useRef } from 'react';
 import { placementOf } from '../model/sheet';
+import { useDrawnSheet } from './drawnSheet';
 import { SHIFTED, transformOf } from './Placed.web';
 import type { SlidingProps } from './Sliding.native';
 
 /** Sets the transform by itself, so that most frames of a pan render nothing at all. */
-export function Sliding({ camera, sheet, sidewaysOnly, children }: SlidingProps) {
+export function Sliding({ camera, sidewaysOnly, children }: SlidingProps) {
+  const { sheet } = useDrawnSheet();
   const element = useRef<HTMLDivElement>(null);
   useLayoutEffect(() => {
     function slide() {

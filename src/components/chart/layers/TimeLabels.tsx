@@ -5,6 +5,7 @@ import { fonts, useLook } from '../../../theme';
 import type { TimeTick } from '../model/grid';
 import type { Projection } from '../model/projection';
 import { LABEL_HEIGHT } from '../model/rowTops';
+import { useDrawnSheet } from './drawnSheet';
 import { Label, TIME_AXIS_HEIGHT } from './labels';
 import { Placed } from './Placed';
 
@@ -40,13 +41,7 @@ const TimeLabel = memo(function TimeLabel({ wallTime, formatter, plain }: TimeLa
   );
 });
 
-export const TimeLabels = memo(function TimeLabels({
-  sheet,
-  ticks,
-}: {
-  sheet: Projection;
-  ticks: TimeTick[];
-}) {
+export function TimeLabels({ sheet, ticks }: { sheet: Projection; ticks: TimeTick[] }) {
   const language = useLanguage();
   const formatters = useMemo(() => formattersIn(language), [language]);
   const plainUnit = (['time', 'day', 'month'] as const).find((unit) =>
@@ -67,7 +62,12 @@ export const TimeLabels = memo(function TimeLabels({
       </Placed>
     );
   });
-});
+}
+
+export function TimeAxis() {
+  const { sheet, grid } = useDrawnSheet();
+  return <TimeLabels sheet={sheet} ticks={grid.times} />;
+}
 
 const styles = StyleSheet.create({
   label: { textAlign: 'center' },

@@ -7,6 +7,8 @@ import { stretched, type PriceRange, type Viewport } from './viewport';
 export interface Projection extends Size {
   series: Series;
   slotWidth: number;
+  /** The viewport's, where `x` is rounded to whole points. */
+  rightSlot: number;
   fromSlot: number;
   toSlot: number;
   prices: PriceRange;
@@ -35,15 +37,15 @@ function fittedRange(series: Series, fromSlot: number, toSlot: number): PriceRan
 }
 
 export function project(series: Series, viewport: Viewport, { width, height }: Size): Projection {
-  const { slotWidth } = viewport;
+  const { slotWidth, rightSlot } = viewport;
   // Any two views are whole points apart, so that a redraw never shifts a bar against its neighbours.
-  const right = Math.round(viewport.rightSlot * slotWidth) / slotWidth;
+  const right = Math.round(rightSlot * slotWidth) / slotWidth;
   const left = right - width / slotWidth;
   const [fromSlot, toSlot] = [Math.round(left), Math.round(right)];
   const prices = viewport.prices ?? fittedRange(series, fromSlot, toSlot);
   const x = scaleLinear([left, right], [0, width]);
   const y = scaleLinear(prices, [height, 0]);
-  return { series, width, height, slotWidth, fromSlot, toSlot, prices, x, y };
+  return { series, width, height, slotWidth, rightSlot, fromSlot, toSlot, prices, x, y };
 }
 
 export interface Anchor {
@@ -61,4 +63,6 @@ export const pointOf = ({ series, x, y }: Projection, { time, price }: Anchor) =
   y: y(price),
 });
 
-export const slotUnder = (view: Projection, x: number): number => Math.round(view.x.invert(x));
+/** It stays the same throughout a zoom around `x`. */
+export const slotUnder = ({ rightSlot, slotWidth, width }: Projection, x: number): number =>
+  Math.round(rightSlot - (width - x) / slotWidth);
