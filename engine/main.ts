@@ -1,19 +1,20 @@
 import { isMainThread } from 'node:worker_threads';
 import { createLog } from '../server/log';
 import { runServer } from '../server/process';
+import type { Environment } from '../server/settings';
 import { readEngineSettings } from './settings';
 import { createTerminalHost, readTerminalSettings } from './terminals';
 import { runGuardsThread, startThreads } from './threads';
 
+const settingsOf = (env: Environment) => ({
+  ...readEngineSettings(env),
+  terminals: readTerminalSettings(env),
+});
+
 if (isMainThread) {
-  runServer((env) => {
-    // Checked here, where a bad setting gets its plain message.
-    readEngineSettings(env);
-    readTerminalSettings(env);
-    return startThreads(__filename, env);
-  });
+  runServer((env) => startThreads(__filename, settingsOf(env)));
 } else {
-  void runGuardsThread((env, { logLevel }) =>
-    createTerminalHost(readTerminalSettings(env), createLog('terminals', logLevel)),
+  runGuardsThread(({ terminals, logLevel }: ReturnType<typeof settingsOf>) =>
+    createTerminalHost(terminals, createLog('terminals', logLevel)),
   );
 }

@@ -21,7 +21,9 @@ const credentialKey = z
     const [id = '', key = ''] = text.split(':');
     return { id, key: Buffer.from(key, 'base64') };
   })
-  .refine(({ key }) => looksRandom(key), KEY_FORMAT);
+  .refine(({ key }) => looksRandom(key), KEY_FORMAT)
+  // A Buffer would reach the guards' thread as plain bytes anyway.
+  .transform(({ id, key }) => ({ id, key: Uint8Array.from(key) }));
 
 const variables = z
   .object({

@@ -1,12 +1,11 @@
-import { once } from 'node:events';
 import { MessageChannel, parentPort, Worker, workerData, type MessagePort } from 'node:worker_threads';
 import { migrateDatabase } from '../db/migrate';
 import { logStrayRejections } from '../server/log';
 import { raisePriority } from '../server/priority';
-import type { Environment } from '../server/settings';
 import type { TerminalHost } from './mt5/protocol';
-import { readEngineSettings, type EngineSettings } from './settings';
+import type { EngineSettings } from './settings';
 import { startEngine } from './start';
+import { failAcrossThreads, joinThreads } from './storage/calls';
 import { serveStorage } from './storage/server';
 
 /**
@@ -17,44 +16,45 @@ import { serveStorage } from './storage/server';
 /** Collecting young objects stops the thread for longer the more there are: about 3 ms at Node's default size. */
 const GUARDS_YOUNG_HEAP_MB = 6;
 
-interface GuardsData {
-  env: Environment;
+interface GuardsData<Settings> {
+  settings: Settings;
   storagePort: MessagePort;
 }
 
-export async function startThreads(entryFile: string, env: Environment) {
-  const settings = readEngineSettings(env);
+interface GuardsCalls {
+  /** Answers the engine's address. */
+  start(): Promise<string>;
+  stop(): Promise<void>;
+}
+
+/** The guards' thread gets a copy of `settings`, with whatever the entry file has added for its terminals. */
+export async function startThreads(entryFile: string, settings: EngineSettings) {
   await migrateDatabase(settings.databaseUrl);
   const { port1, port2: storagePort } = new MessageChannel();
   serveStorage(port1, settings);
 
   // With no listener, an error that ends the worker ends the process, as any uncaught one does.
-  const guards = new Worker(entryFile, {
-    workerData: { env: { ...env }, storagePort } satisfies GuardsData,
+  const worker = new Worker(entryFile, {
+    workerData: { settings, storagePort } satisfies GuardsData<EngineSettings>,
     transferList: [storagePort],
     resourceLimits: { maxYoungGenerationSizeMb: GUARDS_YOUNG_HEAP_MB },
   });
-  const [url] = (await once(guards, 'message')) as [string];
-  return {
-    url,
-    async stop(): Promise<void> {
-      guards.postMessage('stop');
-      await once(guards, 'message');
-    },
-  };
+  const guards = joinThreads<GuardsCalls, object>(worker, {});
+  return { url: await guards.start(), stop: () => guards.stop() };
 }
 
-export async function runGuardsThread(
-  terminalsOf: (env: Environment, settings: EngineSettings) => TerminalHost,
-): Promise<void> {
-  const mainThread = parentPort!;
-  const { env, storagePort } = workerData as GuardsData;
-  const settings = readEngineSettings(env);
-  raisePriority();
-  const engine = await startEngine(settings, terminalsOf(env, settings), storagePort);
+export function runGuardsThread<Settings extends EngineSettings>(
+  terminalsOf: (settings: Settings) => TerminalHost,
+): void {
+  const { settings, storagePort } = workerData as GuardsData<Settings>;
   logStrayRejections();
-  mainThread.postMessage(engine.url);
-  await once(mainThread, 'message');
-  await engine.stop();
-  mainThread.postMessage('stopped');
+  raisePriority();
+  let engine: Awaited<ReturnType<typeof startEngine>>;
+  joinThreads<object, GuardsCalls>(parentPort!, {
+    async start() {
+      engine = await startEngine(settings, terminalsOf(settings), storagePort).catch(failAcrossThreads);
+      return engine.url;
+    },
+    stop: () => engine.stop().catch(failAcrossThreads),
+  });
 }

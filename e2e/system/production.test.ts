@@ -1,5 +1,7 @@
+import { once } from 'node:events';
 import { readFileSync } from 'node:fs';
 import { isBuiltin } from 'node:module';
+import { createServer } from 'node:net';
 import { dependencies } from '../../package.json';
 import { eventually } from '../support';
 import { clientsOf } from '../support/clients';
@@ -44,6 +46,14 @@ test.each([
     expect(output).toContain(`${name}: `);
     if (value) expect(output).not.toContain(value);
   }
+});
+
+test('an engine whose guards cannot start says why, and ends', async () => {
+  const occupant = createServer().listen(0, '127.0.0.1');
+  await once(occupant, 'listening');
+  const run = deployment.npmRun('start:engine', { ENGINE_PORT: String(occupant.address().port) });
+  const { code, output } = await run.exit.finally(() => occupant.close());
+  expect([code, output]).toEqual([1, expect.stringContaining('EADDRINUSE')]);
 });
 
 test('both start together, sign a user up, keep metrics off the public port and stop cleanly', async () => {

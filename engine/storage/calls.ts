@@ -1,6 +1,7 @@
-import type { MessagePort } from 'node:worker_threads';
+import type { MessagePort, Worker } from 'node:worker_threads';
 import { createBirpc } from 'birpc';
 import type { HistoryImport } from '../../domain/account';
+import { describeError } from '../../server/log';
 import type { Claim } from '../fleet/claims';
 import type { HistorySummary, SummaryRequest } from '../guard/contract';
 import type { Batch, BatchOutcome } from '../runtime/guardStore';
@@ -32,8 +33,14 @@ export interface EngineCalls extends HistoryCalls {
   onClaimLost(workId: string): void;
 }
 
+/** An error loses its class on the way, and the other side's log could no longer strip a query's parameters. */
+export const failAcrossThreads = (error: unknown): Promise<never> => Promise.reject(describeError(error));
+
 /** Calls arrive in the order in which they were made. Each has deadlines of its own, so none is set here. */
-export const joinThreads = <Theirs extends object, Ours extends object>(port: MessagePort, ours: Ours) =>
+export const joinThreads = <Theirs extends object, Ours extends object>(
+  port: MessagePort | Worker,
+  ours: Ours,
+) =>
   createBirpc<Theirs, Ours>(ours, {
     post: (message) => port.postMessage(message),
     on: (receive) => void port.on('message', receive),

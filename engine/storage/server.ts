@@ -1,11 +1,17 @@
 import type { MessagePort } from 'node:worker_threads';
 import pLimit from 'p-limit';
-import { createLog, describeError } from '../../server/log';
+import { createLog } from '../../server/log';
 import { openEngineDatabase } from '../database';
 import { ClaimLost, type Claim } from '../fleet/claims';
 import { startHistoryWork, summariseHistory, type HistoryWork } from '../history';
 import { storeBatch, writeUnder } from '../runtime/guardStore';
-import { joinThreads, type EngineCalls, type StorageCalls, type StorageSettings } from './calls';
+import {
+  failAcrossThreads,
+  joinThreads,
+  type EngineCalls,
+  type StorageCalls,
+  type StorageSettings,
+} from './calls';
 import { remoteHistory } from './remoteHistory';
 
 export function serveStorage(port: MessagePort, settings: StorageSettings): void {
@@ -44,9 +50,8 @@ export function serveStorage(port: MessagePort, settings: StorageSettings): void
 
   const engine = joinThreads<EngineCalls, StorageCalls>(port, {
     storeBatch: (claim, batch) => storeBatch(db, claim, batch),
-    // An error loses its class on the way, and the other side's log could no longer strip a query's parameters.
     summarise: (accountId, request) =>
-      summariseHistory(historyDb, accountId, request).catch((error) => Promise.reject(describeError(error))),
+      summariseHistory(historyDb, accountId, request).catch(failAcrossThreads),
     startWork,
     setOpenPositions(workId, openPositionIds) {
       const work = works.get(workId);

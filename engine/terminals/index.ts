@@ -2,7 +2,6 @@ import { existsSync } from 'node:fs';
 import { readdir } from 'node:fs/promises';
 import path from 'node:path';
 import type { Logger } from 'pino';
-import { SettingsError } from '../../server/settings';
 import type { BridgePipe, Terminal, TerminalHost } from '../mt5/protocol';
 import { filesOf, prepareFolder, removePath } from './folder';
 import { readFailedLogin } from './journal';
@@ -88,9 +87,6 @@ export function createTerminalHost(
   programs = installedPrograms(settings),
 ): TerminalHost {
   const { templateDir, terminalsDir } = settings;
-  const { program, servers } = filesOf(templateDir);
-  const missing = [program, servers].find((file) => !existsSync(file));
-  if (missing) throw new SettingsError(`MT5_TEMPLATE_DIR: ${missing} is missing (see docs/engine-host.md)`);
 
   function folderOf(accountId: string): string {
     if (!ACCOUNT_ID.test(accountId)) throw new Error('Not an account id');

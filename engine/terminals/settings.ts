@@ -1,6 +1,8 @@
+import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { z } from 'zod';
-import { readSettings, type Environment } from '../../server/settings';
+import { readSettings, SettingsError, type Environment } from '../../server/settings';
+import { filesOf } from './folder';
 
 const folder = z.string().transform((name) => path.resolve(name));
 
@@ -31,5 +33,8 @@ export interface TerminalSettings {
 
 export function readTerminalSettings(environment: Environment): TerminalSettings {
   const env = readSettings(variables, environment);
+  const { program, servers } = filesOf(env.MT5_TEMPLATE_DIR);
+  const missing = [program, servers].find((file) => !existsSync(file));
+  if (missing) throw new SettingsError(`MT5_TEMPLATE_DIR: ${missing} is missing (see docs/engine-host.md)`);
   return { templateDir: env.MT5_TEMPLATE_DIR, terminalsDir: env.MT5_TERMINALS_DIR, python: env.MT5_PYTHON };
 }

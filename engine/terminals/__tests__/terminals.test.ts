@@ -155,7 +155,5 @@ test('settings that cannot work are refused by name', () => {
     readTerminalSettings({ MT5_TEMPLATE_DIR: '/mt5', MT5_TERMINALS_DIR: folder });
   expect(read('/my terminals')).toThrow('MT5_TERMINALS_DIR: must have no spaces');
   expect(read('/mt5/accounts')).toThrow('MT5_TERMINALS_DIR: must lie outside');
-  expect(() => createTerminalHost({ ...settings, templateDir: root }, log)).toThrow(
-    'terminal64.exe is missing',
-  );
+  expect(read('/accounts')).toThrow('terminal64.exe is missing');
 });
