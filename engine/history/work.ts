@@ -6,6 +6,8 @@ import { importDeals } from './importDeals';
 /** Late history mostly comes soon after a login, so the checks for it start close together and spread out. */
 const FIRST_CHECK_MS = 5_000;
 const LAST_CHECK_MS = 600_000;
+/** A check counts the whole history on both sides, which is too much for each close of a busy EA. */
+const LEAST_CHECK_GAP_MS = 4_000;
 const RETRY_MS = 5_000;
 /** Lets a flatten finish, and makes one round of its many closes. */
 const NUDGE_DELAY_MS = 100;
@@ -29,6 +31,7 @@ export function startHistoryWork(options: HistoryWorkOptions): HistoryWork {
   let running = false;
   let nudged = false;
   let checkAfterMs = FIRST_CHECK_MS;
+  let checkedAt = 0;
   let progress: HistoryImport | undefined;
   let unannounced = false;
   let announcedAt = 0;
@@ -66,13 +69,17 @@ export function startHistoryWork(options: HistoryWorkOptions): HistoryWork {
     },
   });
 
-  async function round(context: HistoryContext): Promise<void> {
+  async function check(context: HistoryContext): Promise<void> {
     if (!progress) await options.broker.settled();
     signal.throwIfAborted();
     const { total, gained } = await importDeals(context);
     if (gained || progress?.state !== 'done') report({ state: 'done', progressPct: 100, deals: total });
     announce();
+    checkedAt = Date.now();
+  }
 
+  async function round(context: HistoryContext): Promise<void> {
+    if (Math.abs(Date.now() - checkedAt) >= LEAST_CHECK_GAP_MS) await check(context);
     const checkAt = Date.now() + checkAfterMs;
     // At least once, or a steady stream of nudges would starve the look-ups.
     do {

@@ -244,6 +244,8 @@ describe('forensics of what we did not see', () => {
 
 test('the background work reports once that it is done, answers a nudge, and stops while a read hangs', async () => {
   const { past, broker, context, read } = await accountWith({ deals: manyTrades(1) });
+  let doneAt;
+  context.onProgress.mockImplementation(() => (doneAt ??= Date.now()));
   const work = startHistoryWork(context);
   const finished = (count) =>
     readUntil(read, (rows) => rows.filter((row) => row.lookupsLeft === 0).length === count);
@@ -251,10 +253,21 @@ test('the background work reports once that it is done, answers a nudge, and sto
   expect(context.onProgress).toHaveBeenLastCalledWith({ state: 'done', progressPct: 100, deals: 2 });
   expect(context.onTradesChanged).toHaveBeenCalled();
 
+  // A close so soon after a check is looked up without another.
+  const now = jest.spyOn(Date, 'now').mockReturnValue(doneAt);
   past.deals.push(...manyTrades(1, 2, LAST_WEEK));
+  await importDeals(context);
+  broker.countDeals.mockClear();
   work.nudge();
   await finished(2);
+  expect(broker.countDeals).not.toHaveBeenCalled();
 
+  now.mockReturnValue(doneAt + MINUTE);
+  past.deals.push(...manyTrades(1, 3, LAST_WEEK + DAY));
+  work.nudge();
+  await finished(3);
+
+  now.mockRestore();
   await new Promise((asked) => {
     broker.countDeals.mockImplementation(() => new Promise(() => asked()));
     work.nudge();
