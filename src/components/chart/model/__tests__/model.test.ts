@@ -9,7 +9,7 @@ import { gridOf, wallTimeOf } from '../grid';
 import { stackLabels } from '../labelStack';
 import { levelsOf } from '../levels';
 import { needsOlderBars } from '../lookBack';
-import { project } from '../projection';
+import { project, slotUnder } from '../projection';
 import { seriesOf, slotAt, timeOfSlot, withLatest, withMinutes, withOlder } from '../series';
 import { drawingPointAt, fibOf, shifted } from '../shapes';
 import { placementOf } from '../sheet';
@@ -112,6 +112,17 @@ describe('camera', () => {
       camera.stop();
     });
     fc.assert(holds, { seed: 6, numRuns: 20 });
+  });
+
+  test.each([300, 303, 305, 307])('the candle under a pointer at %d stays there throughout a zoom', (x) => {
+    const { camera, afterFrame } = cameraOver();
+    camera.panBy({ x: 0.3, y: 0 });
+    const slots = Array.from(
+      { length: 100 },
+      () => (camera.zoomAt(x, 0.98), slotUnder(afterFrame().view, x)),
+    );
+    // The newest bar, slot 0, starts 48 points from the right edge, and bars are 8 apart.
+    expect(new Set(slots)).toEqual(new Set([Math.round((x - 752.3) / 8)]));
   });
 
   test('a steady pan is redrawn on under one frame in twenty', () => {
