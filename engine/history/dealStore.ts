@@ -35,7 +35,7 @@ export async function storeDeals(tx: Transaction, accountId: string, given: Deal
   return written.flatMap(({ ticket }) => latest.get(ticket) ?? []);
 }
 
-export function groupByPosition(given: Deal[]): Map<string, Deal[]> {
+function groupByPosition(given: Deal[]): Map<string, Deal[]> {
   const byPosition = new Map(given.map((deal): [string, Deal[]] => [deal.positionId, []]));
   byPosition.delete(NO_POSITION);
   for (const deal of given) byPosition.get(deal.positionId)?.push(deal);

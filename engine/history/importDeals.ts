@@ -1,29 +1,14 @@
-import { Readable } from 'node:stream';
 import { sql } from 'drizzle-orm';
 import { isTradeDeal } from '../ledger/deals';
 import type { HistoryContext } from './context';
-import { groupByPosition } from './dealStore';
 import { findMissingDeals, type Slice } from './missingDeals';
 import { recordLedger } from './recordLedger';
-import { deriveTrades, type Rebuild } from './tradeStore';
 
 /** A batch is one transaction, for which the account's own records wait. */
 const BATCH_DEALS = 1_000;
 const FIRST_ANALYSIS_DEALS = 4_000;
 
-type Batch = Slice & Pick<Rebuild, 'drafts'>;
-
-async function withDrafts({ accountId, symbols, openPositionIds }: HistoryContext, batch: Slice) {
-  await symbols.fetch(batch.deals.filter(isTradeDeal).map((deal) => deal.symbol));
-  const drafts = await deriveTrades(accountId, {
-    dealsByPosition: groupByPosition(batch.deals),
-    symbolOf: symbols.get,
-    openPositionIds: openPositionIds(),
-  });
-  return { ...batch, drafts };
-}
-
-async function* batchesOf(context: HistoryContext, slices: AsyncIterable<Slice>): AsyncGenerator<Batch> {
+async function* batchesOf(slices: AsyncIterable<Slice>): AsyncGenerator<Slice> {
   const empty: Slice = { deals: [], count: 0, surplus: 0 };
   let batch = empty;
   for await (const { deals, count, surplus } of slices) {
@@ -33,10 +18,10 @@ async function* batchesOf(context: HistoryContext, slices: AsyncIterable<Slice>)
       surplus: batch.surplus + Math.max(surplus, 0),
     };
     if (batch.deals.length < BATCH_DEALS) continue;
-    yield withDrafts(context, batch);
+    yield batch;
     batch = empty;
   }
-  yield withDrafts(context, batch);
+  yield batch;
 }
 
 /** Until autovacuum notices a large import, the planner takes the account for empty and scans all of it. */
@@ -47,23 +32,21 @@ const refreshStatistics = ({ db }: HistoryContext) =>
       trade_sums (account_id, hours, start)`);
 
 /** Answers whether any trade changed. */
-const store = (
-  { accountId, symbols, write, openPositionIds }: HistoryContext,
-  batch: Batch,
-): Promise<boolean> =>
-  write((tx) =>
-    recordLedger(tx, accountId, { ...batch, fills: [], excursions: [] }, symbols.get, openPositionIds()),
+async function store({ accountId, symbols, write, openPositionIds }: HistoryContext, { deals }: Slice) {
+  await symbols.fetch(deals.filter(isTradeDeal).map((deal) => deal.symbol));
+  return write((tx) =>
+    recordLedger(tx, accountId, { deals, fills: [], excursions: [] }, symbols.get, openPositionIds()),
   );
+}
 
 /** Stores every deal that the broker has and we lack. Answers how many it has, and whether any was news. */
 export async function importDeals(context: HistoryContext): Promise<{ total: number; gained: boolean }> {
   const { total, slices } = await findMissingDeals(context);
-  // The stream reads and derives the next batch while PostgreSQL stores this one.
-  const batches: AsyncIterable<Batch> = Readable.from(batchesOf(context, slices));
   let passed = 0;
   let stored = 0;
   let analyseAt = FIRST_ANALYSIS_DEALS;
-  for await (const batch of batches) {
+  // One step at a time: reading ahead while PostgreSQL writes takes a second core, and closes then wait for one.
+  for await (const batch of batchesOf(slices)) {
     passed += batch.count;
     const tradesChanged = batch.deals.length > 0 && (await store(context, batch));
     if (tradesChanged) context.onTradesChanged();

@@ -4,7 +4,7 @@ import { loadDealsByPosition, NO_POSITION, storeDeals } from './dealStore';
 import { Notebook, storeNotes } from './noteStore';
 import { rebuildTrades, type Rebuild } from './tradeStore';
 
-type LedgerRecords = Pick<GuardRecords, 'deals' | 'fills' | 'excursions'> & Pick<Rebuild, 'drafts'>;
+type LedgerRecords = Pick<GuardRecords, 'deals' | 'fills' | 'excursions'>;
 
 function notesIn({ fills, excursions }: LedgerRecords): Notebook {
   const notebook = new Notebook();
@@ -35,5 +35,5 @@ export async function recordLedger(
   touched.delete(NO_POSITION);
   if (touched.size === 0) return false;
   const dealsByPosition = await loadDealsByPosition(tx, accountId, [...touched], changed);
-  return rebuildTrades(tx, accountId, { dealsByPosition, symbolOf, openPositionIds, drafts: records.drafts });
+  return rebuildTrades(tx, accountId, { dealsByPosition, symbolOf, openPositionIds });
 }

@@ -8,13 +8,10 @@ import { mapInTurns } from '../turns';
 import { describeTrade } from './describeTrade';
 import { lifeOf } from './excursion';
 import { insertMany, type RowOf } from './insertMany';
-import { loadNotes, Notebook } from './noteStore';
+import { loadNotes, type Notes } from './noteStore';
 import type { SymbolFacts } from './scale';
 
 const LOOKUP_TRIES = 3;
-
-/** A position's trades, and how many deals they were derived from. */
-type Derived = Map<string, { dealCount: number; rows: RowOf<typeof trades>[] }>;
 
 export interface Rebuild {
   dealsByPosition: Map<string, Deal[]>;
@@ -22,39 +19,31 @@ export interface Rebuild {
   openPositionIds: string[];
   /** By position. Any other is due to be looked up afresh. */
   lookupsLeft?: Map<string, number>;
-  /** Derived ahead from some of these deals. Each stands if its position proves to have no others, and no notes. */
-  drafts?: Derived;
 }
 
-export async function deriveTrades(
+function rowsOf(
   accountId: string,
   rebuild: Rebuild,
-  notebook = new Notebook(),
-): Promise<Derived> {
-  function derive(positionId: string, deals: Deal[]) {
-    const draft = rebuild.drafts?.get(positionId);
-    if (draft?.dealCount === deals.length && !notebook.has(positionId)) return draft;
-
-    const siblings = tradesOfPosition(deals);
-    const lookupsLeft = rebuild.lookupsLeft?.get(positionId) ?? LOOKUP_TRIES;
-    const rows = siblings.filter(isFlat).flatMap((trade) => {
-      const mayGoOn = trade === siblings.at(-1) && !lifeOf(trade);
-      if (mayGoOn && rebuild.openPositionIds.includes(positionId)) return [];
-      const figures = describeTrade(trade, siblings, notebook.of(positionId), rebuild.symbolOf(trade.symbol));
-      return Object.assign(figures, { accountId, lookupsLeft });
-    });
-    return { dealCount: deals.length, rows };
-  }
-  return new Map(
-    await mapInTurns(rebuild.dealsByPosition, ([id, deals]) => [id, derive(id, deals)] as const),
-  );
+  positionId: string,
+  notes: Notes,
+): RowOf<typeof trades>[] {
+  const siblings = tradesOfPosition(rebuild.dealsByPosition.get(positionId) ?? []);
+  const lookupsLeft = rebuild.lookupsLeft?.get(positionId) ?? LOOKUP_TRIES;
+  return siblings.filter(isFlat).flatMap((trade) => {
+    const mayGoOn = trade === siblings.at(-1) && !lifeOf(trade);
+    if (mayGoOn && rebuild.openPositionIds.includes(positionId)) return [];
+    const figures = describeTrade(trade, siblings, notes, rebuild.symbolOf(trade.symbol));
+    return Object.assign(figures, { accountId, lookupsLeft });
+  });
 }
 
 /** Derives the positions' trades again from their deals and notes. Answers whether there was or is any. */
 export async function rebuildTrades(tx: Transaction, accountId: string, rebuild: Rebuild): Promise<boolean> {
   const positionIds = [...rebuild.dealsByPosition.keys()];
-  const derived = await deriveTrades(accountId, rebuild, await loadNotes(tx, accountId, positionIds));
-  const rows = [...derived.values()].flatMap((position) => position.rows);
+  const notebook = await loadNotes(tx, accountId, positionIds);
+  const rows = (
+    await mapInTurns(positionIds, (id) => rowsOf(accountId, rebuild, id, notebook.of(id)))
+  ).flat();
 
   const outdated = tx
     .delete(trades)
