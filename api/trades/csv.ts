@@ -58,6 +58,7 @@ async function* linesOf(db: Database, selection: Selection): AsyncGenerator<stri
   do {
     const page = await readTradePage(db, selection, cursor, PAGE_TRADES);
     yield page.items
+      .map((json) => JSON.parse(json) as Trade)
       .map((trade) => COLUMNS.map((column) => cellOf(trade, column)).join() + LINE_END)
       .join('');
     cursor = page.nextCursor;

@@ -17,7 +17,7 @@ const tags = ['Trades'];
 export const tradeRoutes: Routes = async (app, context) => {
   const { db, engines } = context;
 
-  app.get(
+  app.get<{ Querystring: z.output<typeof tradePageQuerySchema>; Reply: string }>(
     '/trades',
     {
       schema: {
@@ -26,12 +26,14 @@ export const tradeRoutes: Routes = async (app, context) => {
         querystring: tradePageQuerySchema,
         response: { 200: pageOf(tradeSchema) },
       },
-      // Checking a page's 10,000 fields against the schema again would take a third of its time.
-      serializerCompiler: () => JSON.stringify,
     },
-    async ({ user, query }) => {
+    async ({ user, query }, reply) => {
       if (query.cursor === null) await catchUpWith(context, user.id, query.accountId);
-      return readTradePage(db, await selectionOf(db, user.id, query), query.cursor, query.limit);
+      const selection = await selectionOf(db, user.id, query);
+      const { items, nextCursor } = await readTradePage(db, selection, query.cursor, query.limit);
+      return reply
+        .type('application/json')
+        .send(`{"items":[${items.join()}],"nextCursor":${JSON.stringify(nextCursor)}}`);
     },
   );
 

@@ -16,37 +16,40 @@ const cursorKey = z.tuple([cursorTime, tradeId, id]);
 const isoText = (column: string) => `to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 const { lookupsLeft: _lookupsLeft, ...shownColumns } = getTableColumns(trades);
 
-/** PostgreSQL answers finished trades, since mapping each cell here would double a page's time. */
-const FIELDS = sql.raw(
-  Object.entries(shownColumns)
-    .map(([field, { dataType }]) => {
-      const column = `trades.${toSnakeCase(field)}`;
-      return `${dataType === 'date' ? isoText(column) : column} as "${field}"`;
-    })
-    .concat('lookups_left > 0 as "forensicsPending"', 'accounts.currency')
-    .join(', '),
-);
+const FIELDS = Object.entries(shownColumns)
+  .map(([field, { dataType }]) => {
+    const column = `trades.${toSnakeCase(field)}`;
+    const value = dataType === 'date' ? isoText(column) : dataType === 'string' ? `${column}::text` : column;
+    return `${value} as "${field}"`;
+  })
+  .concat('lookups_left > 0 as "forensicsPending"', 'accounts.currency');
 
-/** Newest first. */
+/** PostgreSQL writes each trade's JSON: reading a page's 7,000 cells here would cost more than the query. */
+const TRADE_JSON = sql.raw(`(select row_to_json(shown) from (select ${FIELDS.join(', ')}) as shown)`);
+
+/** Newest first. Each item is a `Trade` as JSON text. */
 export async function readTradePage(
   db: Database,
   selection: Selection,
   cursor: string | null,
   limit: number,
-): Promise<Page<Trade>> {
+): Promise<Page<string>> {
   const after = readCursor(cursor, cursorKey);
   const { runs, inRun } = runsOf(db, selection);
   const afterCursor = after
     ? sql`close_time <= ${after[0]} and (close_time, id, trades.account_id) < ${after}`
     : undefined;
-  const { rows } = await db.execute<Trade>(sql`
-    select ${FIELDS} from ${runs} join ${accounts} on accounts.id = runs.account_id, lateral (
+  const { rows } = await db.execute<{ json: string; time: number; id: string; account_id: string }>(sql`
+    select ${TRADE_JSON}::text as json, (extract(epoch from close_time) * 1000)::float8 as time,
+      trades.id, trades.account_id
+    from ${runs} join ${accounts} on accounts.id = runs.account_id, lateral (
       select * from ${trades} where ${and(inRun, within(trades.closeTime, selection.period), afterCursor)}
       order by close_time desc, id desc limit ${limit + 1}
     ) as trades
     order by trades.close_time desc, trades.id desc, trades.account_id desc limit ${limit + 1}`);
 
-  return toPage(rows, limit, (trade) => [Date.parse(trade.closeTime), trade.id, trade.accountId]);
+  const { items, nextCursor } = toPage(rows, limit, (row) => [row.time, row.id, row.account_id]);
+  return { items: items.map(({ json }) => json), nextCursor };
 }
 
 export async function readTrade(
@@ -55,10 +58,10 @@ export async function readTrade(
   wantedId: string,
 ): Promise<Trade | undefined> {
   const [positionId] = wantedId.split('-');
-  const { rows } = await db.execute<Trade>(sql`
-    select ${FIELDS} from ${trades} join ${accounts} on accounts.id = account_id
+  const { rows } = await db.execute<{ trade: Trade }>(sql`
+    select ${TRADE_JSON} as trade from ${trades} join ${accounts} on accounts.id = account_id
     where position_id = ${positionId} and account_id = ${accountId} and trades.id = ${wantedId}`);
-  return rows[0];
+  return rows[0]?.trade;
 }
 
 /** Most traded first. */

@@ -24,7 +24,7 @@ async function allPages(selection, limit) {
   const items = [];
   for (let cursor = null; ;) {
     const page = await readTradePage(ledgers.db, selection, cursor, limit);
-    items.push(...page.items);
+    items.push(...page.items.map((json) => JSON.parse(json)));
     if (!(cursor = page.nextCursor)) return items;
   }
 }
