@@ -6,6 +6,7 @@ import os
 import signal
 import sys
 import threading
+import traceback
 from argparse import ArgumentParser
 from queue import SimpleQueue
 from types import ModuleType
@@ -95,4 +96,10 @@ def serve(mt5: ModuleType, arguments: list[str]) -> NoReturn:
     # Ctrl-C reaches the whole console, but the engine still needs us while it hands its accounts over.
     signal.signal(signal.SIGINT, signal.SIG_IGN)
 
-    Server(mt5, may_open).run()
+    try:
+        Server(mt5, may_open).run()
+    except Exception:
+        traceback.print_exc(chain=False)
+    finally:
+        # Python's own shutdown aborts while a thread reads the input, and a crash dump holds the password.
+        os._exit(1)

@@ -10,6 +10,8 @@ BUY = 0
 # Profits are rounded to cents, so the measurement is a large one.
 MEASURED_POINTS = 1000
 RECHECK_SECONDS = 1.0
+# After a failure: until a symbol has been measured once, its ticks move no P&L.
+RETRY_SECONDS = 0.1
 
 
 def _prices_of(positions: Any) -> dict[str, float]:
@@ -22,6 +24,7 @@ class SymbolTracker:
         self._terms: dict[str, list[Any]] = {}
         self._due_at: defaultdict[str, float] = defaultdict(float)
         self._unsent: dict[str, Record] = {}
+        self._measured: set[str] = set()
 
     def changes(self, positions: Any, now: float) -> list[Record]:
         """The symbols that are newly held, and those that a recheck has found changed."""
@@ -33,21 +36,27 @@ class SymbolTracker:
         changed, self._unsent = self._unsent, {}
         return [record for name, record in changed.items() if name in held]
 
-    def recheck_one(self, positions: Any, now: float) -> None:
-        """One symbol a poll, as no tick is read meanwhile."""
+    def recheck_one(self, positions: Any, now: float) -> bool:
+        """One symbol a poll, as no tick is read meanwhile. True when that gave it its first worth."""
         held = _prices_of(positions)
         oldest = min(held, key=self._due_at.__getitem__, default=None)
-        if oldest is not None and now >= self._due_at[oldest]:
-            self._check(oldest, held[oldest], now)
+        if oldest is None or now < self._due_at[oldest]:
+            return False
+        was_measured = oldest in self._measured
+        self._check(oldest, held[oldest], now)
+        return not was_measured and oldest in self._measured
 
     def _check(self, name: str, price: float, now: float) -> None:
-        self._due_at[name] = now + RECHECK_SECONDS
+        self._due_at[name] = now + RETRY_SECONDS
         info = self._mt5.symbol_info(name)
-        # It is asked for again in a second, and must not blind the rest of the account.
+        # It is asked for again soon, and must not blind the rest of the account.
         if info is None:
             return
         # The bid is 0 until the symbol's first tick.
         worth = self._measure(info, float(info.bid or price))
+        if worth:
+            self._measured.add(name)
+            self._due_at[name] = now + RECHECK_SECONDS
         terms = [getattr(info, field) for field in SYMBOL_TERMS]
         terms += [worth["gain"], worth["loss"]] if worth else []
         if terms != self._terms.get(name):

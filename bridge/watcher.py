@@ -119,12 +119,10 @@ class Watcher:
             notify("ticks", ticks=ticks)
         if changed or sent is None:
             return
-        if beat:
+        if beat or self._symbols.recheck_one(state.positions, now):
             symbols = self._symbols.changes(state.positions, now)
             if symbols or state.valuation() != sent.valuation():
                 self._send(state, symbols)
-        else:
-            self._symbols.recheck_one(state.positions, now)
 
     def _take_in(self, state: State, now: float) -> None:
         self._held = {position.symbol for position in state.positions}

@@ -13,6 +13,8 @@ import {
 
 const KEY_FORMAT = `each must be id:key, with a key of 32 random bytes in base64; ${HOW_TO_MAKE_A_SECRET}`;
 const EVERY_ADDRESS = ['0.0.0.0', '::'];
+/** The bridge's pace for an account with no positions. Any slower, it could not keep its symbols measured. */
+const FLAT_POLL_MS = 40;
 
 const credentialKey = z
   .string()
@@ -40,7 +42,7 @@ const variables = z
       .refine((keys) => new Set(keys.map(({ id }) => id)).size === keys.length, 'each key needs its own id'),
     MT5_SERVERS: listSetting.refine((names) => names.length > 0, 'must name at least one server'),
     MT5_SENDERS: wholeSetting(1, 8).default(2),
-    MT5_POLL_MS: wholeSetting(1, 1_000).default(2),
+    MT5_POLL_MS: wholeSetting(1, FLAT_POLL_MS).default(2),
   })
   .refine((env) => env.ENGINE_URL !== undefined || !EVERY_ADDRESS.includes(env.ENGINE_HOST), {
     path: ['ENGINE_URL'],

@@ -1,6 +1,7 @@
 import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
+import { text as readText } from 'node:stream/consumers';
 import { promisify } from 'node:util';
 import { PYTHON } from '../../dev/metatrader5/standIns';
 import { Bridge } from '../../engine/mt5/bridge';
@@ -19,6 +20,7 @@ serve(types.SimpleNamespace(
 ), [])`;
 
 const callLine = (params) => `${JSON.stringify({ jsonrpc: '2.0', id: 1, method: 'call', params })}\n`;
+const WATCH_LINE = `${JSON.stringify({ id: 1, method: 'watch', params: { symbols: [] } })}\n`;
 
 function talkTo(child) {
   const lines = createInterface({ input: child.stdout })[Symbol.asyncIterator]();
@@ -68,12 +70,20 @@ test('the engine gets a list from it in short lines, or whole from a plain call'
 
 test.each([
   ['between calls', callLine({ name: 'symbols_get', kwargs: { group: '' } })],
-  ['while it watches', `${JSON.stringify({ id: 1, method: 'watch', params: { symbols: [] } })}\n`],
+  ['while it watches', WATCH_LINE],
 ])('it exits when its input closes %s', async (_when, line) => {
   const child = spawn(PYTHON, ['-c', BRIDGE]);
   await talkTo(child)(line);
   child.stdin.end();
   expect(await once(child, 'exit')).toEqual([0, null]);
+});
+
+test('a fault while it watches is reported, and ends it without a crash dump', async () => {
+  const child = spawn(PYTHON, ['-c', BRIDGE.replace('time.sleep(600)', '1 / 0')]);
+  child.stdin.write(WATCH_LINE);
+  const [report, ending] = await Promise.all([readText(child.stderr), once(child, 'exit')]);
+  expect(ending).toEqual([1, null]);
+  expect(report).toContain('ZeroDivisionError');
 });
 
 (process.platform === 'linux' ? test : test.skip)(

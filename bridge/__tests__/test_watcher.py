@@ -50,6 +50,13 @@ class WatcherTest(TestCase):
             self.mt5.add_ticks("EURUSD", *ticks)
             self.assertEqual(self.bids(), [bid for _, bid in ticks])
 
+    def test_a_quote_that_cannot_be_read_for_a_moment_neither_loses_nor_repeats_a_tick(self):
+        for ticks in [[], [(2000, 0.5), (2001, 1.1)]]:
+            self.mt5.add_ticks("EURUSD", *ticks)
+            with patch.object(self.mt5, "symbol_info_tick", return_value=None):
+                self.assertEqual(self.bids(), [])
+            self.assertEqual(self.bids() + self.bids(), [bid for _, bid in ticks])
+
     def test_no_tick_falls_between_naming_a_symbol_and_the_next_poll(self):
         self.mt5.add_ticks("XAUUSD", (1000, 1))
         self.watcher.configure({"symbols": ["XAUUSD"]})
@@ -157,6 +164,14 @@ class WatcherTest(TestCase):
             self.mt5.described.clear()
             self.assertEqual([self.poll(), self.mt5.described], [{}, expected])
         self.assertEqual([sent["worth"]["gain"] for sent in self.poll(1)["snapshot"]["symbols"]], [500, 500])
+
+    def test_a_first_measurement_that_fails_is_repeated_soon_and_sent_at_once(self):
+        self.mt5.positions, self.mt5.contract_size = (position(),), 0
+        self.assertIsNone(self.poll()["snapshot"]["symbols"][0]["worth"])
+        self.assertEqual(self.poll(0.11), {})
+        self.mt5.contract_size = 100_000
+        self.assertEqual(self.poll(0.11)["snapshot"]["symbols"][0]["worth"]["gain"], 1000)
+        self.assertEqual([self.poll(0.11), len(self.mt5.described)], [{}, 3])
 
     def test_a_symbol_that_is_no_longer_held_is_neither_measured_nor_sent(self):
         self.hold_a_position()

@@ -64,6 +64,7 @@ test.each([
   ['CREDENTIAL_KEYS', ' , ,'],
   ['DATABASE_URL', 'mysql://root:hunter2@127.0.0.1/holdline'],
   ['ENGINE_CAPACITY', 'fifteen'],
+  ['MT5_POLL_MS', '1000'],
   ['ENGINE_RESERVED_FOR', 'trader@example.com'],
 ])('refuses a bad %s by name, without quoting it (%#)', (name, value) => {
   const complaint = complaintAbout({ [name]: value });
