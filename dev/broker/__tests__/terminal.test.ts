@@ -161,3 +161,13 @@ describe('history', () => {
     expect(ticks.map(({ bid }) => bid)).toEqual([1.23, 0, 1.19]);
   });
 });
+
+test("the stand-in's cache hears at once what another pair's tick does to a profit", () => {
+  const { bridge, open, tick } = desk({ currency: 'EUR' });
+  tick('XAUUSD', 2_650);
+  open('XAUUSD', 'buy', 0.1);
+  tick('XAUUSD', 2_638);
+  bridge.ask('mirror');
+  tick('EURUSD', 1.28);
+  expect(bridge.takePushes().at(-1).params.positions).toMatchObject([{ profit: -93.75 }]);
+});

@@ -57,6 +57,10 @@ export class Money {
     return worth;
   }
 
+  isConvertedByAnother(instrument: Instrument): boolean {
+    return this.routeOf(instrument)?.some(({ pair }) => pair !== instrument) ?? false;
+  }
+
   /** A symbol's first quote may open a better route. */
   forgetRoutes(): void {
     this.routes.clear();

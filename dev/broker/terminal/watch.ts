@@ -66,12 +66,21 @@ export class Watch implements AccountListener {
 
   settled(changed: boolean): void {
     this.sendTicks();
-    if (!changed) return;
+    if (!changed && !this.isMirrorStale()) return;
     const { account } = this.session;
     if (!account.faults.silent) this.sendSnapshot();
     const flowing = !account.faults.silent && views.isConnected(this.session);
     const held = [...account.positions.values()].map(({ symbol }) => symbol);
     this.stream(new Set(flowing ? [...this.named, ...held] : []));
+  }
+
+  /** The stand-in's cache revalues a position on its own ticks, but knows nothing of the pairs that convert it. */
+  private isMirrorStale(): boolean {
+    if (!this.mirror || !this.pricesMoved) return false;
+    const { account } = this.session;
+    return [...account.positions.values()].some(({ symbol }) =>
+      account.money.isConvertedByAnother(account.instrument(symbol)),
+    );
   }
 
   private stream(symbols: Set<string>): void {
