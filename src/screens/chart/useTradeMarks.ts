@@ -32,6 +32,6 @@ export function useTradeMarks({ camera, controls }: Chart, { accountId, symbol }
   });
 
   useLayoutEffect(() => {
-    controls.store.setState({ marks: shown && items ? items.map(tradeMarkOf) : [], trade: null });
+    controls.showMarks(shown && items ? items.map(tradeMarkOf) : []);
   }, [controls, shown, items]);
 }

@@ -147,6 +147,12 @@ export function createControls(camera: Camera, sketch: Sketch) {
     tap,
     pinch: (factor: number) => camera.zoomAt(Math.min(touch?.last.x ?? Infinity, view().width), factor),
 
+    /** The trade that was pressed stays chosen for as long as it is marked. */
+    showMarks(marks: TradeMark[]): void {
+      const chosenId = store.getState().trade?.id;
+      store.setState({ marks, trade: marks.find(({ trade }) => trade.id === chosenId)?.trade ?? null });
+    },
+
     press(at: Point, device: Device): void {
       camera.stopGliding();
       endTouch();

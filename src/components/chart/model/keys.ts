@@ -29,8 +29,9 @@ function step({ camera, sketch, controls }: Chart, way: Point, times: number): v
     x: Math.min(view.x(lastSlotOf(view.series)), view.width),
     y: view.height / 2,
   };
-  const x = clamp(from.x + by.x, 0, view.width);
-  camera.panBy({ x: x - from.x - by.x, y: 0 });
+  const wanted = from.x + by.x;
+  const x = clamp(wanted, 0, view.width);
+  if (x !== wanted) camera.panBy({ x: x - wanted, y: 0 });
   controls.hover({ x, y: clamp(from.y + by.y, 0, view.height) });
 }
 
