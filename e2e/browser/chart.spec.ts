@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { expect, test } from '../support/browser';
 import { expectAccessible } from './accessibility';
 import { chartOn } from './chartPage';
@@ -247,6 +248,19 @@ test('follows ticks, shows where Holdline closes, and marks that trade on its ca
 
   await expectAccessible(page);
 
+  const points = ['1.09927', '1.1'].map((price, index) => ({
+    time: new Date(Date.now() - (25 - 15 * index) * MINUTE).toISOString(),
+    price,
+  }));
+  await trader.put('/drawings', { symbol: 'EURUSD', drawings: [{ id: randomUUID(), tool: 'fib', points }] });
+  for (const texts of [
+    ['Holdline closes', '1 (1.09927)'],
+    [/^Buy 1\.00/, '0 (1.10000)'],
+  ]) {
+    const [name, level] = await Promise.all(texts.map((text) => page.getByText(text).boundingBox()));
+    expect(level.x).toBeGreaterThan(name.x + name.width);
+  }
+
   await account.sim.tick('EURUSD', 1.09927);
   await expect(chart.readout).toContainText('C 1.09927');
   await expect(page.getByTestId('losing-exits')).toBeVisible();
@@ -288,5 +302,18 @@ test.describe('on a phone', () => {
     await chart.up();
     await expect(chart.readout).toContainText(`O ${priceAt((under - MONDAY_NOON) / MINUTE).toFixed(5)}`);
     await expect(page.getByRole('button', { name: 'Jump to now' })).toBeHidden();
+  });
+
+  test('turned on its side, it shows the whole chart', async ({ page, stack, trader, signIn }) => {
+    await openChart({ page, stack, trader, signIn });
+    await page.getByTestId('rising-candles').waitFor();
+    await page.setViewportSize({ width: 667, height: 375 });
+    await expect(async () => {
+      const tabBar = await page.getByRole('tablist').boundingBox();
+      for (const part of ['readout', 'chart', 'rising-candles']) {
+        const { y, height } = await page.getByTestId(part).boundingBox();
+        expect(y + height).toBeLessThan(tabBar.y);
+      }
+    }).toPass();
   });
 });

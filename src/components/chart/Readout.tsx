@@ -1,8 +1,8 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { layout, space, useLook } from '../../theme';
+import { space } from '../../theme';
 import { useFormat } from '../../utils/format';
 import { Row, Text } from '../ui';
 import type { Chart } from './model/chart';
@@ -18,13 +18,13 @@ interface ReadoutProps {
   digits: number;
   /** Whose prices and positions these are. */
   account: string | undefined;
+  /** Whether it has the room for one row. */
+  wide: boolean;
 }
 
 /** The candle under the crosshair, or else the newest. */
-export const Readout = memo(function Readout({ chart, digits, account }: ReadoutProps) {
+export const Readout = memo(function Readout({ chart, digits, account, wide }: ReadoutProps) {
   const { t } = useTranslation('chart');
-  const { colors } = useLook();
-  const wide = useWindowDimensions().width >= layout.column;
   const format = useFormat();
   const timeOf = useSlotTime();
   const x = useStore(chart.controls.store, ({ crosshair }) => crosshair?.x);
@@ -46,7 +46,7 @@ export const Readout = memo(function Readout({ chart, digits, account }: Readout
     <View
       testID="readout"
       aria-live={x === undefined ? 'off' : 'polite'}
-      style={[styles.readout, wide && styles.wide, { borderColor: colors.line }]}
+      style={[styles.readout, wide && styles.wide]}
     >
       <Row>
         <Text variant={variant} numeric>
@@ -74,7 +74,7 @@ export const Readout = memo(function Readout({ chart, digits, account }: Readout
 
 const styles = StyleSheet.create({
   account: { flex: 1 },
-  readout: { rowGap: space.xxs, paddingVertical: space.sm, paddingHorizontal: space.md, borderTopWidth: 1 },
+  readout: { rowGap: space.xxs, paddingVertical: space.sm, paddingHorizontal: space.md },
   wide: {
     flexDirection: 'row',
     columnGap: space.xl,

@@ -32,7 +32,7 @@ export const Scene = memo(function Scene({ chart, digits, axisWidth, plot }: Sce
       <SheetProvider camera={camera} digits={digits}>
         <Clipped {...plot}>
           <Sliding camera={camera}>
-            <SheetContent chart={chart} plotWidth={plot.width} />
+            <SheetContent chart={chart} plot={plot} />
           </Sliding>
           <PriceLines chart={chart} width={plot.width} />
         </Clipped>

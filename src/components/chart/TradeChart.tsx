@@ -8,13 +8,13 @@ import { useLook } from '../../theme';
 import { useFormat } from '../../utils/format';
 import { LoadingView, Notice, Row, Stack, Text } from '../ui';
 import { CandleLayer } from './layers/CandleLayer';
-import { TIME_AXIS_HEIGHT, widthOfLabel } from './layers/labels';
+import { TIME_AXIS_HEIGHT } from './layers/labels';
 import { StillPriceAxis } from './layers/PriceAxis';
 import { TimeLabels } from './layers/TimeLabels';
 import { TradeLayer } from './layers/TradeLayer';
-import { gridOf } from './model/grid';
+import { widthOfLabel } from './model/rowTops';
 import type { Series } from './model/series';
-import { excursionsOf, projectTrade } from './model/tradeFrame';
+import { excursionsOf, projectTrade, tradeGridOf } from './model/tradeFrame';
 import { entryPath, exitPath, outcomeOf, tradeMarkOf } from './model/tradeMarks';
 import { useTradeCandles } from './useTradeCandles';
 
@@ -64,7 +64,7 @@ function Plot({ trade, series, width }: { trade: Trade; series: Series; width: n
   const { digits, symbol } = trade;
   const axisWidth = widthOfLabel(useFormat().price(trade.filledClose, digits));
   const view = projectTrade(series, trade, { width: width - axisWidth, height: HEIGHT - TIME_AXIS_HEIGHT });
-  const grid = gridOf(view, digits);
+  const grid = tradeGridOf(view, trade);
   const extremes = excursionsOf(trade).map(({ kind, price }) => ({
     key: kind,
     price,

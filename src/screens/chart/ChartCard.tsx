@@ -1,13 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import ChartCandlestick from 'lucide-react-native/icons/chart-candlestick';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import type { Timeframe } from '../../../domain/market';
 import { EmptyState, Notice } from '../../components/ui';
-import { space, useLook } from '../../theme';
 import { ChartFrame } from './ChartFrame';
 import { ChartFailure, ChartLoading } from './ChartStates';
-import { ChartToolbar } from './ChartToolbar';
 import type { DrawingBook } from './drawingBook';
 import { LiveChart } from './LiveChart';
 import { useCandles } from './useCandles';
@@ -23,7 +20,6 @@ interface ChartCardProps {
 /** One symbol on one timeframe. Give it a new key for another. */
 export function ChartCard({ source, timeframe, book }: ChartCardProps) {
   const { t } = useTranslation(['chart', 'common']);
-  const { colors } = useLook();
   const { firstSeries, error, retry } = useCandles(source, timeframe, useIsFocused());
   const drawings = useDrawings(book, source.symbol.digits);
 
@@ -47,15 +43,13 @@ export function ChartCard({ source, timeframe, book }: ChartCardProps) {
         />
       )}
       <ChartFrame>
-        <View style={[styles.tools, { borderColor: colors.line }]}>
-          <ChartToolbar sketch={drawings.sketch} canUndo={drawings.canUndo} />
-        </View>
-        <LiveChart source={source} firstSeries={firstSeries} sketch={drawings.sketch} />
+        <LiveChart
+          source={source}
+          firstSeries={firstSeries}
+          sketch={drawings.sketch}
+          canUndo={drawings.canUndo}
+        />
       </ChartFrame>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  tools: { paddingHorizontal: 6, paddingVertical: space.xxs, borderBottomWidth: 1 },
-});

@@ -13,12 +13,14 @@ import { ChartFailure, ChartLoading, Disconnected, NoAccount, UnknownSymbol } fr
 import { SymbolButton } from './SymbolButton';
 import { useChartSource } from './useChartSource';
 import { useDrawingBooks } from './useDrawings';
+import { useLandscape } from './useLandscape';
 
 const TIMEFRAME_OPTIONS = TIMEFRAMES.map((value) => ({ value, label: value }));
 
 export function ChartScreen({ route, navigation }: TabScreenProps<'Chart'>) {
   const { t } = useTranslation('chart');
-  const fitsOneRow = useWindowDimensions().width >= layout.column;
+  const landscape = useLandscape();
+  const fitsOneRow = useWindowDimensions().width >= layout.column || landscape;
   const { accounts, account, symbolName, timeframe, source, error, retry } = useChartSource(route.params);
   const bookOf = useDrawingBooks();
   const [picking, setPicking] = useState<'symbol' | 'account' | null>(null);
@@ -58,11 +60,11 @@ export function ChartScreen({ route, navigation }: TabScreenProps<'Chart'>) {
     <Page
       width="full"
       title={t('title')}
-      subtitle={fitsOneRow ? source?.symbol.description || symbol : undefined}
+      subtitle={fitsOneRow && !landscape ? source?.symbol.description || symbol : undefined}
       pinned={!fitsOneRow && timeframes}
       actions={
         <>
-          {fitsOneRow && <View style={styles.timeframes}>{timeframes}</View>}
+          {fitsOneRow && <View style={[styles.timeframes, landscape && styles.tight]}>{timeframes}</View>}
           <SymbolButton symbol={symbol} disabled={!connected} onPress={() => setPicking('symbol')} />
           {accounts.length > 1 && (
             <IconButton icon={Wallet} label={t('account.choose')} onPress={() => setPicking('account')} />
@@ -92,4 +94,7 @@ export function ChartScreen({ route, navigation }: TabScreenProps<'Chart'>) {
   );
 }
 
-const styles = StyleSheet.create({ timeframes: { width: 340, marginRight: space.sm } });
+const styles = StyleSheet.create({
+  timeframes: { width: 340, marginRight: space.sm },
+  tight: { width: 280 },
+});

@@ -3,11 +3,13 @@ import Magnet from 'lucide-react-native/icons/magnet';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { DRAWING_TOOLS } from '../../../domain/drawing';
 import type { Sketch } from '../../components/chart/model/sketch';
 import { TOOL_ICONS } from '../../components/chart/toolIcons';
 import { IconButton, Row } from '../../components/ui';
+import { space } from '../../theme';
 import { useChartSettings } from './chartSettings';
 
 export const ChartToolbar = memo(function ChartToolbar({
@@ -23,7 +25,13 @@ export const ChartToolbar = memo(function ChartToolbar({
   const editable = useStore(sketch.store, (state) => state.editable);
 
   return (
-    <Row role="toolbar" aria-label={t('tools.label')} justify="space-between" gap="none">
+    <Row
+      role="toolbar"
+      aria-label={t('tools.label')}
+      justify="space-between"
+      gap="none"
+      style={styles.toolbar}
+    >
       <Row gap="none">
         {DRAWING_TOOLS.map((tool) => (
           <IconButton
@@ -58,4 +66,8 @@ export const ChartToolbar = memo(function ChartToolbar({
       </Row>
     </Row>
   );
+});
+
+const styles = StyleSheet.create({
+  toolbar: { flexGrow: 1, paddingHorizontal: 6, paddingVertical: space.xxs },
 });

@@ -7,9 +7,9 @@ import type { Camera } from '../model/camera';
 import type { Chart } from '../model/chart';
 import { clamp, type Point, type Size } from '../model/geometry';
 import { slotUnder } from '../model/projection';
-import { LABEL_HEIGHT } from '../model/rowTops';
+import { LABEL_HEIGHT, widthOfLabel } from '../model/rowTops';
 import { useSlotTime } from '../useSlotTime';
-import { Label, PriceLabel, TIME_AXIS_HEIGHT, widthOfLabel } from './labels';
+import { Label, PriceLabel, TIME_AXIS_HEIGHT } from './labels';
 import { Shifted } from './Placed';
 
 const Hair = memo(function Hair({ width, height }: Size) {
@@ -47,7 +47,9 @@ function TimeHair({ camera, plot, at }: HairProps) {
   const series = useStore(camera.store, ({ view }) => view.series);
   const slot = useStore(camera.store, ({ view }) => slotUnder(view, at.x));
   // It snaps to its candle only at rest, or a zoom would make it tremble.
-  const x = useStore(camera.store, ({ view, moving }) => Math.round(moving ? at.x : view.x(slot)));
+  const x = useStore(camera.store, ({ view, moving }) =>
+    Math.round(moving ? at.x : clamp(view.x(slot), 0, view.width)),
+  );
   const time = useSlotTime()(series, slot);
   const width = widthOfLabel(time);
   return (

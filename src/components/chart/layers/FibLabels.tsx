@@ -1,8 +1,11 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
 import { space, useLook, withAlpha } from '../../../theme';
 import { useFormat } from '../../../utils/format';
+import type { Chart } from '../model/chart';
 import { FIB_LABEL, fibLabelsOf } from '../model/drawingPaths';
+import type { Size } from '../model/geometry';
 import type { Projection } from '../model/projection';
 import type { Shape } from '../model/shapes';
 import { Label } from './labels';
@@ -23,14 +26,16 @@ const LevelLabel = memo(function LevelLabel({
 });
 
 interface FibLabelsProps {
+  chart: Chart;
   sheet: Projection;
   shapes: Shape[];
   digits: number;
-  plotWidth: number;
+  plot: Size;
 }
 
-export function FibLabels({ sheet, shapes, digits, plotWidth }: FibLabelsProps) {
-  return fibLabelsOf(shapes, sheet, plotWidth).map(({ key, left, top, ratio, price }) => (
+export function FibLabels({ chart, sheet, shapes, digits, plot }: FibLabelsProps) {
+  const { lines } = useStore(chart.priceLines);
+  return fibLabelsOf(shapes, sheet, plot, lines).map(({ key, left, top, ratio, price }) => (
     <Placed key={key} left={left} top={top} width={FIB_LABEL.width}>
       <LevelLabel ratio={ratio} price={price} digits={digits} />
     </Placed>

@@ -8,8 +8,6 @@ import { LABEL_HEIGHT } from '../model/rowTops';
 
 export const TIME_AXIS_HEIGHT = 26;
 
-export const widthOfLabel = (text: string): number => Math.ceil(text.length * 6.6) + 14;
-
 interface LabelProps {
   color: string;
   /** Makes the label a tag. */

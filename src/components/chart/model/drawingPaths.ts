@@ -1,5 +1,7 @@
-import { clamp, pathOfBox, pathOfSegments } from './geometry';
+import type { PriceLine } from './chart';
+import { clamp, pathOfBox, pathOfSegments, type Size } from './geometry';
 import type { Projection } from './projection';
+import { LABEL_HEIGHT, nameTops, widthOfLabel } from './rowTops';
 import { fibOf, levelLine, spineOf, type Shape } from './shapes';
 
 export const FIB_LABEL = { width: 124, height: 14 };
@@ -51,19 +53,45 @@ interface FibLabel {
 const overlap = (a: FibLabel, b: FibLabel): boolean =>
   Math.abs(a.top - b.top) < FIB_LABEL.height - 2 && Math.abs(a.left - b.left) < USUAL_TEXT_WIDTH;
 
+/** Where on the sheet the names of price lines lie, while the plot shows the sheet's middle. */
+function namesOver(sheet: Projection, plot: Size, lines: PriceLine[]) {
+  const named = lines.filter(({ label }) => label);
+  if (named.length === 0) return [];
+  const plotTop = (sheet.height - plot.height) / 2;
+  const y = (price: number) => sheet.y(price) - plotTop;
+  const tops = nameTops(named, { height: plot.height, y });
+  return named.flatMap(({ key, price, label, labelBeyond }) => {
+    const top = tops.get(key);
+    const text = y(price) < 0 || y(price) > plot.height ? labelBeyond : label;
+    return top === undefined || !text
+      ? []
+      : { y: plotTop + top + LABEL_HEIGHT / 2, width: widthOfLabel(text) };
+  });
+}
+
+/** On its level's side of a price line, which would strike it through. */
+const topClearOf = (lineY: number, levelY: number): number =>
+  levelY < lineY
+    ? Math.min(levelY - FIB_LABEL.height / 2, lineY - FIB_LABEL.height)
+    : Math.max(levelY - FIB_LABEL.height / 2, lineY + 2);
+
 /**
- * Labels end just left of a retracement, and move onto it where the plot's edge would cut them. Where two
- * retracements want the same spot, the later one has it.
+ * Labels end just left of a retracement, and move onto it where the plot's edge would cut them. One that a
+ * price line's name would cover steps past it. Where two retracements want the same spot, the later one has it.
  */
-export function fibLabelsOf(shapes: Shape[], sheet: Projection, plotWidth: number): FibLabel[] {
-  const plotLeft = (sheet.width - plotWidth) / 2;
+export function fibLabelsOf(shapes: Shape[], sheet: Projection, plot: Size, lines: PriceLine[]): FibLabel[] {
+  const plotLeft = (sheet.width - plot.width) / 2;
+  const names = namesOver(sheet, plot, lines);
   const labels: FibLabel[] = [];
   for (const { shape, left, right, levels } of fibsOn(shapes, sheet).reverse()) {
     const end = Math.round(Math.max(left - LABEL_INSET, Math.min(plotLeft + USUAL_TEXT_WIDTH, right)));
+    const inTheWay = names.filter(({ width }) => end > plotLeft && end < plotLeft + width + USUAL_TEXT_WIDTH);
     levels.sort((a, b) => RATIOS_BY_RANK.indexOf(a.ratio) - RATIOS_BY_RANK.indexOf(b.ratio));
     for (const { ratio, price, y } of levels) {
-      const top = Math.round(y - FIB_LABEL.height / 2);
-      const label = { key: `${shape.id} ${ratio}`, ratio, price, left: end - FIB_LABEL.width, top };
+      const name = inTheWay.find((each) => Math.abs(each.y - y) < (LABEL_HEIGHT + FIB_LABEL.height) / 2);
+      const ownEnd = name ? plotLeft + Math.min(name.width + USUAL_TEXT_WIDTH, plot.width) : end;
+      const top = Math.round(name ? topClearOf(name.y, y) : y - FIB_LABEL.height / 2);
+      const label = { key: `${shape.id} ${ratio}`, ratio, price, left: ownEnd - FIB_LABEL.width, top };
       if (y >= 0 && y <= sheet.height && !labels.some((other) => overlap(label, other))) labels.push(label);
     }
   }

@@ -1,3 +1,6 @@
+/** The last price and one position's entry, stop, target and guard, which even a low plot names. */
+const ALWAYS_LABELLED = 5;
+
 /**
  * Gives each label a `top` near its `y`, inside the height and clear of the others. Labels come most
  * important first, and those past half the height are left out, since a full column points at nothing.
@@ -7,8 +10,9 @@ export function stackLabels<Label extends { y: number }>(
   labelHeight: number,
   height: number,
 ) {
+  const room = Math.floor(height / labelHeight);
   const stacked = labels
-    .slice(0, Math.max(1, Math.floor(height / labelHeight / 2)))
+    .slice(0, Math.min(room, Math.max(ALWAYS_LABELLED, Math.floor(room / 2))))
     .map((label) => ({ ...label, top: Math.round(label.y - labelHeight / 2) }))
     .sort((a, b) => a.y - b.y);
 

@@ -10,10 +10,14 @@ export type Tag = Pick<PriceLine, 'key' | 'price' | 'tone' | 'prominent'>;
 
 export const LABEL_HEIGHT = 18;
 
+export const widthOfLabel = (text: string): number => Math.ceil(text.length * 6.6) + 14;
+
+type PriceScale = { height: number; y(price: number): number };
+
 const topsOf = (rows: { key: string; top: number }[]): Tops =>
   new Map(rows.map(({ key, top }) => [key, top]));
 
-const inSight = (tags: Tag[], { y, height }: Projection) =>
+const inSight = (tags: Tag[], { y, height }: PriceScale) =>
   tags.map(({ key, price }) => ({ key, y: y(price) })).filter((tag) => tag.y >= 0 && tag.y <= height);
 
 /** A tick's key is its price. A tag hides the tick that it would cover. */
@@ -30,7 +34,7 @@ export const ruleTops = (lines: PriceLine[], view: Projection): Tops =>
   new Map(inSight(lines, view).map(({ key, y }) => [key, Math.round(y)]));
 
 /** Of the lines past each edge that ask for it, the nearest keeps its name at that edge. */
-export function nameTops(lines: PriceLine[], view: Projection): Tops {
+export function nameTops(lines: PriceLine[], view: PriceScale): Tops {
   const { height } = view;
   const asking = lines.flatMap(({ key, price, labelBeyond }) =>
     labelBeyond ? { key, y: view.y(price) } : [],

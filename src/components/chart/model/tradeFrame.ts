@@ -2,8 +2,9 @@ import { TIMEFRAME_MS } from '../../../../domain/candles';
 import { directionOf, TIMEFRAMES } from '../../../../domain/market';
 import type { Trade } from '../../../../domain/trade';
 import type { Size } from './geometry';
+import { gridOf, wallTimeOf, type Grid } from './grid';
 import { project, rangeAround, type Projection } from './projection';
-import { barsBetween, lastSlotOf, slotAt, type Series } from './series';
+import { barsBetween, lastSlotOf, slotAt, timeOfSlot, type Series } from './series';
 
 /** How one closed trade is framed: the candles to ask for, and the view that holds all of it. */
 
@@ -57,4 +58,14 @@ export function projectTrade(series: Series, trade: Trade, size: Size): Projecti
     prices: rangeAround(Math.min(...prices), Math.max(...prices)),
   };
   return project(series, viewport, size);
+}
+
+/** So few candles may hold no round time to go by, and then the exit's candle is labelled instead. */
+export function tradeGridOf(view: Projection, trade: Trade): Grid {
+  const grid = gridOf(view, trade.digits);
+  if (grid.times.length > 1) return grid;
+  const { series } = view;
+  const slot = slotAt(series, lifeOf(trade).to);
+  const wallTime = wallTimeOf(timeOfSlot(series, slot), series.timeframe);
+  return { ...grid, times: [{ slot, wallTime, unit: series.timeframe === 'D1' ? 'day' : 'time' }] };
 }

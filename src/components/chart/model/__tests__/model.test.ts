@@ -13,7 +13,7 @@ import { project, slotUnder } from '../projection';
 import { seriesOf, slotAt, timeOfSlot, withLatest, withMinutes, withOlder } from '../series';
 import { drawingPointAt, fibOf, shifted } from '../shapes';
 import { placementOf } from '../sheet';
-import { candlesAround, excursionsOf, reachesTrade } from '../tradeFrame';
+import { candlesAround, excursionsOf, projectTrade, reachesTrade, tradeGridOf } from '../tradeFrame';
 
 const HOUR = 3_600_000;
 const SIZE = { width: 800, height: 400 };
@@ -211,11 +211,11 @@ describe('what is drawn', () => {
   });
 
   test('labels at one price stack inside the plot, and the least important give way', () => {
-    const labels = ['a', 'b', 'c'].map((name) => ({ name, y: 99 }));
-    expect(stackLabels(labels, 20, 100).map(({ name, top }) => [name, top])).toEqual([
-      ['a', 60],
-      ['b', 80],
-    ]);
+    const labels = [...'abcdefg'].map((name) => ({ name, y: 59 }));
+    const stackedIn = (height) => stackLabels(labels, 20, height).map(({ name, top }) => name + top);
+    expect(stackedIn(60)).toEqual(['a0', 'b20', 'c40']);
+    expect(stackedIn(140)).toEqual(['a40', 'b60', 'c80', 'd100', 'e120']);
+    expect(stackedIn(240)).toHaveLength(6);
   });
 });
 
@@ -241,7 +241,8 @@ describe('drawings', () => {
     const labels = fibLabelsOf(
       [fib, { ...fib, id: 'b' }],
       viewOf(seriesOf('H1', page(hours(200))), [0, 400]),
-      SIZE.width,
+      SIZE,
+      [],
     );
     expect(labels.map(({ key }) => key[0])).toEqual(Array(7).fill('b'));
   });
@@ -318,5 +319,12 @@ describe('overlays', () => {
     expect(candlesAround(trade)).toEqual({ tf: 'M5', cursor: '2025-11-10T13:50:00.000Z', limit: 57 });
     const reaches = (time) => reachesTrade(seriesOf('M5', page([candle(time)])), trade);
     expect([reaches('2025-11-10T13:00Z'), reaches('2025-11-07T13:00Z')]).toEqual([true, false]);
+  });
+
+  test("a trade's chart that holds no round time labels the exit", () => {
+    const trade = fakeTrade({ openTime: '2025-11-10T14:29:10Z', closeTime: '2025-11-10T14:29:40Z' });
+    const minutes = Array.from({ length: 11 }, (_, index) => candle(`2025-11-10T14:${19 + index}Z`));
+    const view = projectTrade(seriesOf('M1', page(minutes)), trade, { width: 200, height: 224 });
+    expect(tradeGridOf(view, trade).times).toMatchObject([{ slot: 0, unit: 'time' }]);
   });
 });
