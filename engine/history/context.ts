@@ -4,10 +4,15 @@ import type { HistoryImport } from '../../domain/account';
 import type { BrokerHistory } from '../broker';
 import type { SymbolFacts } from './scale';
 
+export interface DatedHistory extends BrokerHistory {
+  /** By the broker's clock as it stood at the last read. */
+  toUtc(brokerTime: number): number;
+}
+
 export interface HistoryWorkOptions {
   db: Database;
   accountId: string;
-  broker: BrokerHistory;
+  broker: DatedHistory;
   /** A transaction that only the account's owner can commit, in turn with the guard's records. */
   write<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result>;
   openPositionIds(): string[];

@@ -74,12 +74,15 @@ export async function lookUpNextTrades(
   const dealsRead = await loadDealsByPosition(db, accountId, [...batch.keys()]);
   const known = await loadNotes(db, accountId, [...batch.keys()]);
 
+  const timeOf = (deal: Deal) => broker.toUtc(deal.brokerTime);
   const found = new Notebook();
   const lookupsLeft = new Map<string, number>();
   for (const [positionId, tries] of batch) {
     const started = performance.now();
+    // A stored time may date from before the broker's clock was known, and would lead to another hour's prices.
+    const deals = (dealsRead.get(positionId) ?? []).map((deal) => ({ ...deal, time: timeOf(deal) }));
     try {
-      await investigate(context, dealsRead.get(positionId) ?? [], known.of(positionId), found.of(positionId));
+      await investigate(context, deals, known.of(positionId), found.of(positionId));
       lookupsLeft.set(positionId, 0);
     } catch (error) {
       // This throws too if the broker is out of reach, which is no reason to give a trade up.
@@ -88,6 +91,8 @@ export async function lookUpNextTrades(
       lookupsLeft.set(positionId, tries - 1);
       await sleep(LONGEST_REST_MS, null, { signal });
     }
+    const clockWasCorrected = deals.some((deal) => deal.time !== timeOf(deal));
+    if (clockWasCorrected) found.delete(positionId);
     signal.throwIfAborted();
     if (urgent) continue;
     if (interrupted()) break;

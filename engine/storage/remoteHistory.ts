@@ -1,4 +1,4 @@
-import type { BrokerHistory } from '../broker';
+import type { DatedHistory } from '../history/context';
 import { BrokerClock } from '../mt5/clock';
 import { createHistory } from '../mt5/history';
 import type { OpenedBrokerLink } from '../mt5/link';
@@ -32,7 +32,7 @@ export function serveHistory(linkOf: (workId: string) => HistoryLink): HistoryCa
   };
 }
 
-export function remoteHistory(engine: HistoryCalls, workId: string): BrokerHistory {
+export function remoteHistory(engine: HistoryCalls, workId: string): DatedHistory {
   const clock = new BrokerClock({ stored: null, save() {} });
   function take<Answer>(dated: Dated<Answer>): Answer {
     clock.restore(dated.clock);
@@ -45,5 +45,5 @@ export function remoteHistory(engine: HistoryCalls, workId: string): BrokerHisto
     },
     clock,
   );
-  return { ...history, settled: () => engine.historySettled(workId) };
+  return { ...history, settled: () => engine.historySettled(workId), toUtc: (time) => clock.toUtc(time) };
 }

@@ -23,6 +23,7 @@ async function accountWith(given) {
   const within = (list, from, to) => list.filter(({ time }) => time >= from && time < to);
   const broker = {
     settled: async () => undefined,
+    toUtc: (brokerTime) => brokerTime,
     countDeals: jest.fn(async (from, to) => within(past.deals, from, to).length),
     deals: jest.fn(async (from, to) => within(past.deals, from, to)),
     ordersOfPosition: jest.fn(async () => past.orders),
@@ -101,12 +102,13 @@ describe('the import', () => {
   });
 
   test('does not go second by second through a change of clocks, where every count is an hour too wide', async () => {
-    const deals = Array.from({ length: 100 }, (_, index) => roundTrip(index + 1, LAST_WEEK + index * 9_000));
+    const deals = Array.from({ length: 400 }, (_, index) => roundTrip(index + 1, LAST_WEEK + index * 2_000));
     const { broker, context, read } = await accountWith({ deals: deals.flat() });
     const exact = broker.countDeals.getMockImplementation();
     broker.countDeals.mockImplementation((from, to) => exact(from, to + HOUR));
     await importDeals(context);
-    expect(await read()).toHaveLength(100);
+    expect(await read()).toHaveLength(400);
+    expect(broker.countDeals.mock.calls.length).toBeGreaterThan(1);
     expect(broker.deals.mock.calls.length).toBeLessThan(10);
   });
 
@@ -206,6 +208,21 @@ describe('forensics of what we did not see', () => {
     expect(await (await accountWith({ deals, ticks: falling })).investigated()).toMatchObject([
       { pnl: '-175', mfePips: '0', maePips: '52', legs: [{ pips: '-5' }, { pips: '-15' }] },
     ]);
+  });
+
+  test.each(['findSymbol', 'ticks'])("the broker's clock is corrected during a call of %s", async (read) => {
+    const { past, broker, investigated } = await accountWith({
+      deals: roundTrip(1, CLOSED),
+      ticks: [tick(CLOSED - 2 * HOUR - 61_000, 1.13), tick(CLOSED - 2 * HOUR - 30_000, 1.15), ...ticks],
+    });
+    const answer = broker[read];
+    broker[read] = (...asked) => {
+      const later = (record) => ({ ...record, time: record.time + 2 * HOUR });
+      Object.assign(past, { deals: past.deals.map(later), ticks: past.ticks.map(later) });
+      Object.assign(broker, { [read]: answer, toUtc: (brokerTime) => brokerTime + 2 * HOUR });
+      return answer(...asked);
+    };
+    expect(await investigated()).toMatchObject([{ entrySlippagePips: '1', mfePips: '25', maePips: '8' }]);
   });
 
   test('a trade that the trader has opened goes before newer ones', async () => {
