@@ -29,6 +29,18 @@ describe('on a netting account', () => {
     expect(desk.requests).toHaveLength(2);
   });
 
+  test("nor is the last engine's, and what it leaves closes as soon as it has filled", () => {
+    const { desk, id, order } = withCloseOnItsWay();
+    desk.orders = [{ ticket: '1', pending: false, positionId: id }];
+    desk.restart();
+    desk.pass(1_000);
+    expect(desk.requests).toHaveLength(1);
+    desk.orders = [];
+    desk.execute(order.request, 0.8);
+    desk.publish();
+    expect(desk.requests.map(({ volume }) => volume)).toEqual([1, 0.2]);
+  });
+
   test('a position that our own close reversed is closed too', () => {
     const { desk, id, order } = withCloseOnItsWay();
     desk.close(id, { volume: 0.4 });
@@ -37,6 +49,20 @@ describe('on a netting account', () => {
     expect(desk.requests.at(-1)).toMatchObject({ side: 'sell', volume: 0.4 });
     expect(desk.positions).toEqual([]);
   });
+
+  test.each([[[1, 2]], [[1, 2, 3]]])(
+    "a streak's pause keeps nothing of a position that was reversed again after its last loss (%j)",
+    (volumes) => {
+      const desk = deskWith({ streakCount: 2, cooldownMinutes: 30 }, NETTING);
+      desk.trade(-10);
+      const id = desk.open('sell', 0.5);
+      desk.pips(2);
+      desk.lag('positions', 'deals', 'balance');
+      for (const [index, volume] of volumes.entries()) desk.reverse(id, volume, { order: `${900 + index}` });
+      desk.catchUp();
+      expect([desk.view.lockState, desk.volumes]).toEqual(['paused_streak', []]);
+    },
+  );
 
   test("a position reversed and back while we were away does not inherit the first trade's plan", () => {
     const desk = deskWith({}, NETTING);

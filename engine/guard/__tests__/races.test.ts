@@ -154,3 +154,30 @@ describe('after a reset that we missed, a percentage limit', () => {
     expect(desk.closes).toEqual(['1 per_trade']);
   });
 });
+
+describe('a position that shows in the deals before the list', () => {
+  function hedgeUnseen(rules, volume) {
+    const desk = deskWith(rules);
+    desk.open('buy', 1);
+    desk.lag('positions');
+    desk.open('sell', volume);
+    return desk;
+  }
+
+  test.each([
+    [1, []],
+    [0.2, ['0.2 daily_profit', '1 daily_profit']],
+  ])('counts against the profit target (%d lots)', (volume, closes) => {
+    const desk = hedgeUnseen({ dailyProfitTarget: 100 }, volume);
+    desk.pips(20);
+    expect(desk.requests).toEqual([]);
+    desk.catchUp();
+    expect(desk.closes).toEqual(closes);
+  });
+
+  test('holds up no loss limit', () => {
+    const desk = hedgeUnseen({ dailyLossLimit: 100 }, 0.2);
+    desk.pips(-20);
+    expect(desk.closes).toEqual(['1 daily_loss']);
+  });
+});

@@ -36,12 +36,23 @@ export function isOpenByDeals(deals: DealWindow, key: string): boolean {
   return volumeByDeals(deals.of(positionId), side)?.gt(0) ?? false;
 }
 
+const latestEntries = (deals: DealWindow, now: number) =>
+  deals.all().filter((deal) => deal.time >= now - LONGEST_LAG_MS && isEntry(deal));
+
+const keyOpenedBy = (entry: Deal) => positionKey(entry.positionId, sideOfDeal(entry));
+
 /** The keys of positions that the deals may show ahead of the list. */
 export const justOpened = (deals: DealWindow, now: number): string[] =>
-  deals
-    .all()
-    .filter((deal) => deal.time >= now - LONGEST_LAG_MS && isEntry(deal))
-    .map((deal) => positionKey(deal.positionId, sideOfDeal(deal)));
+  latestEntries(deals, now).map(keyOpenedBy);
+
+/** Whether the deals show open volume that the list, and so the floating P&L, still lacks. */
+export const hasUnlistedEntry = ({ deals, book, now }: GuardState): boolean =>
+  latestEntries(deals, now).some((entry) => {
+    const key = keyOpenedBy(entry);
+    const listed = book.holding(key)?.position;
+    if (listed ? entry.time <= listed.updateTime : book.awaited.has(key)) return false;
+    return volumeByDeals(deals.of(entry.positionId), sideOfDeal(entry))?.gt(listed?.volume ?? 0);
+  });
 
 /** The position's volume, less the exits that it does not show yet. */
 export function volumeAfterDeals(position: BrokerPosition, deals: Deal[], now: number): Decimal {

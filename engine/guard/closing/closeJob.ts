@@ -59,10 +59,11 @@ export class CloseJob extends Job {
     );
 
     if (isWhole(this.intent)) {
-      if (!unconfirmed || unconfirmed.leaves.gt(0)) return this.notBefore;
       // More than a position holds is refused on a hedging account, but could reverse it on a netting one.
-      if (!state.book.snapshot?.netting) return this.notBefore;
-      return connectedFor(isBeingFilled ? DONE_SETTLES_MS : UNKNOWN_SETTLES_MS);
+      if (!state.book.snapshot?.netting || unconfirmed?.leaves.gt(0)) return this.notBefore;
+      if (unconfirmed) return connectedFor(isBeingFilled ? DONE_SETTLES_MS : UNKNOWN_SETTLES_MS);
+      // The last engine may have died with a close on its way.
+      return Math.max(this.notBefore, isBeingFilled ? state.resumedAt + DONE_SETTLES_MS : 0);
     }
 
     if (isBeingFilled || this.nextVolume(this.holding.volume).isZero()) return Infinity;

@@ -37,9 +37,11 @@ function orderedBefore(
   const entries = own.filter((deal) => cause && deal.time >= cause.time && isEntry(deal));
   if (!cause || !(entries.some(isNewer) || isOrderedAfter(cause, position.ticket, position.openTime)))
     return volume;
-  const open = exposureBefore(own, cause.time);
+  // A reversal ends all that came before it, even if a later one returns to the same side.
+  const reversedAt = Math.max(0, ...entries.filter(isReversal).map((deal) => deal.time));
+  const open = reversedAt ? null : exposureBefore(own, cause.time);
   const filled = sumOf(entries, (deal) =>
-    isNewer(deal) || sideOfDeal(deal) !== position.side ? ZERO : deal.volume,
+    isNewer(deal) || deal.time < reversedAt || sideOfDeal(deal) !== position.side ? ZERO : deal.volume,
   );
   return smaller(volume, filled.plus(open?.side === position.side ? open.volume : ZERO));
 }

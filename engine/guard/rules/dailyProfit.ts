@@ -1,9 +1,10 @@
 import type { AccountRule } from './verdict';
 
-export const dailyProfit: AccountRule = ({ limits: { profitAt, breakEven, figures }, floating, account }) => {
+export const dailyProfit: AccountRule = ({ limits, floating, account, hasUnlistedEntry }) => {
+  const { profitAt, breakEven, figures } = limits;
   if (!profitAt) return null;
   const equity = figures.worstBalance.plus(floating);
-  if (equity.lt(profitAt)) return null;
+  if (equity.lt(profitAt) || hasUnlistedEntry()) return null;
   const params = {
     ...account,
     pnl: equity.minus(breakEven).toString(),

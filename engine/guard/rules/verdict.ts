@@ -2,6 +2,7 @@ import type { GuardReason } from '../../../domain/closeReason';
 import type { Decimal } from '../../../domain/decimal';
 import type { CodedEvent } from '../../../domain/events/catalogue';
 import type { Holding } from '../account/holding';
+import { hasUnlistedEntry } from '../account/lateNews';
 import type { GuardState } from '../state';
 import type { Limits } from './limits';
 
@@ -15,16 +16,22 @@ export interface Situation {
   equity: Decimal;
   /** The parameters that every breach has. */
   account: { currency: string; watchOnly: boolean };
+  /** Whether `floating` leaves out a fill. It reads every deal, so ask it last. */
+  hasUnlistedEntry(): boolean;
 }
 
-export const situationOf = ({ now, book, currency }: GuardState, limits: Limits): Situation => ({
-  now,
-  limits,
-  holdings: book.holdings,
-  floating: book.floating,
-  equity: limits.figures.bestBalance.plus(book.floating),
-  account: { currency, watchOnly: Boolean(book.snapshot?.tradeBlock) },
-});
+export function situationOf(state: GuardState, limits: Limits): Situation {
+  const { now, book, currency } = state;
+  return {
+    now,
+    limits,
+    holdings: book.holdings,
+    floating: book.floating,
+    equity: limits.figures.bestBalance.plus(book.floating),
+    account: { currency, watchOnly: Boolean(book.snapshot?.tradeBlock) },
+    hasUnlistedEntry: () => hasUnlistedEntry(state),
+  };
+}
 
 /** Close everything and lock. */
 export interface Breach {
