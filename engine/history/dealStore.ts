@@ -9,6 +9,9 @@ import { insertMany } from './insertMany';
 /** The position identifier of a deposit, a charge and the like. */
 export const NO_POSITION = '0';
 
+/** PostgreSQL refuses these, and MT5 can cut a long comment in the middle of an emoji. */
+const UNSTORABLE = /[\0\p{Surrogate}]/gu;
+
 const { accountId: _accountId, ...dealColumns } = getTableColumns(deals);
 const INCOMING_DEAL = Object.fromEntries(
   Object.keys(dealColumns).map((field) => [field, sql.raw(`excluded."${toSnakeCase(field)}"`)]),
@@ -24,7 +27,11 @@ const selectDeals = (db: Queryable, accountId: string, ...conditions: SQL[]) =>
 export async function storeDeals(tx: Transaction, accountId: string, given: Deal[]): Promise<Deal[]> {
   if (given.length === 0) return [];
   const latest = new Map(given.map((deal) => [deal.ticket, deal]));
-  const rows = Array.from(latest.values(), (deal) => ({ accountId, ...deal }));
+  const rows = Array.from(latest.values(), (deal) => ({
+    accountId,
+    ...deal,
+    comment: deal.comment.replace(UNSTORABLE, ''),
+  }));
   const written = await insertMany(tx, deals, rows)
     .onConflictDoUpdate({
       target: [deals.ticket, deals.accountId],

@@ -112,6 +112,13 @@ describe('the import', () => {
     expect(broker.deals.mock.calls.length).toBeLessThan(10);
   });
 
+  test('is not stopped by half an emoji or a zero byte in a comment', async () => {
+    const deals = roundTrip(1, LAST_WEEK, { open: { comment: 'Gold \ud83d' }, close: { comment: 'a\0b' } });
+    const { context, read } = await accountWith({ deals });
+    await importDeals(context);
+    expect(await read()).toMatchObject([{ pnl: '100' }]);
+  });
+
   test('finds history that arrives late, and deals made during downtime', async () => {
     const { past, context, read } = await accountWith({ deals: manyTrades(10) });
     await importDeals(context);
