@@ -64,6 +64,50 @@ describe('on a netting account', () => {
     },
   );
 
+  test('a kept order that reverses a position keeps only what it opened', () => {
+    const desk = deskWith({}, NETTING);
+    const id = desk.open('buy', 1);
+    const order = desk.placeOrder('sell', 3);
+    desk.step({ type: 'pause' });
+    desk.loseFeed();
+    desk.orders = [];
+    desk.reverse(id, 2, { order });
+    desk.open('sell', 4);
+    desk.reconnect();
+    desk.pass(5_000);
+    expect(desk.volumes).toEqual([2]);
+  });
+
+  test('and all of that, though an earlier close is missing from the deals', () => {
+    const desk = deskWith({}, NETTING);
+    const id = desk.open('buy', 1);
+    const order = desk.placeOrder('sell', 3);
+    desk.step({ type: 'pause' });
+    desk.stop();
+    desk.close(id, { volume: 0.4 });
+    desk.historyHangs = true;
+    desk.start();
+    desk.orders = [];
+    desk.reverse(id, 2.4, { order });
+    desk.pass(5_000);
+    expect(desk.requests).toEqual([]);
+  });
+
+  test('a level that a crash forgot does not fire again on a grown position while the history is slow', () => {
+    const desk = deskWith({}, NETTING);
+    desk.plan({ positionId: desk.open('buy', 1), levels: [['tp', 10, 50]] });
+    desk.records = false;
+    desk.pips(10);
+    desk.stop();
+    desk.open('buy', 2);
+    desk.historyHangs = true;
+    desk.start();
+    desk.pass(10_000);
+    desk.step({ type: 'history', deals: desk.deals });
+    desk.pass(10_000);
+    expect(desk.volumes).toEqual([2.5]);
+  });
+
   test("a position reversed and back while we were away does not inherit the first trade's plan", () => {
     const desk = deskWith({}, NETTING);
     const id = desk.open('buy', 1);

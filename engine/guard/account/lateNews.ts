@@ -31,6 +31,13 @@ export function volumeByDeals(deals: Deal[], side: Side): Decimal | null {
 export const hasAllDeals = (state: GuardState, { position, volume }: Holding): boolean =>
   state.isHistoryCurrent && (volumeByDeals(state.deals.of(position.id), position.side)?.eq(volume) ?? true);
 
+/** The position changed before this engine saw it, and the deals that say how have yet to come. */
+export function mayHideOwnDeals(state: GuardState, holding: Holding): boolean {
+  const { position } = holding;
+  if (position.updateTime === position.openTime || position.openTime >= state.resumedAt) return false;
+  return !hasAllDeals(state, holding) && !state.isDue(state.liveSince + LONGEST_LAG_MS);
+}
+
 export function isOpenByDeals(deals: DealWindow, key: string): boolean {
   const [positionId, side] = key.split(':') as [string, Side];
   return volumeByDeals(deals.of(positionId), side)?.gt(0) ?? false;

@@ -3,6 +3,7 @@ import type { Side } from '../../../domain/market';
 import type { BrokerOrder, Deal, PastOrder } from '../../broker';
 import { compareTickets, isEntry, isExit, isReversal, sideOfDeal } from '../../ledger/deals';
 import { exposureBefore } from '../../ledger/exposure';
+import { tradesOfPosition } from '../../ledger/trades';
 import { positionKey, type Holding } from '../account/holding';
 import { hasAllDeals, volumeByDeals } from '../account/lateNews';
 import type { KeptExposure } from '../memory';
@@ -26,13 +27,21 @@ const keptOrder = ({ symbol, side, volume }: Pick<BrokerOrder, 'symbol' | 'side'
 export const isOrderedAfter = (cause: KeptExposure['cause'], order: string, time: number): boolean =>
   cause !== undefined && time >= cause.time && compareTickets(order, cause.order) > 0;
 
+/** Part of a reversal only closes the other side. With a deal missing we cannot tell which, so all of it counts. */
+function volumeOpenedBy(state: GuardState, entry: Deal): Decimal {
+  const holding = state.book.holdingWithId(entry.positionId);
+  const trades =
+    holding && hasAllDeals(state, holding) ? tradesOfPosition(state.deals.of(entry.positionId)) : [];
+  return trades.at(-1)?.entries.find((fill) => fill.deal === entry)?.volume ?? dec(entry.volume);
+}
+
 /** The part of a position that was ordered before the close that set the pause off, if one did. */
 function orderedBefore(
-  { deals }: GuardState,
+  state: GuardState,
   { position, volume }: Holding,
   cause: KeptExposure['cause'],
 ): Decimal {
-  const own = deals.of(position.id);
+  const own = state.deals.of(position.id);
   const isNewer = (deal: Deal) => isOrderedAfter(cause, deal.order, deal.time);
   const entries = own.filter((deal) => cause && deal.time >= cause.time && isEntry(deal));
   if (!cause || !(entries.some(isNewer) || isOrderedAfter(cause, position.ticket, position.openTime)))
@@ -41,7 +50,9 @@ function orderedBefore(
   const reversedAt = Math.max(0, ...entries.filter(isReversal).map((deal) => deal.time));
   const open = reversedAt ? null : exposureBefore(own, cause.time);
   const filled = sumOf(entries, (deal) =>
-    isNewer(deal) || deal.time < reversedAt || sideOfDeal(deal) !== position.side ? ZERO : deal.volume,
+    isNewer(deal) || deal.time < reversedAt || sideOfDeal(deal) !== position.side
+      ? ZERO
+      : volumeOpenedBy(state, deal),
   );
   return smaller(volume, filled.plus(open?.side === position.side ? open.volume : ZERO));
 }
@@ -73,7 +84,8 @@ export function keepUnseenOrders({ deals, memory: { kept } }: GuardState, orders
   }
 }
 
-function addFills({ deals }: GuardState, kept: KeptExposure): void {
+function addFills(state: GuardState, kept: KeptExposure): void {
+  const { deals } = state;
   for (const [ticket, order] of Object.entries(kept.orders)) {
     const fills = deals.all().filter((deal) => deal.order === ticket && isEntry(deal));
     const added = sumOf(fills, (deal) => deal.volume).minus(order.filled);
@@ -83,7 +95,9 @@ function addFills({ deals }: GuardState, kept: KeptExposure): void {
     const isReversedSince = deals
       .of(fills[0].positionId)
       .some((deal) => isReversal(deal) && deal.time > filledAt);
-    if (!isReversedSince) kept.positions[key] = added.plus(kept.positions[key] ?? ZERO).toString();
+    const opened = sumOf(fills, (deal) => volumeOpenedBy(state, deal));
+    const stays = smaller(added, opened);
+    if (!isReversedSince) kept.positions[key] = stays.plus(kept.positions[key] ?? ZERO).toString();
     order.filled = added.plus(order.filled).toString();
   }
 }

@@ -6,7 +6,7 @@ import { inDealOrder } from '../../ledger/deals';
 import { exposureBefore, type Exposure } from '../../ledger/exposure';
 import { markOfDeal, type CloseMark } from '../../ledger/magic';
 import { positionKey, type Holding } from '../account/holding';
-import { hasAllDeals, isOpenByDeals, LONGEST_LAG_MS } from '../account/lateNews';
+import { isOpenByDeals, mayHideOwnDeals } from '../account/lateNews';
 import type { Closer } from '../closing/closer';
 import { dropIntent, isClosingWhole } from '../closing/intents';
 import type { PlanMemory } from '../memory';
@@ -17,13 +17,6 @@ const keyOf = ({ plan }: PlanMemory) => positionKey(plan.positionId ?? '', plan.
 
 const fitsEntry = ({ plan }: PlanMemory, entry: Decimal) =>
   Object.keys(priceProblems(plan, { entry, pipSize: plan.pipSize })).length === 0;
-
-/** The position changed before this engine saw it, and the deals that say how have yet to come. */
-function mayHideOwnDeals(state: GuardState, holding: Holding): boolean {
-  const { position } = holding;
-  if (position.updateTime === position.openTime || position.openTime >= state.resumedAt) return false;
-  return !hasAllDeals(state, holding) && !state.isDue(state.liveSince + LONGEST_LAG_MS);
-}
 
 /** An account's open plans, from waiting for a position to done. */
 export class Plans {

@@ -12,7 +12,7 @@ import type { Deal } from '../../broker';
 import { isEntry, isExit } from '../../ledger/deals';
 import { markOfDeal, type CloseMark } from '../../ledger/magic';
 import type { Holding } from '../account/holding';
-import { hasAllDeals } from '../account/lateNews';
+import { hasAllDeals, mayHideOwnDeals } from '../account/lateNews';
 import type { Closer } from '../closing/closer';
 import { dropIntent, isWhole, leadingIntent } from '../closing/intents';
 import type { PlanProgress } from '../memory';
@@ -189,7 +189,10 @@ export class RunningPlan {
     const owed = everything
       ? held
       : volumeOwed({ base, reachedPct: this.reachedPct(), closedByPlan, held }, market.spec);
-    if (owed.gt(0)) return this.closer.close(holding, 'plan', mark, held.minus(owed));
+    // Volume that was added unseen can hide a share that the last engine has already closed.
+    const isNettedShare = state.book.snapshot?.netting && !everything && this.reachedPct().lt(100);
+    const mayBeClosed = isNettedShare && mayHideOwnDeals(state, holding);
+    if (owed.gt(0) && !mayBeClosed) return this.closer.close(holding, 'plan', mark, held.minus(owed));
 
     dropIntent(state, holding.notes, 'plan');
     // Until its deal comes, missing volume could be the trader's own close rather than ours.
