@@ -27,12 +27,17 @@ const keptOrder = ({ symbol, side, volume }: Pick<BrokerOrder, 'symbol' | 'side'
 export const isOrderedAfter = (cause: KeptExposure['cause'], order: string, time: number): boolean =>
   cause !== undefined && time >= cause.time && compareTickets(order, cause.order) > 0;
 
+/** False once the broker lists the position with the volume that its deals leave. */
+function lacksDeals({ book, deals }: GuardState, positionId: string): boolean {
+  const holding = book.holdingWithId(positionId);
+  return !holding || !volumeByDeals(deals.of(positionId), holding.side)?.eq(holding.volume);
+}
+
 /** Part of a reversal only closes the other side. With a deal missing we cannot tell which, so all of it counts. */
 function volumeOpenedBy(state: GuardState, entry: Deal): Decimal {
-  const holding = state.book.holdingWithId(entry.positionId);
-  const trades =
-    holding && hasAllDeals(state, holding) ? tradesOfPosition(state.deals.of(entry.positionId)) : [];
-  return trades.at(-1)?.entries.find((fill) => fill.deal === entry)?.volume ?? dec(entry.volume);
+  if (!isReversal(entry) || lacksDeals(state, entry.positionId)) return dec(entry.volume);
+  const trade = tradesOfPosition(state.deals.of(entry.positionId)).at(-1);
+  return trade?.entries.find((fill) => fill.deal === entry)?.volume ?? dec(entry.volume);
 }
 
 /** The part of a position that was ordered before the close that set the pause off, if one did. */
@@ -90,6 +95,8 @@ function addFills(state: GuardState, kept: KeptExposure): void {
     const fills = deals.all().filter((deal) => deal.order === ticket && isEntry(deal));
     const added = sumOf(fills, (deal) => deal.volume).minus(order.filled);
     if (!fills[0] || added.lte(0)) continue;
+    // Meanwhile `keptVolume` allows for the whole order.
+    if (fills.some(isReversal) && lacksDeals(state, fills[0].positionId)) continue;
     const key = positionKey(fills[0].positionId, order.side);
     const filledAt = fills[0].time;
     const isReversedSince = deals
