@@ -26,9 +26,7 @@ _encode = json.JSONEncoder(separators=(",", ":")).encode
 def plain(value: Any) -> Any:
     """Named tuples and numpy's rows become objects, and its numbers Python's."""
     if hasattr(value, "_asdict"):
-        fields = value._asdict()
-        names = SYMBOL_FIELDS if "trade_contract_size" in fields else fields
-        return {name: _plain_field(name, fields[name]) for name in names}
+        return _plain_record(value._asdict())
     if hasattr(value, "dtype"):
         names = value.dtype.names
         return [dict(zip(names, row)) for row in value.tolist()] if names else value.tolist()
@@ -37,13 +35,18 @@ def plain(value: Any) -> Any:
     return value
 
 
-def _plain_field(name: str, value: Any) -> Any:
-    if name in WIDE_FIELDS:
-        return str(value)
-    if isinstance(value, float):
-        # JSON has no infinity, and one in a field that nobody reads would spoil the whole line.
-        return value if isfinite(value) else None
-    return value if isinstance(value, (int, str)) else plain(value)
+def _plain_record(fields: Record) -> Record:
+    record = {name: fields[name] for name in SYMBOL_FIELDS} if "trade_contract_size" in fields else fields
+    for name, value in record.items():
+        if name in WIDE_FIELDS:
+            record[name] = str(value)
+        elif isinstance(value, float):
+            # JSON has no infinity, and one in a field that nobody reads would spoil the whole line.
+            if not isfinite(value):
+                record[name] = None
+        elif not isinstance(value, (int, str)):
+            record[name] = plain(value)
+    return record
 
 
 def send(**message: Any) -> None:

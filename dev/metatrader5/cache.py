@@ -26,10 +26,9 @@ class Cache:
         self._linked = True
         self._failure: tuple[int, str] | None = None
         self._state: Record = {}
-        self._symbols: dict[str, Record] = {}
         self._ticks: dict[str, list[Any]] = {}
         self._latest: dict[str, Any] = {}
-        self._moved: dict[str, Any] = {}
+        self._valuations: dict[str, list[float]] = {}
         self._deals: dict[int, Any] = {}
         link.request("mirror")
         threading.Thread(target=self._follow, args=[link], daemon=True).start()
@@ -39,9 +38,9 @@ class Cache:
             self._wait_while_hung()
             if self._failure and (part == "positions" or not self._state):
                 raise Failure(*self._failure)
-            if part == "positions" and self._moved:
+            if part == "positions" and self._valuations:
                 self._state[part] = tuple(map(self._repriced, self._state[part]))
-                self._moved.clear()
+                self._valuations = {}
             return self._state[part]
 
     def latest_tick(self, symbol: str) -> Any:
@@ -84,14 +83,14 @@ class Cache:
         if method == "ticks":
             for symbol, *quote in params["ticks"]:
                 self._add_tick(symbol, to_tick(*quote))
+            self._valuations = params.get("valuations", self._valuations)
         elif method == "unreadable":
             self._failure = (params["code"], params["message"])
         elif method == "snapshot":
             self._deals.update((deal.ticket, deal) for deal in to_records(params.pop("deals")))
-            self._symbols.update((symbol["info"]["name"], symbol) for symbol in params.pop("symbols"))
             self._state = {part: to_records(value) for part, value in params.items()}
             self._failure = None
-            self._moved.clear()
+            self._valuations = {}
 
     def _add_tick(self, symbol: str, tick: Any) -> None:
         ticks = self._ticks.setdefault(symbol, [])
@@ -99,17 +98,7 @@ class Cache:
         self._latest[symbol] = tick
         if len(ticks) > 2 * TICKS_KEPT:
             del ticks[:TICKS_KEPT]
-        if 0 < tick.bid <= tick.ask:
-            self._moved[symbol] = tick
 
     def _repriced(self, position: Any) -> Any:
-        tick = self._moved.get(position.symbol)
-        info, worth = self._symbols[position.symbol]["info"], self._symbols[position.symbol]["worth"]
-        if tick is None or worth is None:
-            return position
-        price, direction = (tick.bid, 1) if position.type == 0 else (tick.ask, -1)
-        move = (price - position.price_open) * direction
-        per_lot = abs(worth["gain" if move >= 0 else "loss"]) / worth["lots"] / worth["move"]
-        if info["name"].startswith(self._state["account"].currency + info["currency_profit"]):
-            per_lot *= worth["price"] / price
-        return position._replace(price_current=price, profit=round(move * position.volume * per_lot, 2))
+        price, profit = self._valuations.get(str(position.ticket), (position.price_current, position.profit))
+        return position._replace(price_current=float(price), profit=float(profit))

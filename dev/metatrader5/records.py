@@ -2,6 +2,7 @@
 
 from collections import namedtuple
 from functools import cache
+from operator import call
 from types import SimpleNamespace
 from typing import Any, NoReturn, Sequence
 
@@ -25,15 +26,15 @@ def _record_type(fields: tuple[str, ...]) -> Any:
     return namedtuple("Record", fields)
 
 
-def _typed(name: str, value: Any) -> Any:
-    if name in TICKET_FIELDS:
-        return int(value)
-    return float(value) if name in FLOAT_FIELDS else to_records(value)
+@cache
+def _casts(fields: tuple[str, ...]) -> list[Any]:
+    return [int if name in TICKET_FIELDS else float if name in FLOAT_FIELDS else to_records for name in fields]
 
 
 def to_records(value: Any) -> Any:
     if isinstance(value, dict):
-        return _record_type(tuple(value))(*(_typed(*field) for field in value.items()))
+        fields = tuple(value)
+        return _record_type(fields)._make(map(call, _casts(fields), value.values()))
     return tuple(map(to_records, value)) if isinstance(value, list) else value
 
 

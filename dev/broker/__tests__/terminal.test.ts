@@ -165,9 +165,9 @@ describe('history', () => {
 test("the stand-in's cache hears at once what another pair's tick does to a profit", () => {
   const { bridge, open, tick } = desk({ currency: 'EUR' });
   tick('XAUUSD', 2_650);
-  open('XAUUSD', 'buy', 0.1);
+  const ticket = open('XAUUSD', 'buy', 0.1);
   tick('XAUUSD', 2_638);
   bridge.ask('mirror');
   tick('EURUSD', 1.28);
-  expect(bridge.takePushes().at(-1).params.positions).toMatchObject([{ profit: -93.75 }]);
+  expect(bridge.takePushes().at(-1).params.valuations).toEqual({ [ticket]: [2_638, -93.75] });
 });

@@ -57,10 +57,6 @@ export class Money {
     return worth;
   }
 
-  isConvertedByAnother(instrument: Instrument): boolean {
-    return this.routeOf(instrument)?.some(({ pair }) => pair !== instrument) ?? false;
-  }
-
   /** A symbol's first quote may open a better route. */
   forgetRoutes(): void {
     this.routes.clear();

@@ -6,7 +6,9 @@ import type { Quote } from '../prices/priceHistory';
 import { callFailed } from './lastError';
 import * as views from './views';
 
-type Notify = <Method extends keyof Notifications>(method: Method, params: Notifications[Method]) => void;
+/** A mirror's ticks also bring each position's price and profit, by ticket, as a terminal revalues on every tick. */
+type Pushes = Notifications & { ticks: { valuations?: Record<string, [price: number, profit: number]> } };
+type Notify = <Method extends keyof Pushes>(method: Method, params: Pushes[Method]) => void;
 
 const HEARTBEAT_MS = 1_000;
 const DEALS_REPEATED = 3;
@@ -65,22 +67,13 @@ export class Watch implements AccountListener {
   }
 
   settled(changed: boolean): void {
-    this.sendTicks();
-    if (!changed && !this.isMirrorStale()) return;
+    this.sendTicks(this.mirror && !changed);
+    if (!changed) return;
     const { account } = this.session;
     if (!account.faults.silent) this.sendSnapshot();
     const flowing = !account.faults.silent && views.isConnected(this.session);
     const held = [...account.positions.values()].map(({ symbol }) => symbol);
     this.stream(new Set(flowing ? [...this.named, ...held] : []));
-  }
-
-  /** The stand-in's cache revalues a position on its own ticks, but knows nothing of the pairs that convert it. */
-  private isMirrorStale(): boolean {
-    if (!this.mirror || !this.pricesMoved) return false;
-    const { account } = this.session;
-    return [...account.positions.values()].some(({ symbol }) =>
-      account.money.isConvertedByAnother(account.instrument(symbol)),
-    );
   }
 
   private stream(symbols: Set<string>): void {
@@ -94,11 +87,20 @@ export class Watch implements AccountListener {
     this.sendTicks();
   }
 
-  private sendTicks(): void {
+  private sendTicks(withValuations = false): void {
     if (this.ticks.length === 0) return;
     const { ticks } = this;
     this.ticks = [];
-    this.notify('ticks', { ticks });
+    this.notify('ticks', withValuations ? { ticks, valuations: this.valuations() } : { ticks });
+  }
+
+  private valuations(): Pushes['ticks']['valuations'] {
+    const { account } = this.session;
+    return Object.fromEntries(
+      views
+        .shownPositions(account)
+        .map((held) => [held.ticket, [account.closingPriceOf(held), account.profitOf(held)]]),
+    );
   }
 
   private sendSnapshot(): void {
@@ -113,7 +115,7 @@ export class Watch implements AccountListener {
     const positions = views
       .shownPositions(account)
       .map((position) => views.positionRecord(account, position));
-    const covered = this.mirror ? this.named : positions.map(({ symbol }) => symbol);
+    const covered = this.mirror ? [] : positions.map(({ symbol }) => symbol);
     this.notify('snapshot', {
       terminal: views.terminalInfo(session),
       account: views.accountInfo(session),
