@@ -1,10 +1,15 @@
 import { constants, setPriority } from 'node:os';
 
-/** Lets this process take a core as soon as a tick wakes it, rather than wait for other work's turn to end. */
-export function raisePriority(): void {
+function askFor(priority: number, pid: number): void {
   try {
-    setPriority(constants.priority.PRIORITY_HIGH);
+    setPriority(pid, priority);
   } catch {
-    // Linux and macOS allow it only with privileges, and everything works without.
+    // Linux and macOS raise a priority only with privileges, and everything works without.
   }
 }
+
+/** Lets a process, or else this one, take a core as soon as a tick wakes it, rather than wait for other work. */
+export const raisePriority = (pid = 0): void => askFor(constants.priority.PRIORITY_HIGH, pid);
+
+/** Outside Windows, a child starts with its parent's priority. */
+export const resetPriority = (pid: number): void => askFor(constants.priority.PRIORITY_NORMAL, pid);

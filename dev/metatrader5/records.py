@@ -27,8 +27,8 @@ def _record_type(fields: tuple[str, ...]) -> Any:
 
 
 @cache
-def _casts(fields: tuple[str, ...]) -> list[Any]:
-    return [int if name in TICKET_FIELDS else float if name in FLOAT_FIELDS else to_records for name in fields]
+def _casts(names: tuple[str, ...]) -> list[Any]:
+    return [int if name in TICKET_FIELDS else float if name in FLOAT_FIELDS else to_records for name in names]
 
 
 def to_records(value: Any) -> Any:

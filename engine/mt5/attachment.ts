@@ -8,6 +8,7 @@ export const RETRY_MS = 5_000;
 interface AttachmentOptions {
   login: BrokerLogin;
   log: Logger;
+  urgent: boolean;
   onLost?(): void;
 }
 
@@ -78,7 +79,7 @@ export class Attachment {
     if (this.process || this.closed || !terminal?.isRunning()) return;
     let process: Bridge | undefined;
     try {
-      process = this.process = new Bridge(terminal.startBridge(), {
+      process = this.process = new Bridge(terminal.startBridge({ urgent: this.options.urgent }), {
         onEnd: (reason) => this.replace(reason),
       });
       await attach(process, terminal, this.options.login);

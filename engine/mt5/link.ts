@@ -50,7 +50,7 @@ export function openBrokerLink(options: BrokerLinkOptions): OpenedBrokerLink {
   void firstLogin.then(() => clearTimeout(firstLoginDeadline));
 
   const clock = new BrokerClock(options.serverClock);
-  const historyProcess = new Attachment({ login, log });
+  const historyProcess = new Attachment({ login, log, urgent: false });
   const historySource = new HistoryReader(historyProcess, (slow) => {
     if (slow === context.historyIsSlow) return;
     context.historyIsSlow = slow;

@@ -100,7 +100,8 @@ export interface Terminal {
   /** What `initialize` takes as `path`; bridges with the same path share one login. Its folder is `data_path`. */
   readonly path: string;
   isRunning(): boolean;
-  startBridge(): BridgePipe;
+  /** One that is `urgent` lies between a tick and its close, and gets a core ahead of other work. */
+  startBridge(options?: { urgent: boolean }): BridgePipe;
   /** Null unless the latest login in the journal failed. */
   failedLogin(): Promise<FailedLogin | null>;
   /** Called after the login, when the start-up file that holds the password can go. */

@@ -40,7 +40,10 @@ export class Senders {
         if (noneLeft()) onNoneLeft();
       }, REPLACEMENT_MS);
     };
-    this.attachments = Array.from({ length: count }, () => new Attachment({ login, log, onLost }));
+    this.attachments = Array.from(
+      { length: count },
+      () => new Attachment({ login, log, urgent: true, onLost }),
+    );
     this.checks = setInterval(() => {
       for (const sender of this.attachments) if (this.loadOf(sender) === 0) sender.check();
     }, CHECK_EVERY_MS);

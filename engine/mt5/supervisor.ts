@@ -70,7 +70,7 @@ export class Supervisor {
     const { context, senders, log } = this.options;
     const terminal = await this.runningTerminal();
     if (this.stopped) return null;
-    const watcher = (this.watcher = new Watcher(terminal.startBridge(), context));
+    const watcher = (this.watcher = new Watcher(terminal.startBridge({ urgent: true }), context));
     await logIn(
       watcher.bridge,
       terminal,

@@ -2,6 +2,7 @@ import { existsSync } from 'node:fs';
 import { readdir } from 'node:fs/promises';
 import path from 'node:path';
 import type { Logger } from 'pino';
+import { raisePriority, resetPriority } from '../../server/priority';
 import type { BridgePipe, Terminal, TerminalHost } from '../mt5/protocol';
 import { filesOf, prepareFolder, removePath } from './folder';
 import { readFailedLogin } from './journal';
@@ -49,9 +50,10 @@ function runTerminal(folder: string, programs: Programs, log: Logger): Terminal 
     bridges.forEach(terminate);
   });
 
-  function startBridge(): BridgePipe {
+  function startBridge({ urgent } = { urgent: false }): BridgePipe {
     if (!running) throw new Error('The terminal has ended');
     const bridge = launch(programs.bridge, process.cwd());
+    if (bridge.process.pid) (urgent ? raisePriority : resetPriority)(bridge.process.pid);
     bridges.add(bridge);
     void bridge.ended.then(() => bridges.delete(bridge));
     bridge.process.on('error', (error) =>

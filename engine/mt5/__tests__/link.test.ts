@@ -202,3 +202,11 @@ describe('sending', () => {
     expect([result.retcode, rig.account.requests]).toEqual([10013, []]);
   });
 });
+
+test('the watcher and the senders go ahead of other work, and the history does not', async () => {
+  const rig = await startRig();
+  await rig.link.history.countDeals(0, Date.now());
+  const readsHistory = ({ requests }) => requests.some(({ params }) => params.name === 'history_deals_total');
+  expect(rig.processes.filter(({ urgent }) => urgent)).toHaveLength(3);
+  expect(rig.processes.filter(readsHistory)).toMatchObject([{ urgent: false }]);
+});

@@ -91,7 +91,7 @@ export async function startRig({ account: setup, faults, login, rewrite, journal
       path,
       running: true,
       isRunning: () => terminal.running,
-      startBridge: () => startProcess(broker, rig),
+      startBridge: (options) => Object.assign(startProcess(broker, rig), options),
       failedLogin: async () =>
         broker.failedLogins.has(path) && Date.now() >= NOW + journalLagMs
           ? { server: broker.failedLogins.get(path) }
