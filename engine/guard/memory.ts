@@ -86,6 +86,9 @@ export interface Receipt {
   decidedPrice: string;
   sentAt: number;
   filledAt: number | null;
+  /** When it was answered with an unknown outcome. */
+  lostAt?: number;
+  hasDeal?: boolean;
 }
 
 export interface PositionNotes {

@@ -6,6 +6,7 @@ import { magicOf } from '../../ledger/magic';
 import type { Holding } from '../account/holding';
 import type { CloseIntent, Receipt } from '../memory';
 import type { GuardState } from '../state';
+import { isLeftOver } from './aftermath';
 import { FILLING_COUNT, type Fillings } from './fillings';
 import { RETRY_MS } from './gates';
 import { isClosingWhole, isWhole } from './intents';
@@ -122,6 +123,7 @@ export class CloseJob extends Job {
     receipt.volume = filled.minus(sent).plus(receipt.volume).toString();
     if (dec(receipt.volume).lte(0)) this.dropReceipt(receipt);
     if (isDone && result.dealt) receipt.filledAt = now;
+    if (!isDone) receipt.lostAt = now;
 
     const leaves = held.minus(filled);
     this.unconfirmed = { receipt, leaves, answeredAt: now, isDone };
@@ -146,7 +148,9 @@ export class CloseJob extends Job {
     // With older deals missing, this one's may not have been taken off a lagging position.
     if (!state.isHistoryCurrent && holding.volume.gt(unconfirmed.leaves)) return;
     this.unconfirmed = null;
-    this.notBefore = 0;
+    // The rest of an earlier attempt keeps its own time to show.
+    const lostAt = state.book.snapshot?.netting && holding.notes.receipts.findLast(isLeftOver)?.lostAt;
+    this.notBefore = lostAt ? Math.max(lostAt, state.liveSince) + UNKNOWN_SETTLES_MS : 0;
   }
 
   /** Earlier attempts, the last engine's too, have shown by now or never filled. Their receipts would take this one's deals. */
