@@ -88,7 +88,6 @@ export interface Receipt {
   filledAt: number | null;
   /** When it was answered with an unknown outcome. */
   lostAt?: number;
-  hasDeal?: boolean;
 }
 
 export interface PositionNotes {

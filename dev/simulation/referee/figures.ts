@@ -35,7 +35,7 @@ export function checkFigures(world: World, view: AccountLive): void {
     compare("A position's P&L", shown?.floatingPnl, pnl, tolerance);
     if (
       !shown?.closing &&
-      trade.plan?.sure?.duePct !== Infinity &&
+      (duties.isTradingBlocked ? trade.plan?.possible : trade.plan?.sure)?.duePct !== Infinity &&
       trade.plan?.sure?.isLooserThanTrail(shown!.trailingStop)
     )
       world.fail('trail_loosened', `${trade} trails at ${shown!.trailingStop}`);

@@ -29,6 +29,7 @@ export class Referee implements AccountListener {
   readonly duties: Duties;
   /** Since the last poll. Null if the guard could not follow them, as when a deal came among them. */
   private unpolled: Moment[] | null = null;
+  private wasChanged = false;
   private view: AccountLive | null = null;
 
   constructor(private readonly world: World) {
@@ -77,7 +78,10 @@ export class Referee implements AccountListener {
     const moment = books.takeMoment();
     if (changed) this.noteCauses(withPresentSwaps(before));
     this.noteCauses(moment);
+    // A swap is booked between the quotes of one time, which are judged together.
+    if (this.wasChanged && before.time === moment.time) this.unpolled?.pop();
     this.unpolled?.push(moment);
+    this.wasChanged = changed;
   }
 
   onStep(input: GuardInput, effects: GuardEffects): void {

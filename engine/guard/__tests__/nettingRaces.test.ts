@@ -41,19 +41,25 @@ describe('on a netting account', () => {
     expect(desk.requests.map(({ volume }) => volume)).toEqual([1, 0.2]);
   });
 
-  test('what a lost close of the largest volume left unfilled goes 3 s after it, whatever followed', () => {
-    const desk = deskWith({ perTradeMax: 100 }, NETTING);
-    desk.open('buy', 103);
-    desk.answer = () => 'hold';
-    desk.pips(-0.1);
-    desk.answer = () => undefined;
-    desk.execute(desk.held[0].request, 80);
-    desk.reply(desk.held[0], { retcode: 10012 });
-    desk.pass(2_999);
-    expect(desk.requests.map(({ volume }) => volume)).toEqual([100, 3]);
-    desk.pass(1);
-    expect(desk.requests.map(({ volume }) => volume)).toEqual([100, 3, 20]);
-  });
+  test.each([
+    [80, 20],
+    [0, 100],
+  ])(
+    'a lost close of the largest volume that filled %d is made good 3 s after it, whatever followed',
+    (filled, rest) => {
+      const desk = deskWith({ perTradeMax: 100 }, NETTING);
+      desk.open('buy', 103);
+      desk.answer = () => 'hold';
+      desk.pips(-0.1);
+      desk.answer = () => undefined;
+      if (filled) desk.execute(desk.held[0].request, filled);
+      desk.reply(desk.held[0], { retcode: 10012 });
+      desk.pass(2_999);
+      expect(desk.requests.map(({ volume }) => volume)).toEqual([100, 3]);
+      desk.pass(1);
+      expect(desk.requests.map(({ volume }) => volume)).toEqual([100, 3, rest]);
+    },
+  );
 
   test('a position that our own close reversed is closed too', () => {
     const { desk, id, order } = withCloseOnItsWay();

@@ -6,24 +6,18 @@ import { isFlat, netOfTrade, tradesOfPosition } from '../../ledger/trades';
 import { positionKey } from '../account/holding';
 import { isOrderedAfter } from '../locks/keptExposure';
 import { recoverLock } from '../locks/locks';
-import type { PositionNotes, Receipt } from '../memory';
+import type { PositionNotes } from '../memory';
 import type { Plans } from '../plans/plans';
 import type { GuardState } from '../state';
+import { settleReceipts } from './receipts';
 
 /** What follows once the broker shows a close: its notes, its events and the end of the position's memory. */
-
-/** Its reply was lost and it filled in part, so the rest will most likely never come. */
-export const isLeftOver = ({ lostAt, hasDeal }: Receipt): boolean => Boolean(lostAt && hasDeal);
 
 /** Matches one of our deals to the request that made it. False if we have no record of sending one. */
 function noteFill(state: GuardState, key: string, deal: Deal): boolean {
   const notes = state.memory.positions[key];
-  const fitting = notes?.receipts.filter(({ magic }) => magic === deal.magic) ?? [];
-  // What the last engine's requests left unfilled must not take the deals of ours.
-  const ours = fitting.filter(({ sentAt }) => sentAt >= state.resumedAt && sentAt <= deal.time);
-  const next = ours.find((receipt) => !isLeftOver(receipt));
-  const receipt = next && dec(next.volume).gte(deal.volume) ? next : (ours[0] ?? fitting[0]);
-  if (!notes || !receipt) return false;
+  const receipt = notes && settleReceipts(notes, deal, state.resumedAt);
+  if (!receipt) return false;
   const filledAt = receipt.filledAt ?? (receipt.sentAt >= state.liveSince ? state.now : null);
   state.out.record().fills.push({
     dealTicket: deal.ticket,
@@ -31,10 +25,6 @@ function noteFill(state: GuardState, key: string, deal: Deal): boolean {
     requestedPrice: receipt.decidedPrice,
     latencyMs: filledAt === null ? null : filledAt - receipt.sentAt,
   });
-  const left = dec(receipt.volume).minus(deal.volume);
-  receipt.volume = left.toString();
-  receipt.hasDeal = true;
-  if (left.lte(0)) notes.receipts = notes.receipts.filter((other) => other !== receipt);
   return true;
 }
 

@@ -6,7 +6,6 @@ import { magicOf } from '../../ledger/magic';
 import type { Holding } from '../account/holding';
 import type { CloseIntent, Receipt } from '../memory';
 import type { GuardState } from '../state';
-import { isLeftOver } from './aftermath';
 import { FILLING_COUNT, type Fillings } from './fillings';
 import { RETRY_MS } from './gates';
 import { isClosingWhole, isWhole } from './intents';
@@ -148,8 +147,9 @@ export class CloseJob extends Job {
     // With older deals missing, this one's may not have been taken off a lagging position.
     if (!state.isHistoryCurrent && holding.volume.gt(unconfirmed.leaves)) return;
     this.unconfirmed = null;
-    // The rest of an earlier attempt keeps its own time to show.
-    const lostAt = state.book.snapshot?.netting && holding.notes.receipts.findLast(isLeftOver)?.lostAt;
+    // An earlier attempt whose reply was lost keeps its own time to show.
+    const lostAt =
+      state.book.snapshot?.netting && holding.notes.receipts.findLast((each) => each.lostAt)?.lostAt;
     this.notBefore = lostAt ? Math.max(lostAt, state.liveSince) + UNKNOWN_SETTLES_MS : 0;
   }
 
