@@ -35,6 +35,13 @@ test('a seed replays step for step', async () => {
   expect(second).toEqual(first);
 });
 
+test.each([
+  ["a level's tick comes in the same poll as a netting position's fill", '17204'],
+  ['a position leaves the list before its last deal has come, during a streak', '5002409'],
+])('no check breaks when %s', async (_race, seed) => {
+  expect(await simulate('--replay', seed)).toMatchObject({ exitCode: 0 });
+});
+
 test.each(PLANTED_FAULTS)('the guard still has the place to plant: $name', async (fault) => {
   expect(await sourceWith(fault)).not.toContain(fault.replace);
 });

@@ -84,8 +84,10 @@ export function closeBy(world: World): void {
 export function moveStops(world: World): void {
   const position = anyPosition(world);
   if (!position) return;
+  const { sl } = position;
   terminal.setStops(world.account, position.ticket, drawStops(world, position.symbol, position.type, 0.7));
-  world.referee.requests.onTradersStop(position);
+  // Nobody can tell a stop that is set where one stands.
+  if (position.sl === 0 || position.sl !== sl) world.referee.requests.onTradersStop(position);
 }
 
 export function placeOrder(world: World): void {

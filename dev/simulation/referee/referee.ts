@@ -164,7 +164,7 @@ export class Referee implements AccountListener {
   private noteCauses(truth: Moment): void {
     const { rulebook, books } = this;
     const { account } = this.world;
-    const hidden = this.sight.hiddenMoney();
+    const hidden = this.sight.hiddenMoney(truth);
     truth.hidden = Math.max(truth.hidden, hidden);
     const moment = { ...truth, doubt: truth.doubt + hidden };
     const shownBalance = account.balance - total([...account.lag.deals], amountOf);

@@ -70,13 +70,14 @@ export class Requests {
     const sent = closes.findLast(({ volume }) => volume >= deal.volume);
     const wasOvertaken = sent && (!sent.wasVolumeShown || trade.reducedByOthersAt >= sent.at - POLL_MS);
     if (deal.entry !== Entry.Out && !wasOvertaken) world.fail('added_exposure', `A close reversed ${trade}`);
-    if (trade.isOvershoot || trade.causes.has(reason)) return;
     const closed = Math.min(deal.volume, trade.position.volume);
+    const isLevel = reason === 'tp_level' || reason === 'sl_level';
+    if (plan && isLevel) trade.closedByLevels += closed;
+    if (trade.isOvershoot || trade.causes.has(reason)) return;
 
     if (reason === 'locked' && (trade.closedByPauses += closed) > trade.forbiddenVolume + VOLUME_NOISE)
       world.fail('fired_twice', `A pause closed more of ${trade} than was added under it`);
-    if (!plan || (reason !== 'tp_level' && reason !== 'sl_level')) return;
-    trade.closedByLevels += closed;
+    if (!plan || !isLevel) return;
     if (trade.closedByLevels > (plan.volume * plan.possible.duePct) / 100 + VOLUME_NOISE)
       world.fail(
         'fired_twice',

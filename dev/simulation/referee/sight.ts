@@ -4,6 +4,9 @@ import type { World } from '../world';
 import { total, type Moment } from './books';
 import type { Trade } from './trade';
 
+/** A tick in the poll that brings the feed back counts as backlog, so its price may take this long to count. */
+const BACKLOG = { pollMs: 10, countsAfterMs: 1_500 };
+
 interface News {
   deal: Deal;
   bookedAt: number;
@@ -38,12 +41,16 @@ export class Sight {
     return this.seesPositions && knowsDay && this.hasPrices;
   }
 
-  /** False while a position has had only broken quotes. */
+  /** False while a position has had only broken quotes, or its last one has just been dropped as backlog. */
   private get hasPrices(): boolean {
-    const { account } = this.world;
+    const { account, now } = this.world;
+    const sinceFeedUp = now - this.feedUpAt;
     for (const { symbol, time_update_msc: changedAt } of account.positions.values()) {
       const { quote, latest } = account.instrument(symbol);
       if (quote !== latest && quote.time < changedAt) return false;
+      const beforeFeedUp = account.time - quote.time - sinceFeedUp;
+      if (beforeFeedUp > 0 && beforeFeedUp <= BACKLOG.pollMs && sinceFeedUp <= BACKLOG.countsAfterMs)
+        return false;
     }
     return true;
   }
@@ -90,7 +97,7 @@ export class Sight {
   }
 
   /** The money in what the terminal hides, or shows in a way that no reader could make sense of. */
-  hiddenMoney(): number {
+  hiddenMoney(moment: Moment): number {
     const untold = [...this.untold.values()];
     const { lag } = this.world.account;
     const isOnlyLag = untold.every(({ deal, bookedAt }) => lag.deals.has(deal) && bookedAt > this.feedUpAt);
@@ -102,11 +109,11 @@ export class Sight {
       const unseen = wasSeenToGo ? Math.abs(pnl - lastSeenPnl) : Math.abs(pnl) + Math.abs(lastSeenPnl);
       return unseen - deal.commission;
     });
-    return inDeals + this.hiddenInPositions();
+    return inDeals + this.hiddenInPositions(moment);
   }
 
   /** An exit that the list hides is no excuse, since its deal shows it. */
-  private hiddenInPositions(): number {
+  private hiddenInPositions({ holdings }: Moment): number {
     const { account } = this.world;
     const shown = account.lag.positions;
     if (!shown) return 0;
@@ -120,7 +127,13 @@ export class Sight {
       const hasOnlyShrunk = old.price_open === position.price_open && old.volume >= position.volume;
       return hasOnlyShrunk ? Math.abs(old.swap) + Math.abs(position.swap) : size(old) + size(position);
     });
-    return inUntold + inOpen;
+    // A stop can take a position that was never listed, on the very tick that is being judged.
+    const inStopped = total(holdings, ({ trade, pnl }) =>
+      trade.isOpen || shown.some(({ identifier }) => identifier === trade.position.identifier)
+        ? 0
+        : Math.abs(pnl),
+    );
+    return inUntold + inOpen + inStopped;
   }
 
   private tell(deals: { ticket: string }[]): void {
