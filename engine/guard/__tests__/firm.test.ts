@@ -226,6 +226,30 @@ describe('the backstop', () => {
     expect(stops(desk)).toEqual([1.089, 1.08]);
   });
 
+  test("takes a stop for the trader's own when it is set, minutes later, where ours once was", () => {
+    const desk = deskWith(rules);
+    desk.open('buy', 1);
+    desk.setRules({ ...rules, dailyLossLimit: 2000 });
+    desk.pass(180_000);
+    desk.positions[0].sl = 1.089;
+    desk.publish();
+    desk.pass(60_000);
+    expect(stops(desk)).toEqual([1.089, 1.078]);
+  });
+
+  test("stores a trader's new stop before it replaces it, so that a crash cannot forget it", () => {
+    const desk = deskWith(rules);
+    desk.open('buy', 1);
+    desk.pass(60_000);
+    desk.positions[0].sl = 1.08;
+    desk.publish();
+    expect(stops(desk)).toEqual([1.089]);
+    desk.records = false;
+    desk.pass(5_000);
+    desk.restart().setRules({ ...rules, dailyLossLimit: 5000 });
+    expect(stops(desk)).toEqual([1.089, 1.089, 1.08]);
+  });
+
   test('follows a trailing stop in steps', () => {
     const desk = deskWith(rules);
     desk.plan({ trailDistancePips: 20 });

@@ -3,6 +3,7 @@ import { DAILY_REQUEST_CAP } from '../../../domain/firm/firms';
 import { isBetter, movedInFavour } from '../../../domain/plans/levels';
 import type { BrokerSymbol } from '../../broker';
 import type { Holding } from '../account/holding';
+import { LONGEST_LAG_MS } from '../account/lateNews';
 import { answerOf } from '../closing/retcodes';
 import type { Senders } from '../closing/senders';
 import type { Plans } from '../plans/plans';
@@ -27,13 +28,6 @@ function tradersStop(holding: Holding): Decimal | null {
   if (!isBackstop(holding)) return holding.position.sl;
   const replaced = holding.notes.backstop?.traderStop;
   return replaced ? dec(replaced) : null;
-}
-
-/** A request of ours that is on its way will overwrite a stop that the trader sets meanwhile, which we then put back. */
-function noteTradersStop(holding: Holding): void {
-  const { notes, position } = holding;
-  if (notes.backstop && position.sl && !isBackstop(holding))
-    notes.backstop.traderStop = position.sl.toString();
 }
 
 /** Where the broker's stop should move to (0 removes it), or null to leave it. It is never looser than the trader's. */
@@ -81,12 +75,13 @@ export class Backstop {
   /** Sends one request at most, and only when nothing else is on its way: closes must find a free sender. */
   maintain(situation: Situation): void {
     const { state } = this;
-    situation.holdings.forEach(noteTradersStop);
+    for (const holding of situation.holdings) this.noteTradersStop(holding);
     if (!this.senders.areIdle || !state.storageReachable || situation.account.watchOnly) return;
     if (!situation.limits.figures.day.rebuilt || state.book.ahead) return;
     const ruleExitOf = ruleExitsIn(situation);
 
     for (const holding of situation.holdings) {
+      this.forgetOldStops(holding);
       const { spec, worth } = holding.market;
       if (!spec || !worth || holding.notes.intents.length > 0 || isFrozen(holding, spec)) continue;
       const exits = [ruleExitOf(holding)].filter((exit) => exit !== null);
@@ -95,6 +90,29 @@ export class Backstop {
       const stop = nextStop(holding, spec, exits);
       if (stop && state.isDue(this.allowedAt(holding, stop))) return this.move(holding, stop);
     }
+  }
+
+  /** A request of ours that is on its way will overwrite a stop that the trader sets meanwhile, which we then put back. */
+  private noteTradersStop(holding: Holding): void {
+    const { backstop } = holding.notes;
+    const stop = holding.position.sl?.toString();
+    if (!backstop || !stop || isBackstop(holding) || backstop.traderStop === stop) return;
+    backstop.traderStop = stop;
+    // It gets time to be stored before we replace it, or a crash would forget it.
+    this.state.out.record();
+    this.lastRequests.set(holding, { refusals: 0, ...this.lastRequests.get(holding), at: this.state.now });
+  }
+
+  /** Once no request or list can still bring one back, a stop at a price that we have left is the trader's. */
+  private forgetOldStops(holding: Holding): void {
+    const { state } = this;
+    const { backstop } = holding.notes;
+    const isStanding = (price: string) => holding.position.sl?.eq(price);
+    if (!backstop || backstop.prices.every(isStanding)) return;
+    if (!state.isDue(Math.max(this.lastRequests.get(holding)?.at ?? 0, state.liveSince) + LONGEST_LAG_MS))
+      return;
+    backstop.prices = backstop.prices.filter(isStanding);
+    state.out.record();
   }
 
   private allowedAt(holding: Holding, stop: Decimal): number {
