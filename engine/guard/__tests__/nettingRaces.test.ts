@@ -61,6 +61,44 @@ describe('on a netting account', () => {
     },
   );
 
+  test("the last engine's lost close does not hold up what the next one has begun", () => {
+    const desk = deskWith({ perTradeMax: 100 }, NETTING);
+    desk.open('buy', 103);
+    desk.answer = () => 10012;
+    desk.pips(-0.1);
+    desk.answer = () => undefined;
+    desk.historyHangs = true;
+    desk.restart();
+    expect(desk.volumes).toEqual([]);
+  });
+
+  test('a position that a gap reverses twice, to its old volume, is not valued at the price before the gap', () => {
+    const desk = deskWith({ perTradeMax: 100 }, NETTING);
+    const id = desk.open('buy', 1);
+    desk.pips(1);
+    desk.pass(1_000);
+    desk.quotes.EURUSD = { bid: 1.11, ask: 1.11 };
+    desk.online = false;
+    desk.reverse(id, 1);
+    desk.reverse(id, 1);
+    desk.online = true;
+    desk.publish();
+    expect([desk.requests, desk.view.positions[0].floatingPnl]).toEqual([[], '0']);
+  });
+
+  test("a pause keeps an unlisted reversal from before it, together with a kept order's fill", () => {
+    const desk = deskWith({}, NETTING);
+    const id = desk.open('sell', 1);
+    const order = desk.placeOrder('buy', 3);
+    desk.lag('positions');
+    desk.reverse(id, 2);
+    desk.step({ type: 'pause' });
+    desk.pass(100);
+    desk.fillOrder(order);
+    desk.catchUp();
+    expect([desk.requests, desk.volumes]).toEqual([[], [5]]);
+  });
+
   test('a position that our own close reversed is closed too', () => {
     const { desk, id, order } = withCloseOnItsWay();
     desk.close(id, { volume: 0.4 });
@@ -182,6 +220,24 @@ describe('on a netting account', () => {
     desk.step({ type: 'pause' });
     desk.open('buy', 4);
     desk.catchUp();
+    expect(desk.volumes).toEqual([1]);
+  });
+
+  test.each([
+    ['before', ['close', 'pause']],
+    ['under', ['pause', 'close']],
+  ])('what was closed unseen %s a pause cannot be reopened under it', (_when, order) => {
+    const desk = deskWith({}, NETTING);
+    const id = desk.open('buy', 3);
+    const actions = { close: () => desk.close(id, { volume: 2 }), pause: () => desk.step({ type: 'pause' }) };
+    desk.loseFeed();
+    for (const action of order) {
+      actions[action]();
+      desk.pass(1_000);
+    }
+    desk.open('buy', 4);
+    desk.reconnect();
+    desk.pass(5_000);
     expect(desk.volumes).toEqual([1]);
   });
 

@@ -103,7 +103,8 @@ export class Holding {
 
     const [{ price }, isPriced] = [this, this.statedPrice > 0];
     // Before its first tick, a position that we have watched stands at the price that it had.
-    const standing = (wasWatched && !isResized && this.priceAsQuoted) || null;
+    const isAsWatched = wasWatched && !isResized && isSame(position.openPrice, before.openPrice);
+    const standing = (isAsWatched && this.priceAsQuoted) || null;
     const quoted = this.quote ? this.closingPriceOf(this.quote) : standing;
     this.choosePrice(quoted, isPriced ? this.statedPrice : null, isRepriced, now);
     if (isStale || this.price !== price) this.revalue();
@@ -120,7 +121,11 @@ export class Holding {
   }
 
   onTick(tick: Tick): void {
-    if (tick.time < this.heldSince) return;
+    if (tick.time < this.heldSince) {
+      // The price in hand then stood when the position changed, so no older one can still count.
+      if (this.closingPriceOf(tick) === this.priceAsQuoted) this.priceSettlesAt = 0;
+      return;
+    }
     this.moveTo(this.closingPriceOf(tick));
     this.ticksOverdueAt = Infinity;
     this.priceSettlesAt = 0;

@@ -148,9 +148,9 @@ export class CloseJob extends Job {
     if (!state.isHistoryCurrent && holding.volume.gt(unconfirmed.leaves)) return;
     this.unconfirmed = null;
     // An earlier attempt whose reply was lost keeps its own time to show.
-    const lostAt =
-      state.book.snapshot?.netting && holding.notes.receipts.findLast((each) => each.lostAt)?.lostAt;
-    this.notBefore = lostAt ? Math.max(lostAt, state.liveSince) + UNKNOWN_SETTLES_MS : 0;
+    const lostAt = Math.max(...holding.notes.receipts.map((each) => each.lostAt ?? -Infinity));
+    const mayReverse = state.book.snapshot?.netting && lostAt >= state.resumedAt;
+    this.notBefore = mayReverse ? Math.max(lostAt, state.liveSince) + UNKNOWN_SETTLES_MS : 0;
   }
 
   /** Earlier attempts, the last engine's too, have shown by now or never filled. Their receipts would take this one's deals. */

@@ -12,8 +12,9 @@ export function settleReceipts(notes: PositionNotes, deal: Deal, resumedAt: numb
   if (!maker) return undefined;
 
   // Deals can come out of order. What exceeds its request was taken from it by the deals of others.
+  const others = deal.time >= resumedAt ? fitting.filter(({ sentAt }) => sentAt >= resumedAt) : [];
   let left = dec(deal.volume);
-  for (const receipt of new Set([maker, ...fitting])) {
+  for (const receipt of new Set([maker, ...others])) {
     const taken = smaller(left, dec(receipt.volume));
     receipt.volume = dec(receipt.volume).minus(taken).toString();
     left = left.minus(taken);

@@ -1,7 +1,7 @@
 import { dec, larger, smaller, sumOf, ZERO, type Decimal } from '../../../domain/decimal';
 import type { Side } from '../../../domain/market';
 import type { BrokerOrder, Deal, PastOrder } from '../../broker';
-import { compareTickets, isEntry, isExit, isReversal, sideOfDeal } from '../../ledger/deals';
+import { compareTickets, inDealOrder, isEntry, isExit, isReversal, sideOfDeal } from '../../ledger/deals';
 import { exposureBefore } from '../../ledger/exposure';
 import { tradesOfPosition } from '../../ledger/trades';
 import { positionKey, type Holding } from '../account/holding';
@@ -110,12 +110,37 @@ function addFills(state: GuardState, kept: KeptExposure): void {
 }
 
 /** A netting position can change both before and after a pause begins, and only its deals tell the two apart. */
-function leastHeldSince({ deals }: GuardState, { position }: Holding, since: number): Decimal {
-  const own = deals.of(position.id);
-  return [since, ...own.flatMap((deal) => (deal.time > since && isExit(deal) ? deal.time : []))]
-    .map((time) => exposureBefore(own, time + 1))
-    .map((open) => (open?.side === position.side ? open.volume : ZERO))
-    .reduce(smaller);
+function keptByDeals(
+  { deals }: GuardState,
+  kept: KeptExposure,
+  { position: { id, side } }: Holding,
+): Decimal {
+  const own = deals.of(id);
+  const since = kept.unseen[1];
+  function heldAfter(time: number): Decimal {
+    const open = exposureBefore(own, time + 1);
+    return open?.side === side ? open.volume : ZERO;
+  }
+  let stays = heldAfter(since);
+  for (const deal of own.filter(({ time }) => time > since).sort(inDealOrder)) {
+    const isKeptFill = sideOfDeal(deal) === side && Number(kept.orders[deal.order]?.filled) > 0;
+    if (isKeptFill) stays = stays.plus(deal.volume);
+    if (isExit(deal)) stays = smaller(stays, heldAfter(deal.time));
+  }
+  return stays;
+}
+
+/** A netting position can shrink and grow again between two looks. What was closed of it stays closed. */
+function dropClosedUnseen(state: GuardState, kept: KeptExposure): void {
+  for (const holding of state.book.holdings) {
+    const { key, position } = holding;
+    const allowed = kept.positions[key];
+    const entries = state.deals.of(position.id).filter(isEntry);
+    if (!allowed || !entries.some(({ time }) => time > kept.unseen[1])) continue;
+    if (entries.some(({ order }) => kept.orders[order])) continue;
+    if (!state.isHistoryCurrent || lacksDeals(state, position.id)) continue;
+    kept.positions[key] = smaller(dec(allowed), keptByDeals(state, kept, holding)).toString();
+  }
 }
 
 /** Follows the broker: fills of kept orders join what may stay, and what the trader closes cannot be reopened. */
@@ -132,7 +157,7 @@ export function updateKeptExposure(state: GuardState, kept: KeptExposure): void 
     // Deals that lack a late close must not raise what we saw for ourselves.
     const wasSeen = allowed.gt(0) && !beganBlind(kept);
     if (!cameBefore(heldSince) && (!grewUnseen() || (wasSeen && !hasAllDeals(state, holding)))) continue;
-    const older = cameBefore(heldSince) ? volume : leastHeldSince(state, holding, kept.unseen[1]);
+    const older = cameBefore(heldSince) ? volume : keptByDeals(state, kept, holding);
     const stays = smaller(older, orderedBefore(state, holding, kept.cause));
     if (stays.gt(allowed)) kept.positions[key] = stays.toString();
   }
@@ -140,6 +165,7 @@ export function updateKeptExposure(state: GuardState, kept: KeptExposure): void 
     if (cameBefore(order.setupTime)) kept.orders[order.ticket] ??= keptOrder(order);
   }
   addFills(state, kept);
+  dropClosedUnseen(state, kept);
 
   for (const [key, allowed] of Object.entries(kept.positions)) {
     const held = book.holding(key)?.volume ?? ZERO;

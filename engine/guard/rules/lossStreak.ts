@@ -30,7 +30,7 @@ export function lossStreak(
   for (const trade of deals.closedTrades()) {
     if (trade.time < countFrom || LOCK_REASONS.includes(trade.reason)) continue;
     if (compareTickets(trade.ticket, counted.ticket) <= 0) continue;
-    if (trade.isLatest && book.holding(positionKey(trade.positionId, trade.side))) continue;
+    if (trade.isLatest && !book.isOver(positionKey(trade.positionId, trade.side))) continue;
 
     if (trade.result === 'win' || (lastTime < day.start && trade.time >= day.start)) streak.losses = 0;
     if (trade.result === 'loss') streak.losses += 1;
