@@ -55,9 +55,11 @@ export function open(world: World): void {
   if (world.account.positions.size >= MOST_POSITIONS) return close(world);
   const trade = drawTrade(world, world.dice.whole(OrderType.Buy, OrderType.Sell));
   const stops = drawStops(world, trade.symbol, trade.type, 0.25);
+  const standing = new Map([...world.account.positions.values()].map((held) => [held.identifier, held.sl]));
   const deal = terminal.openPosition(world.account, { ...trade, ...stops });
   const { books, requests } = world.referee;
-  if (stops.sl && deal.entry === Entry.In) requests.onTradersStop(books.open.get(deal.position_id)!.position);
+  if (stops.sl && stops.sl !== standing.get(deal.position_id) && deal.entry === Entry.In)
+    requests.onTradersStop(books.open.get(deal.position_id)!.position);
 }
 
 export function close(world: World): void {

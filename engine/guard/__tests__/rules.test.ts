@@ -258,6 +258,16 @@ describe('the per-trade cap', () => {
 describe('the loss streak', () => {
   const rules = { streakCount: 3, cooldownMinutes: 30 };
 
+  test('does not join the losses of two days when the clocks go forward between them', () => {
+    // Prague's 28 March has 23 hours: from 23:00 UTC on the 27th to 22:00 UTC.
+    const desk = deskWith({ ...rules, timezone: 'Europe/Prague' }, { at: '2027-03-27T22:59:00Z' });
+    for (const profit of [-50, -50]) desk.trade(profit);
+    desk.pass(23 * HOUR);
+    desk.trade(-50);
+    desk.pass(120_000);
+    expect(desk.view).toMatchObject({ lockState: 'active', day: { tradingDay: '2027-03-29' } });
+  });
+
   test('counts net results, passes over a breakeven, and starts again after the cooldown', () => {
     const desk = deskWith(rules);
     for (const profit of [-50, -50, 10, -50, 0, -50]) desk.trade(profit);

@@ -1,7 +1,6 @@
 import type { CloseReason } from '../../../domain/closeReason';
-import { DAY_MS } from '../../../domain/duration';
 import type { Rules } from '../../../domain/rules';
-import type { TradingDay } from '../../../domain/tradingDay';
+import { DEFAULT_RESET, tradingDayAt, type DayReset, type TradingDay } from '../../../domain/tradingDay';
 import { compareTickets } from '../../ledger/deals';
 import type { ClosedTrade } from '../account/dealWindow';
 import { positionKey } from '../account/holding';
@@ -15,6 +14,15 @@ export interface Streak {
   completed: { losses: number; until: number; lastTrade: ClosedTrade } | null;
 }
 
+/** Not always 24 hours earlier, and asking the zone is too slow for every snapshot. */
+const earlierStarts = new WeakMap<TradingDay, number>();
+
+function startOfDayBefore(day: TradingDay, reset: DayReset): number {
+  const start = earlierStarts.get(day) ?? tradingDayAt(day.start - 1, reset).start;
+  earlierStarts.set(day, start);
+  return start;
+}
+
 /** Counts from the deals each time, so trades made while we were away count like any others. */
 export function lossStreak(
   { deals, book, memory, now }: GuardState,
@@ -24,7 +32,7 @@ export function lossStreak(
   const streak: Streak = { losses: 0, completed: null };
   const counted = memory.streakCountedTo;
   // Yesterday's last streak may still be cooling down.
-  let countFrom = Math.max(counted.time, day.start - DAY_MS);
+  let countFrom = Math.max(counted.time, startOfDayBefore(day, rules ?? DEFAULT_RESET));
   let lastTime = 0;
 
   for (const trade of deals.closedTrades()) {
