@@ -38,6 +38,8 @@ test('a seed replays step for step', async () => {
 test.each([
   ["a level's tick comes in the same poll as a netting position's fill", '17204'],
   ['a position leaves the list before its last deal has come, during a streak', '5002409'],
+  ["a win's deal is late across a restart, between two losses", '12012419'],
+  ['a close shows in the deals first, before the history has come', '13001554'],
 ])('no check breaks when %s', async (_race, seed) => {
   expect(await simulate('--replay', seed)).toMatchObject({ exitCode: 0 });
 });

@@ -47,8 +47,8 @@ export class Sight {
     const sinceFeedUp = now - this.feedUpAt;
     for (const { symbol, time_update_msc: changedAt } of account.positions.values()) {
       const { quote, latest } = account.instrument(symbol);
-      if (quote !== latest && quote.time < changedAt) return false;
       const beforeFeedUp = account.time - quote.time - sinceFeedUp;
+      if (quote !== latest && (quote.time < changedAt || beforeFeedUp > 0)) return false;
       if (beforeFeedUp > 0 && beforeFeedUp <= BACKLOG.pollMs && sinceFeedUp <= BACKLOG.countsAfterMs)
         return false;
     }

@@ -12,7 +12,7 @@ import {
 import type { PositionNotes } from '../memory';
 import type { DealWindow } from './dealWindow';
 import { Holding, isSame, positionKey, type Market } from './holding';
-import { AwaitedDeals, volumeAfterDeals } from './lateNews';
+import { areAllDealsOf, AwaitedDeals, volumeAfterDeals } from './lateNews';
 
 const MAX_WATCHED_SPANS = 20;
 const ORDERS_REMEMBERED = 1_000;
@@ -119,6 +119,10 @@ export class Book {
     for (const [key, holding] of before)
       if (!this.byKey.has(key)) this.awaited.noteShrunk(holding, ZERO, now);
     this.awaited.settle(newDeals, now);
+    // With older deals missing, one that came ahead of the list may not have been recognised.
+    for (const [key, holding] of this.byKey)
+      if (this.awaited.has(key) && areAllDealsOf(this.deals.of(holding.position.id), holding))
+        this.awaited.forget(key);
     if (this.ordersPlacedAt.size > ORDERS_REMEMBERED) this.ordersPlacedAt.clear();
     for (const { pending, ticket, setupTime } of snapshot.orders)
       if (pending) this.ordersPlacedAt.set(ticket, setupTime);
@@ -191,7 +195,7 @@ export class Book {
       intents: [],
       receipts: [],
     });
-    this.awaited.noteBack(key);
+    this.awaited.forget(key);
     return new Holding(position, this.market(position.symbol), notes, currencyDigits);
   }
 

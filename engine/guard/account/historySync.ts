@@ -37,7 +37,11 @@ export class HistorySync {
     const { day } = state.memory;
     if (this.isAnchorOwed && state.isHistoryCurrent && state.book.awaited.expiresAt === Infinity) {
       this.isAnchorOwed = false;
-      if (anchorDay(state)) this.completeDay();
+      if (anchorDay(state)) {
+        // The difference may be a deal that the last read came too early for.
+        this.secondLookAt = state.now;
+        this.completeDay();
+      }
     }
     const yesterdays = added.filter(({ time }) => time < day.start && time >= day.start - LONGEST_LAG_MS);
     if (yesterdays.length === 0 || !state.isHistoryCurrent) return;

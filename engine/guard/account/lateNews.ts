@@ -31,6 +31,11 @@ export function volumeByDeals(deals: Deal[], side: Side): Decimal | null {
 export const hasAllDeals = (state: GuardState, { position, volume }: Holding): boolean =>
   state.isHistoryCurrent && (volumeByDeals(state.deals.of(position.id), position.side)?.eq(volume) ?? true);
 
+/** Whether the deals add up to the position's volume, the one that last changed it among them. */
+export const areAllDealsOf = (deals: Deal[], { position, volume }: Holding): boolean =>
+  deals.some(({ time }) => time >= position.updateTime) &&
+  Boolean(volumeByDeals(deals, position.side)?.eq(volume));
+
 /** The position changed before this engine saw it, and the deals that say how have yet to come. */
 export function mayHideOwnDeals(state: GuardState, holding: Holding): boolean {
   const { position } = holding;
@@ -60,6 +65,16 @@ export const hasUnlistedEntry = ({ deals, book, now }: GuardState): boolean =>
     if (listed ? entry.time <= listed.updateTime : book.awaited.has(key)) return false;
     return volumeByDeals(deals.of(entry.positionId), sideOfDeal(entry))?.gt(listed?.volume ?? 0);
   });
+
+/** Whether a position went while the feed was down, and the deal that closed it has yet to come. */
+export function lacksAClose(state: GuardState): boolean {
+  const { deals, book, liveSince } = state;
+  const wentUnseen = (key: string) => book.isOver(key) && isOpenByDeals(deals, key);
+  const isMissing = deals
+    .all()
+    .some((deal) => isEntry(deal) && deal.time < liveSince && wentUnseen(keyOpenedBy(deal)));
+  return isMissing && !state.isDue(liveSince + LONGEST_LAG_MS);
+}
 
 /** The position's volume, less the exits that it does not show yet. */
 export function volumeAfterDeals(position: BrokerPosition, deals: Deal[], now: number): Decimal {
@@ -125,7 +140,7 @@ export class AwaitedDeals {
     });
   }
 
-  noteBack(key: string): void {
+  forget(key: string): void {
     this.vanished.delete(key);
   }
 

@@ -1,5 +1,6 @@
 import { compareTickets } from '../../ledger/deals';
 import { figuresOf, type DayFigures } from '../account/day';
+import { lacksAClose } from '../account/lateNews';
 import type { Closer } from '../closing/closer';
 import { isClosingWhole } from '../closing/intents';
 import { raiseEquityPeak } from '../firm/peaks';
@@ -80,7 +81,8 @@ export class Judge {
     const { memory, now } = state;
     if (!memory.ruleSet?.streakCount) return;
     const { completed } = lossStreak(state, memory.ruleSet, memory.day);
-    if (!completed) return;
+    // Its missing close could be the win that breaks the streak.
+    if (!completed || lacksAClose(state)) return;
     const { losses, until, lastTrade } = completed;
     memory.streakCountedTo = { time: until, ticket: lastTrade.ticket };
     state.out.record();
