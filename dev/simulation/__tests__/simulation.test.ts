@@ -38,6 +38,7 @@ test('a seed replays step for step', async () => {
 test.each([
   ["a level's tick comes in the same poll as a netting position's fill", '17204'],
   ['a position leaves the list before its last deal has come, during a streak', '5002409'],
+  ["a win's money comes without its deal after a restart, and a loss follows", '16013729'],
   ["a win's deal is late across a restart, between two losses", '12012419'],
   ['a close shows in the deals first, before the history has come', '13001554'],
 ])('no check breaks when %s', async (_race, seed) => {

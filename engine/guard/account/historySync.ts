@@ -5,7 +5,7 @@ import { DEAL_WINDOW_MS, type HistorySummary, type SummaryRequest } from '../con
 import { beganBlind } from '../locks/keptExposure';
 import type { GuardState } from '../state';
 import { anchorDay, dayUnder, estimateOpening, figuresOf, resetOf, type DayFigures } from './day';
-import { LONGEST_LAG_MS } from './lateNews';
+import { areAllDealsOf, lacksAClose, LONGEST_LAG_MS } from './lateNews';
 
 /** Time for a deal that is merely late to arrive by itself. */
 const UNEXPLAINED_GRACE_MS = 1_000;
@@ -37,11 +37,12 @@ export class HistorySync {
     const { day } = state.memory;
     if (this.isAnchorOwed && state.isHistoryCurrent && state.book.awaited.expiresAt === Infinity) {
       this.isAnchorOwed = false;
-      if (anchorDay(state)) {
-        // The difference may be a deal that the last read came too early for.
-        this.secondLookAt = state.now;
-        this.completeDay();
-      }
+      // Money that a position's missing deal moved would pass for part of the day's start.
+      this.secondLookAt = state.now;
+      const isExplained = state.book.holdings.every((held) =>
+        areAllDealsOf(state.deals.of(held.position.id), held),
+      );
+      if (isExplained && !lacksAClose(state) && anchorDay(state)) this.completeDay();
     }
     const yesterdays = added.filter(({ time }) => time < day.start && time >= day.start - LONGEST_LAG_MS);
     if (yesterdays.length === 0 || !state.isHistoryCurrent) return;

@@ -109,8 +109,8 @@ export class Backstop {
     const { backstop } = holding.notes;
     const isStanding = (price: string) => holding.position.sl?.eq(price);
     if (!backstop || backstop.prices.every(isStanding)) return;
-    if (!state.isDue(Math.max(this.lastRequests.get(holding)?.at ?? 0, state.liveSince) + LONGEST_LAG_MS))
-      return;
+    const lagEndsAt = Math.max(this.lastRequests.get(holding)?.at ?? 0, state.liveSince) + LONGEST_LAG_MS;
+    if (!isStanding(backstop.prices.at(-1)!) && !state.isDue(lagEndsAt)) return;
     backstop.prices = backstop.prices.filter(isStanding);
     state.out.record();
   }
