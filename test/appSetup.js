@@ -31,6 +31,14 @@ jest.mock('expo-network', () => require('./phone').network);
 jest.mock('expo-notifications', () => require('./phone').notifications);
 jest.mock('expo-local-authentication', () => require('./phone').localAuthentication);
 
+// The query cache forgets an entry after five minutes, and Jest would wait for that to exit.
+require('@tanstack/react-query').timeoutManager.setTimeoutProvider({
+  setTimeout: (task, ms) => setTimeout(task, ms).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  setInterval: (task, ms) => setInterval(task, ms),
+  clearInterval: (timer) => clearInterval(timer),
+});
+
 // The whole app runs on real timers (lists, tabs, retries), so it also draws between a test's steps, as on a phone.
 beforeEach(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
