@@ -38,6 +38,8 @@ const COLUMNS = [
   'estimated',
 ] satisfies (keyof Trade | 'account')[];
 
+const FIELDS = COLUMNS.map((column) => (column === 'account' ? 'accountId' : column));
+
 const LINE_END = '\r\n';
 
 async function* linesOf(db: Database, selection: Selection): AsyncGenerator<string> {
@@ -56,7 +58,7 @@ async function* linesOf(db: Database, selection: Selection): AsyncGenerator<stri
   yield stringify([COLUMNS], { bom: true, record_delimiter: LINE_END });
   let cursor: string | null = null;
   do {
-    const page = await readTradePage(db, selection, cursor, PAGE_TRADES);
+    const page = await readTradePage(db, selection, cursor, PAGE_TRADES, FIELDS);
     yield page.items
       .map((json) => JSON.parse(json) as Trade)
       .map((trade) => COLUMNS.map((column) => cellOf(trade, column)).join() + LINE_END)

@@ -16,23 +16,31 @@ const cursorKey = z.tuple([cursorTime, tradeId, id]);
 const isoText = (column: string) => `to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 const { lookupsLeft: _lookupsLeft, ...shownColumns } = getTableColumns(trades);
 
-const FIELDS = Object.entries(shownColumns)
-  .map(([field, { dataType }]) => {
+const VALUE_OF_FIELD = new Map([
+  ...Object.entries(shownColumns).map(([field, { dataType }]): [string, string] => {
     const column = `trades.${toSnakeCase(field)}`;
-    const value = dataType === 'date' ? isoText(column) : dataType === 'string' ? `${column}::text` : column;
-    return `${value} as "${field}"`;
-  })
-  .concat('lookups_left > 0 as "forensicsPending"', 'accounts.currency');
+    return [
+      field,
+      dataType === 'date' ? isoText(column) : dataType === 'string' ? `${column}::text` : column,
+    ];
+  }),
+  ['forensicsPending', 'lookups_left > 0'],
+  ['currency', 'accounts.currency'],
+]);
 
 /** PostgreSQL writes each trade's JSON: reading a page's 7,000 cells here would cost more than the query. */
-const TRADE_JSON = sql.raw(`(select row_to_json(shown) from (select ${FIELDS.join(', ')}) as shown)`);
+function tradeJson(fields: Iterable<string> = VALUE_OF_FIELD.keys()) {
+  const values = Array.from(fields, (field) => `${VALUE_OF_FIELD.get(field)} as "${field}"`);
+  return sql.raw(`(select row_to_json(shown) from (select ${values.join(', ')}) as shown)`);
+}
 
-/** Newest first. Each item is a `Trade` as JSON text. */
+/** Newest first. Each item is a `Trade`, or only its `fields`, as JSON text. */
 export async function readTradePage(
   db: Database,
   selection: Selection,
   cursor: string | null,
   limit: number,
+  fields?: (keyof Trade)[],
 ): Promise<Page<string>> {
   const after = readCursor(cursor, cursorKey);
   const { runs, inRun } = runsOf(db, selection);
@@ -40,7 +48,7 @@ export async function readTradePage(
     ? sql`close_time <= ${after[0]} and (close_time, id, trades.account_id) < ${after}`
     : undefined;
   const { rows } = await db.execute<{ json: string; time: number; id: string; account_id: string }>(sql`
-    select ${TRADE_JSON}::text as json, (extract(epoch from close_time) * 1000)::float8 as time,
+    select ${tradeJson(fields)}::text as json, (extract(epoch from close_time) * 1000)::float8 as time,
       trades.id, trades.account_id
     from ${runs} join ${accounts} on accounts.id = runs.account_id, lateral (
       select * from ${trades} where ${and(inRun, within(trades.closeTime, selection.period), afterCursor)}
@@ -59,7 +67,7 @@ export async function readTrade(
 ): Promise<Trade | undefined> {
   const [positionId] = wantedId.split('-');
   const { rows } = await db.execute<{ trade: Trade }>(sql`
-    select ${TRADE_JSON} as trade from ${trades} join ${accounts} on accounts.id = account_id
+    select ${tradeJson()} as trade from ${trades} join ${accounts} on accounts.id = account_id
     where position_id = ${positionId} and account_id = ${accountId} and trades.id = ${wantedId}`);
   return rows[0]?.trade;
 }
