@@ -27,14 +27,17 @@ export function volumeByDeals(deals: Deal[], side: Side): Decimal | null {
   return trade && trade.entries.length > 0 ? trade.openVolume : null;
 }
 
+/** Whether the deals leave the volume that is held; undefined without the opening deal. */
+export const addUpTo = (deals: Deal[], { side, volume }: Holding): boolean | undefined =>
+  volumeByDeals(deals, side)?.eq(volume);
+
 /** Whether every deal that led to the position's volume has come, as far as the broker's history goes. */
-export const hasAllDeals = (state: GuardState, { position, volume }: Holding): boolean =>
-  state.isHistoryCurrent && (volumeByDeals(state.deals.of(position.id), position.side)?.eq(volume) ?? true);
+export const hasAllDeals = (state: GuardState, holding: Holding): boolean =>
+  state.isHistoryCurrent && (addUpTo(state.deals.of(holding.position.id), holding) ?? true);
 
 /** Whether the deals add up to the position's volume, the one that last changed it among them. */
-export const areAllDealsOf = (deals: Deal[], { position, volume }: Holding): boolean =>
-  deals.some(({ time }) => time >= position.updateTime) &&
-  Boolean(volumeByDeals(deals, position.side)?.eq(volume));
+export const areAllDealsOf = (deals: Deal[], holding: Holding): boolean =>
+  deals.some(({ time }) => time >= holding.position.updateTime) && Boolean(addUpTo(deals, holding));
 
 /** The position changed before this engine saw it, and the deals that say how have yet to come. */
 export function mayHideOwnDeals(state: GuardState, holding: Holding): boolean {

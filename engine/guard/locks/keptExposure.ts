@@ -5,7 +5,7 @@ import { compareTickets, inDealOrder, isEntry, isExit, isReversal, sideOfDeal } 
 import { exposureBefore } from '../../ledger/exposure';
 import { tradesOfPosition } from '../../ledger/trades';
 import { positionKey, type Holding } from '../account/holding';
-import { hasAllDeals, volumeByDeals } from '../account/lateNews';
+import { addUpTo, hasAllDeals, volumeByDeals } from '../account/lateNews';
 import type { KeptExposure } from '../memory';
 import type { GuardState } from '../state';
 
@@ -30,7 +30,7 @@ export const isOrderedAfter = (cause: KeptExposure['cause'], order: string, time
 /** False once the broker lists the position with the volume that its deals leave. */
 function lacksDeals({ book, deals }: GuardState, positionId: string): boolean {
   const holding = book.holdingWithId(positionId);
-  return !holding || !volumeByDeals(deals.of(positionId), holding.side)?.eq(holding.volume);
+  return !holding || !addUpTo(deals.of(positionId), holding);
 }
 
 /** Part of a reversal only closes the other side. With a deal missing we cannot tell which, so all of it counts. */
