@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { z } from 'zod';
-import { sumOf } from '../../../domain/decimal';
+import { sumOf, ZERO } from '../../../domain/decimal';
 import { DAY_MS } from '../../../domain/duration';
 import type { Deal, PastOrder } from '../../broker';
 import {
@@ -11,6 +11,7 @@ import {
   isTradeDeal,
   sideOfDeal,
 } from '../../ledger/deals';
+import { mapInTurns } from '../../turns';
 import type { BrokerClock } from '../clock';
 import type { CallParams } from '../protocol';
 import { accountRecord, dealRecord, orderRecord } from '../records';
@@ -111,11 +112,9 @@ export class DealHistory {
   }
 
   private readDeals(selection: Selection): Promise<Deal[]> {
-    return readList(this.source, { name: 'history_deals_get', ...selection }, (row) => this.decodeDeal(row));
-  }
-
-  private decodeDeal(row: unknown): Deal {
-    return toDeal(dealRecord.parse(row), this.clock);
+    return readList(this.source, { name: 'history_deals_get', ...selection }, (row) =>
+      toDeal(dealRecord.parse(row), this.clock),
+    );
   }
 
   private async waitForDownload(): Promise<void> {
@@ -135,14 +134,10 @@ export class DealHistory {
 
   /** Deals that add up to the balance are evidently all there. */
   private async explainsBalance(): Promise<boolean> {
-    const args = this.clock.secondsCovering(0, Date.now() + DAY_MS);
-    const changes = await readList(this.source, { name: 'history_deals_get', args }, (row) =>
-      balanceChangeOf(this.decodeDeal(row)),
-    );
+    const deals = await this.readDeals({ args: this.clock.secondsCovering(0, Date.now() + DAY_MS) });
+    let total = ZERO;
+    await mapInTurns(deals, (deal) => (total = total.plus(balanceChangeOf(deal))));
     const { balance } = accountRecord.parse(await this.source.value('account_info'));
-    return sumOf(changes, (change) => change)
-      .minus(balance)
-      .abs()
-      .lt(HALF_A_CENT);
+    return total.minus(balance).abs().lt(HALF_A_CENT);
   }
 }
