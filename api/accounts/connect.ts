@@ -7,7 +7,7 @@ import type { ApiContext } from '../context';
 import { ApiError } from '../http/errors';
 import { notifyAccountChanged } from '../notices';
 import { catalogueSpelling } from '../servers';
-import { placeAccount, type ConnectRequest } from './place';
+import { placeAccount, unplaceAccount, type ConnectRequest } from './place';
 import { ownedAccount, type OwnedAccount } from './store';
 import { toAccount } from './view';
 
@@ -67,7 +67,7 @@ async function placeAndLogIn(context: ApiContext, userId: string, request: Conne
   try {
     return await logIn(context, account, request.password);
   } catch (error) {
-    if (isNew) await db.delete(accounts).where(and(itsRow, leavesNothing(error)));
+    if (isNew) await unplaceAccount(db, userId, and(itsRow, leavesNothing(error)));
     // The request that made the row was refused and took it away. This one is owed a verdict of its own.
     if (isShared && (await db.$count(accounts, itsRow)) === 0)
       return await placeAndLogIn(context, userId, request);

@@ -1,5 +1,6 @@
-import { eq } from 'drizzle-orm';
+import { and, eq, type SQL } from 'drizzle-orm';
 import type { z } from 'zod';
+import type { Database, Transaction } from '../../db/client';
 import { accounts } from '../../db/schema/accounts';
 import { users } from '../../db/schema/users';
 import type { connectSchema } from '../../domain/account';
@@ -29,6 +30,17 @@ function rowToReuse(owned: OwnedAccount[], { server, login, label }: ConnectRequ
   );
 }
 
+/** One at a time for a user, so that two requests neither pass the limit nor make two rows. */
+const takeUsersTurn = (tx: Transaction, userId: string) =>
+  tx.select({ id: users.id }).from(users).where(eq(users.id, userId)).for('no key update');
+
+/** In the user's turn too, or the row could go while another request is taking it over. */
+export const unplaceAccount = (db: Database, userId: string, which: SQL | undefined) =>
+  db.transaction(async (tx) => {
+    await takeUsersTurn(tx, userId);
+    await tx.delete(accounts).where(and(eq(accounts.userId, userId), which));
+  });
+
 /** Finds or makes the row that a connect request is about. */
 export function placeAccount({ db, settings }: ApiContext, userId: string, request: ConnectRequest) {
   const { server, login, label, kind, startBalance } = request;
@@ -43,8 +55,7 @@ export function placeAccount({ db, settings }: ApiContext, userId: string, reque
   } as const;
 
   return db.transaction(async (tx) => {
-    // One at a time for a user, so that two requests neither pass the limit nor make two rows.
-    await tx.select({ id: users.id }).from(users).where(eq(users.id, userId)).for('no key update');
+    await takeUsersTurn(tx, userId);
     const owned = await ownedAccounts(tx, userId);
     const earlier = rowToReuse(owned, request);
     const id = earlier?.id ?? crypto.randomUUID();
